@@ -133,6 +133,767 @@ paths:
                 $ref: '#/components/schemas/Member'
         default:
           $ref: '#/components/responses/Problem'
+  /apps:
+    get:
+      operationId: listApps
+      summary: Discovery, ranked
+      tags: [apps]
+      parameters:
+        - {name: needsTesters, in: query, schema: {type: boolean}}
+        - {name: query, in: query, schema: {type: string, maxLength: 200}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createApp
+      summary: Register an app
+      description: >-
+        Deletes the draft. `packageId` may be a Play listing or opt-in link. 409 `package_id_taken`, `live_app_limit_reached`, `profile_incomplete`. Field codes of `packageId` are `required`, `too_long`, `internal_test_link`, `too_few_segments`, `empty_segment`, `invalid_segment_start` and `invalid_character`.
+      tags: [apps]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AppRegistration'
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}:
+    get:
+      operationId: getApp
+      summary: One app, with its testers and what the viewer can do
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateApp
+      summary: Change the given fields of the member's own app
+      description: >-
+        409 `package_id_taken`, `package_id_locked`, `app_archived`.
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppUpdate'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/icon:
+    put:
+      operationId: replaceAppIcon
+      summary: Replace the icon
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AppIconUpload'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteAppIcon
+      summary: Remove the icon
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/requirements:
+    put:
+      operationId: replaceAppRequirements
+      summary: Say who can test the app
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppRequirements'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/archive:
+    post:
+      operationId: archiveApp
+      summary: Archive the app and end its assignments without penalty
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/boosts:
+    post:
+      operationId: boostApp
+      summary: Spend credits on 24 hours at the top of Discovery
+      description: >-
+        409 `insufficient_credits`, `app_not_live`.
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoostRequest'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/App'
+        default:
+          $ref: '#/components/responses/Problem'
+  /draft:
+    get:
+      operationId: getDraft
+      summary: The unfinished registration
+      description: >-
+        404 when there is none.
+      tags: [apps]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+        default:
+          $ref: '#/components/responses/Problem'
+    put:
+      operationId: saveDraft
+      summary: Store the draft unless a later edit exists
+      description: >-
+        Returns the later of the two drafts. 409 `draft_closed` when a submit or a discard came after `updatedAt`.
+      tags: [apps]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftUpdate'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draft'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: discardDraft
+      summary: Discard the draft
+      tags: [apps]
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
+  /members/{id}:
+    get:
+      operationId: getMemberProfile
+      summary: Another member's public profile
+      tags: [apps]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberProfile'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments:
+    get:
+      operationId: listAssignments
+      summary: The member's own assignments, open ones first
+      tags: [assignments]
+      parameters:
+        - {name: scope, in: query, schema: {$ref: '#/components/schemas/AssignmentScope'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/{id}:
+    get:
+      operationId: getAssignment
+      summary: One assignment, for its tester or the app's owner
+      tags: [assignments]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/{id}/opt-in:
+    post:
+      operationId: confirmOptIn
+      summary: Record "I opted in"
+      description: >-
+        409 `assignment_ended`.
+      tags: [assignments]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+  /assignments/{id}/leave:
+    post:
+      operationId: leaveAssignment
+      summary: Stop testing, with the result that `leaveOutcome` names
+      description: >-
+        409 `assignment_ended`.
+      tags: [assignments]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/assignments:
+    get:
+      operationId: listAppAssignments
+      summary: The testers of the member's own app
+      tags: [assignments]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: scope, in: query, schema: {$ref: '#/components/schemas/AssignmentScope'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /sessions:
+    post:
+      operationId: recordSession
+      summary: Record that the member opened an app under test
+      description: >-
+        A replay returns the stored Session. Field codes of `openedAt` are `in_future`, `too_old` and `before_assignment`.
+      tags: [assignments]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionReport'
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Problem'
+  /install-checks:
+    post:
+      operationId: recordInstallChecks
+      summary: Report whether the assigned apps are installed
+      description: >-
+        Results for ended or unknown assignments are ignored.
+      tags: [assignments]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InstallCheckReport'
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
+  /credits/transactions:
+    get:
+      operationId: listCreditTransactions
+      summary: The member's ledger, newest first
+      tags: [credits]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditTxPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /credits/packs:
+    get:
+      operationId: getCreditCatalog
+      summary: The packs on sale and the purchases being confirmed
+      tags: [credits]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditCatalog'
+        default:
+          $ref: '#/components/responses/Problem'
+  /purchases/verify:
+    post:
+      operationId: verifyPurchase
+      summary: Verify a store receipt and credit it once
+      description: >-
+        409 `invalid_receipt`, `purchases_disabled`.
+      tags: [credits]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseReceipt'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseResult'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes:
+    get:
+      operationId: listHandshakes
+      summary: The member's handshakes, newest first
+      tags: [handshakes]
+      parameters:
+        - {name: box, in: query, schema: {$ref: '#/components/schemas/HandshakeBox'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandshakePage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: proposeHandshake
+      summary: Offer to test another member's app in return for their test
+      description: >-
+        409 `handshake_exists`, `recently_declined`, `own_app`, `app_not_live`, `own_app_not_live`, `app_at_capacity`, `own_app_at_capacity`, `already_testing`, `partner_already_testing`, `previously_dropped`, `partner_previously_dropped`, `proposal_limit_reached`, `assignment_limit_reached`, `partner_assignment_limit_reached`, `consent_required`, `country_mismatch`, `partner_country_mismatch`, `android_version_mismatch`, `partner_android_version_mismatch`. The app of a blocked or suspended member is 404.
+      tags: [handshakes]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandshakeProposal'
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handshake'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes/batch:
+    post:
+      operationId: proposeHandshakes
+      summary: Propose to several apps in one step
+      description: >-
+        Each proposal succeeds or is refused by itself.
+      tags: [handshakes]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandshakeBatch'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandshakeBatchResult'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes/{id}:
+    get:
+      operationId: getHandshake
+      summary: One handshake
+      tags: [handshakes]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handshake'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes/{id}/accept:
+    post:
+      operationId: acceptHandshake
+      summary: Accept, creating both assignments
+      description: >-
+        Only the recipient. A repeat returns the same result. 409 `handshake_expired`, `handshake_not_proposed`, and the codes of `POST /handshakes`.
+      tags: [handshakes]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handshake'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes/{id}/decline:
+    post:
+      operationId: declineHandshake
+      summary: Decline, as the recipient
+      description: >-
+        409 `handshake_expired`, `handshake_not_proposed`.
+      tags: [handshakes]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handshake'
+        default:
+          $ref: '#/components/responses/Problem'
+  /handshakes/{id}/cancel:
+    post:
+      operationId: cancelHandshake
+      summary: Withdraw, as the proposer
+      description: >-
+        409 `handshake_expired`, `handshake_not_proposed`.
+      tags: [handshakes]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Handshake'
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/suggested-partners:
+    get:
+      operationId: listSuggestedPartners
+      summary: Compatible apps that also lack testers, for the member's own app
+      tags: [handshakes]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestedPartners'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: The inbox, newest first
+      tags: [notifications]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark the given notifications as read, or all without `ids`
+      tags: [notifications]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSelection'
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications/deliveries:
+    post:
+      operationId: claimNotifications
+      summary: Take the notifications that this phone has yet to show
+      description: >-
+        Returns unread notifications of enabled categories, each at most once per phone.
+      tags: [notifications]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationDelivery'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notification-settings:
+    get:
+      operationId: getNotificationSettings
+      summary: The notification settings
+      tags: [notifications]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+        default:
+          $ref: '#/components/responses/Problem'
+    put:
+      operationId: replaceNotificationSettings
+      summary: Replace the notification settings
+      tags: [notifications]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettings'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+        default:
+          $ref: '#/components/responses/Problem'
+  /devices:
+    post:
+      operationId: registerDevice
+      summary: Register this phone for notifications
+      tags: [notifications]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRegistration'
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/apps:
+    get:
+      operationId: listOwnApps
+      summary: The member's apps that are not archived, newest first, with all that My App shows
+      tags: [overview]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppOverviewPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /replacement-offers:
+    get:
+      operationId: listReplacementOffers
+      summary: Offers that the member can accept now
+      tags: [replacements]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplacementOfferPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /replacement-offers/{id}/accept:
+    post:
+      operationId: acceptReplacementOffer
+      summary: Become a replacement tester
+      description: >-
+        A repeat returns the same assignment. 409 `offer_closed`, `consent_required`, `already_testing`, `previously_dropped`, `assignment_limit_reached`, `country_mismatch`, `android_version_mismatch`.
+      tags: [replacements]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+  /replacement-offers/{id}/decline:
+    post:
+      operationId: declineReplacementOffer
+      summary: Decline an offer
+      tags: [replacements]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
+  /apps/{id}/replacement-requests:
+    get:
+      operationId: listReplacementRequests
+      summary: The replacement requests of the member's own app, newest first
+      tags: [replacements]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplacementRequestPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /replacement-requests/{id}/cancel:
+    post:
+      operationId: cancelReplacementRequest
+      summary: Stop looking for a replacement
+      tags: [replacements]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Success.
+        default:
+          $ref: '#/components/responses/Problem'
 components:
   schemas:
     Problem:
@@ -339,6 +1100,498 @@ components:
         endedTestCount:
           type: integer
           description: The denominator of the completion rate. 0 means a new member.
+    AppStatus:
+      type: string
+      enum: [draft, recruiting, testing, completed, archived]
+    SetupStep:
+      type: string
+      enum: [release_published, opt_in_link_checked, countries_set]
+    AppSummary:
+      type: object
+      required: [id, name, packageId, status]
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: Empty when the owner deleted their account.
+        packageId:
+          type: string
+        iconUrl:
+          type: string
+          description: Relative to the server's address.
+        status:
+          $ref: '#/components/schemas/AppStatus'
+        price:
+          type: string
+          description: Absent for a free app.
+    App:
+      type: object
+      required: [id, ownerId, owner, name, packageId, groupConfirmed, status, testerCount, dayNumber, isOwn, isBoosted, isAtCapacity, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/MemberSummary'
+        name:
+          type: string
+        packageId:
+          type: string
+        iconUrl:
+          type: string
+          description: Relative to the server's address.
+        description:
+          type: string
+        groupConfirmed:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/AppStatus'
+        testerCount:
+          type: integer
+        dayNumber:
+          type: integer
+          description: 0 while recruiting, then 1 to 14.
+        testStartAt:
+          type: string
+          format: date-time
+        isOwn:
+          type: boolean
+        isBoosted:
+          type: boolean
+        isAtCapacity:
+          type: boolean
+        price:
+          type: string
+          description: Absent for a free app.
+        createdAt:
+          type: string
+          format: date-time
+        eligibleAt:
+          type: string
+          format: date-time
+          description: For the owner. An estimate of when Google's rule is met.
+        detail:
+          $ref: '#/components/schemas/AppDetail'
+        settings:
+          $ref: '#/components/schemas/AppSettings'
+    AppDetail:
+      description: Present when one app is requested, absent in Discovery.
+      type: object
+      required: [testers, countries]
+      properties:
+        testers:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberSummary'
+          maxItems: 20
+        countries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CountryCode'
+          description: Empty means every country.
+        minApiLevel:
+          type: integer
+        assignmentId:
+          type: string
+          format: uuid
+          description: The viewer's open assignment on this app.
+        handshakeId:
+          type: string
+          format: uuid
+          description: The unanswered proposal between this app and one of the viewer's.
+        offerRefusalCode:
+          type: string
+          description: The 409 code of `POST /handshakes` that applies whichever app is offered.
+    AppSettings:
+      description: Present for the owner, except in Discovery.
+      type: object
+      required: [round, optInUrl, isPackageIdLocked, completedSetupSteps, requirements]
+      properties:
+        round:
+          type: integer
+        optInUrl:
+          type: string
+        boostedUntil:
+          type: string
+          format: date-time
+        isPackageIdLocked:
+          type: boolean
+        completedSetupSteps:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetupStep'
+        requirements:
+          $ref: '#/components/schemas/AppRequirements'
+    AppRequirements:
+      type: object
+      required: [countries]
+      properties:
+        countries:
+          type: array
+          items:
+            $ref: '#/components/schemas/CountryCode'
+          maxItems: 250
+          description: Empty means every country.
+        minApiLevel:
+          type: integer
+          minimum: 1
+          maximum: 100
+        price:
+          type: string
+          description: Up to 20 characters, such as 2.99 USD. Absent for a free app.
+        accessNotes:
+          type: string
+          description: Up to 1,000 characters, shown to assigned testers only.
+    AppPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/App'
+        nextCursor:
+          type: string
+          nullable: true
+    AppRegistration:
+      type: object
+      required: [name, packageId, groupConfirmed]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client. A replay returns the stored app.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 50
+        packageId:
+          type: string
+        description:
+          type: string
+          maxLength: 1000
+        groupConfirmed:
+          type: boolean
+        icon:
+          type: string
+          format: binary
+    AppUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          description: 1 to 50 characters.
+        packageId:
+          type: string
+        description:
+          type: string
+          description: Up to 1,000 characters. Empty removes it.
+        completedSetupSteps:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetupStep'
+          maxItems: 3
+    AppIconUpload:
+      type: object
+      required: [icon]
+      properties:
+        icon:
+          type: string
+          format: binary
+    BoostRequest:
+      type: object
+      required: [id]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client. A replay charges once.
+    DraftFields:
+      description: Half-typed values are allowed. The picked icon stays on the phone.
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 2000
+        packageId:
+          type: string
+          maxLength: 2000
+        description:
+          type: string
+          maxLength: 10000
+        groupConfirmed:
+          type: boolean
+    DraftUpdate:
+      type: object
+      required: [fields, lastStep, updatedAt]
+      properties:
+        fields:
+          $ref: '#/components/schemas/DraftFields'
+        lastStep:
+          type: integer
+          minimum: 0
+          maximum: 3
+        updatedAt:
+          type: string
+          format: date-time
+    Draft:
+      type: object
+      required: [memberId, fields, lastStep, updatedAt, reminderSent]
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        fields:
+          $ref: '#/components/schemas/DraftFields'
+        lastStep:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        reminderSent:
+          type: boolean
+    MemberProfile:
+      type: object
+      required: [member, activityScore, openAssignmentCount, apps, createdAt]
+      properties:
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        activityScore:
+          type: integer
+        openAssignmentCount:
+          type: integer
+        apps:
+          type: array
+          items:
+            $ref: '#/components/schemas/App'
+          description: Live apps.
+        createdAt:
+          type: string
+          format: date-time
+    AssignmentState:
+      type: string
+      enum: [pending_optin, active, flagged, dropped, completed]
+    AssignmentScope:
+      type: string
+      enum: [open, ended]
+    AssignmentOrigin:
+      type: string
+      enum: [handshake, replacement, invite, new_round]
+    DropReason:
+      type: string
+      enum: [uninstalled, inactive, opt_in_deadline, left, app_archived, tester_suspended, member_deleted]
+    FlagReason:
+      type: string
+      enum: [uninstalled, inactive]
+    DayState:
+      type: string
+      enum: [counted, missed, today, future]
+    LeaveOutcome:
+      description: What leaving does now. `completion` means that the commitment is met.
+      type: string
+      enum: [penalty, free, completion]
+    Flag:
+      type: object
+      required: [id, assignmentId, reason, resolved, dropAt, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/FlagReason'
+        resolved:
+          type: boolean
+        dropAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    Assignment:
+      type: object
+      required: [id, appId, app, owner, testerId, tester, origin, external, state, optedIn, optInUrl, storeUrl, dayNumber, days, countedDayCount, missedDays, isTodayCounted, todayEndsAt, earnedCredits, isPaused, isPenalized, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        appId:
+          type: string
+          format: uuid
+        app:
+          $ref: '#/components/schemas/AppSummary'
+        owner:
+          $ref: '#/components/schemas/MemberSummary'
+        testerId:
+          type: string
+          format: uuid
+        tester:
+          $ref: '#/components/schemas/MemberSummary'
+        handshakeId:
+          type: string
+          format: uuid
+        origin:
+          $ref: '#/components/schemas/AssignmentOrigin'
+        external:
+          type: boolean
+        state:
+          $ref: '#/components/schemas/AssignmentState'
+        optedIn:
+          type: boolean
+        optInUrl:
+          type: string
+        storeUrl:
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        lastSessionAt:
+          type: string
+          format: date-time
+        dayNumber:
+          type: integer
+          description: 0 before activation, then 1 to 14.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayState'
+          minItems: 14
+          maxItems: 14
+          description: The tester's first 14 calendar days, later the last 14.
+        countedDayCount:
+          type: integer
+        missedDays:
+          type: integer
+        isTodayCounted:
+          type: boolean
+        todayEndsAt:
+          type: string
+          format: date-time
+          description: The tester's next midnight, after which `isTodayCounted` is outdated.
+        earnedCredits:
+          type: integer
+          description: From this app in this round.
+        flag:
+          $ref: '#/components/schemas/Flag'
+        optInDeadlineAt:
+          type: string
+          format: date-time
+        inactiveFlagAt:
+          type: string
+          format: date-time
+          description: When the assignment is flagged unless a Session counts first.
+        pausedUntil:
+          type: string
+          format: date-time
+        isPaused:
+          type: boolean
+          description: Also true, without `pausedUntil`, while the owner is suspended.
+        isInstalledFromPlay:
+          type: boolean
+          description: Absent while the installer is unknown.
+        versionCode:
+          type: integer
+          format: int64
+        accessNotes:
+          type: string
+          description: For the tester of an open assignment.
+        leaveOutcome:
+          $ref: '#/components/schemas/LeaveOutcome'
+        dropReason:
+          $ref: '#/components/schemas/DropReason'
+        isPenalized:
+          type: boolean
+        endedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    AssignmentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+        nextCursor:
+          type: string
+          nullable: true
+    SessionReport:
+      type: object
+      required: [id, assignmentId, openedAt, timeZone, installed]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        assignmentId:
+          type: string
+          format: uuid
+        openedAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          maxLength: 64
+        installed:
+          type: boolean
+        installerPackageName:
+          type: string
+          maxLength: 255
+        versionCode:
+          type: integer
+          format: int64
+          minimum: 0
+    Session:
+      type: object
+      required: [id, assignmentId, day, installed, counted, openedAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+        day:
+          type: string
+          format: date
+        installed:
+          type: boolean
+        counted:
+          type: boolean
+        openedAt:
+          type: string
+          format: date-time
+    InstallCheckReport:
+      type: object
+      required: [checkedAt, results]
+      properties:
+        checkedAt:
+          type: string
+          format: date-time
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstallCheckResult'
+          maxItems: 100
+    InstallCheckResult:
+      type: object
+      required: [assignmentId, installed]
+      properties:
+        assignmentId:
+          type: string
+          format: uuid
+        installed:
+          type: boolean
     FieldError:
       type: object
       required: [field, code]
@@ -351,6 +1604,483 @@ components:
       type: string
       pattern: '^[A-Z]{2}$'
       description: ISO 3166-1 alpha-2.
+    CreditReason:
+      type: string
+      enum: [test_day, completion, purchase, drop_penalty, spend, penalty_refund, purchase_refund]
+    CreditTx:
+      type: object
+      required: [id, memberId, delta, reason, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        memberId:
+          type: string
+          format: uuid
+        delta:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/CreditReason'
+        appName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    CreditTxPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CreditTx'
+        nextCursor:
+          type: string
+          nullable: true
+    CreditPack:
+      type: object
+      required: [id, credits]
+      properties:
+        id:
+          type: string
+          description: The store's product id.
+        credits:
+          type: integer
+    CreditCatalog:
+      type: object
+      required: [packs, accountId, confirmingCount, boostCost]
+      properties:
+        packs:
+          type: array
+          items:
+            $ref: '#/components/schemas/CreditPack'
+        accountId:
+          type: string
+          description: Passed to the store to bind a purchase to this member.
+        confirmingCount:
+          type: integer
+          description: Purchases that the server is still verifying.
+        boostCost:
+          type: integer
+    PurchaseReceipt:
+      type: object
+      required: [receipt]
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 4096
+    PurchaseState:
+      description: The state `pending` waits for the payment, `confirming` for the store to answer the server.
+      type: string
+      enum: [credited, pending, confirming]
+    PurchaseResult:
+      type: object
+      required: [state, balance]
+      properties:
+        state:
+          $ref: '#/components/schemas/PurchaseState'
+        balance:
+          type: integer
+        credits:
+          type: integer
+          description: The amount of a credited purchase.
+    HandshakeState:
+      type: string
+      enum: [proposed, accepted, declined, expired, cancelled]
+    HandshakeBox:
+      description: The boxes `incoming` and `outgoing` hold unanswered proposals. Without a box, all are listed.
+      type: string
+      enum: [incoming, outgoing, past]
+    Handshake:
+      type: object
+      required: [id, fromMemberId, toMemberId, fromAppId, toAppId, state, isIncoming, partner, ownApp, partnerApp, expiresAt, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromMemberId:
+          type: string
+          format: uuid
+        toMemberId:
+          type: string
+          format: uuid
+        fromAppId:
+          type: string
+          format: uuid
+        toAppId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/HandshakeState'
+        isIncoming:
+          type: boolean
+        partner:
+          $ref: '#/components/schemas/MemberSummary'
+        ownApp:
+          $ref: '#/components/schemas/AppSummary'
+        partnerApp:
+          $ref: '#/components/schemas/AppSummary'
+        ownAppOptInUrl:
+          type: string
+          description: Once accepted.
+        partnerAppOptInUrl:
+          type: string
+          description: Once accepted.
+        assignmentId:
+          type: string
+          format: uuid
+          description: The viewer's assignment on the partner's app, once accepted.
+        expiresAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    HandshakePage:
+      type: object
+      required: [items, nextCursor, incomingCount]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Handshake'
+        nextCursor:
+          type: string
+          nullable: true
+        incomingCount:
+          type: integer
+          description: Unanswered incoming proposals, whichever box is listed.
+    HandshakeProposal:
+      type: object
+      required: [fromAppId, toAppId]
+      properties:
+        fromAppId:
+          type: string
+          format: uuid
+        toAppId:
+          type: string
+          format: uuid
+    HandshakeBatch:
+      type: object
+      required: [fromAppId, toAppIds]
+      properties:
+        fromAppId:
+          type: string
+          format: uuid
+        toAppIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          minItems: 1
+          maxItems: 20
+    HandshakeBatchResult:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/HandshakeBatchItem'
+    HandshakeBatchItem:
+      type: object
+      required: [toAppId]
+      properties:
+        toAppId:
+          type: string
+          format: uuid
+        handshakeId:
+          type: string
+          format: uuid
+        refusalCode:
+          type: string
+    SuggestedPartners:
+      type: object
+      required: [items, missingTesterCount, proposalAllowance, openAssignmentCount, pendingProposalCount]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/App'
+          maxItems: 20
+        missingTesterCount:
+          type: integer
+          description: 16 minus the app's open assignments, at least 0.
+        proposalAllowance:
+          type: integer
+          description: How many more proposals the member can send for this app.
+        openAssignmentCount:
+          type: integer
+          description: The apps that the member already opens each day.
+        pendingProposalCount:
+          type: integer
+          description: The member's unanswered outgoing proposals.
+    NotificationType:
+      description: The comment beside a value names what `targetId` identifies.
+      type: string
+      enum:
+        - handshake_received # handshake
+        - handshake_accepted # handshake
+        - handshake_declined # handshake
+        - handshake_expired # handshake
+        - app_registered
+        - tester_joined # assignment
+        - test_started
+        - test_completed
+        - assignment_completed # assignment
+        - opt_in_reminder # assignment
+        - assignment_flagged # assignment
+        - tester_flagged # assignment
+        - tester_recovered # assignment
+        - assignment_dropped # assignment
+        - assignment_ended # assignment
+        - tester_dropped # assignment
+        - assignment_reinstated # assignment
+        - reinstatement_refused # assignment
+        - tester_count_low
+        - installer_not_play # assignment
+        - tester_installer_not_play # assignment
+        - opt_in_recheck # assignment
+        - stay_opted_in # assignment
+        - app_approved # assignment
+        - new_round_offered # assignment
+        - replacement_offered # offer
+        - replacement_requested # request
+        - replacement_filled # request
+        - report_received # report
+        - report_fixed # report
+        - report_verified # report
+        - report_reopened # report
+        - retest_requested # report
+        - track_misconfigured
+        - message_received # assignment
+        - dispute_decided # report
+        - content_removed
+        - draft_reminder
+        - purchase_credited
+        - purchase_refunded
+        - moderation_case_opened # case
+    NotificationCategory:
+      type: string
+      enum: [handshakes, daily_reminder, deadlines, reports, offers, drafts, moderation]
+    Notification:
+      type: object
+      required: [id, type, category, isRead, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/NotificationType'
+        category:
+          $ref: '#/components/schemas/NotificationCategory'
+        actorName:
+          type: string
+        appId:
+          type: string
+          format: uuid
+        appName:
+          type: string
+        targetId:
+          type: string
+          format: uuid
+        deadlineAt:
+          type: string
+          format: date-time
+        amount:
+          type: integer
+          description: Credits, or a tester count.
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+    NotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+    NotificationSelection:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+    NotificationDelivery:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+    NotificationSettings:
+      type: object
+      required: [disabledCategories, dailyReminderHour]
+      properties:
+        disabledCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationCategory'
+          maxItems: 7
+        dailyReminderHour:
+          type: integer
+          minimum: 0
+          maximum: 23
+    DeviceRegistration:
+      type: object
+      required: [token]
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 256
+    LiveTopic:
+      description: The data to refetch. `resync` means all of it.
+      type: string
+      enum: [resync, me, apps, handshakes, assignments, offers, credits, notifications, reports, messages, moderation]
+    LiveEvent:
+      description: A message of the WebSocket at `/live`.
+      type: object
+      required: [topic]
+      properties:
+        topic:
+          $ref: '#/components/schemas/LiveTopic'
+    AppOverview:
+      type: object
+      required: [app, openAssignmentCount, pendingOptInCount, flaggedCount, activeCount, openedTodayCount, pendingProposalCount, testers, replacementRequests]
+      properties:
+        app:
+          $ref: '#/components/schemas/App'
+        openAssignmentCount:
+          type: integer
+        pendingOptInCount:
+          type: integer
+        flaggedCount:
+          type: integer
+        activeCount:
+          type: integer
+        openedTodayCount:
+          type: integer
+          description: Active testers with a counted Session on their own current day.
+        pendingProposalCount:
+          type: integer
+        testers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+          maxItems: 5
+          description: Flagged ones first.
+        replacementRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplacementRequest'
+          description: Open ones, and those filled in the last 72 hours.
+    AppOverviewPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppOverview'
+        nextCursor:
+          type: string
+          nullable: true
+    ReplacementRequestState:
+      type: string
+      enum: [open, filled, closed]
+    ReplacementProgress:
+      description: What an open request is waiting for.
+      type: string
+      enum: [asking, nobody_available, allowance_reached]
+    ReplacementRequest:
+      type: object
+      required: [id, appId, assignmentId, state, replacedTesterName, askedCount, askedNames, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        appId:
+          type: string
+          format: uuid
+        assignmentId:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/ReplacementRequestState'
+        progress:
+          $ref: '#/components/schemas/ReplacementProgress'
+        replacedTesterName:
+          type: string
+          description: Empty for a deleted member.
+        askedCount:
+          type: integer
+          description: Pending offers.
+        askedNames:
+          type: array
+          items:
+            type: string
+          maxItems: 3
+        acceptedByName:
+          type: string
+        nextOfferAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    ReplacementRequestPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplacementRequest'
+        nextCursor:
+          type: string
+          nullable: true
+    ReplacementOffer:
+      type: object
+      required: [id, appId, app, owner, testerCount, createdAt]
+      properties:
+        id:
+          type: string
+          format: uuid
+        appId:
+          type: string
+          format: uuid
+        app:
+          $ref: '#/components/schemas/AppSummary'
+        owner:
+          $ref: '#/components/schemas/MemberSummary'
+        testerCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+    ReplacementOfferPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplacementOffer'
+        nextCursor:
+          type: string
+          nullable: true
   securitySchemes:
     bearer:
       type: http
