@@ -88,6 +88,20 @@ CREATE TABLE blocks (
 
 CREATE INDEX blocks_blocked_idx ON blocks (blocked_id, blocker_id);
 
+-- Each block in both directions, because it hides both members from each other.
+CREATE VIEW mutual_blocks AS
+SELECT blocker_id AS member_id, blocked_id AS other_member_id FROM blocks
+UNION ALL
+SELECT blocked_id AS member_id, blocker_id AS other_member_id FROM blocks;
+
+-- Whether a member meets an app's requirements, for queries that select among many.
+-- An unknown country or API level does not block.
+CREATE FUNCTION is_compatible(country text, api_level integer, countries text[], min_api_level integer)
+RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+    SELECT (country IS NULL OR cardinality(countries) = 0 OR country = ANY(countries))
+        AND coalesce(api_level >= min_api_level, true)
+$$;
+
 -- The source of members.activity_score. It outlives the Sessions and reports that it counts.
 CREATE TABLE activity_days (
     member_id uuid NOT NULL REFERENCES members,
@@ -98,5 +112,7 @@ CREATE TABLE activity_days (
 );
 
 -- +goose Down
+DROP FUNCTION is_compatible;
+DROP VIEW mutual_blocks;
 DROP TABLE activity_days, blocks, handshakes, drafts, apps;
 DROP TYPE handshake_state, app_status;

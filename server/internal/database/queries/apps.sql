@@ -1,0 +1,2 @@
+-- name: GetApp :one
+SELECT * FROM apps WHERE id = $1;
