@@ -1,0 +1,40 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+)
+
+// Topic names the data that a client must refetch. The values are the LiveTopic enum of the contract.
+type Topic string
+
+// The values of Topic. TopicResync means all data.
+const (
+	TopicResync        Topic = "resync"
+	TopicMe            Topic = "me"
+	TopicApps          Topic = "apps"
+	TopicHandshakes    Topic = "handshakes"
+	TopicAssignments   Topic = "assignments"
+	TopicOffers        Topic = "offers"
+	TopicCredits       Topic = "credits"
+	TopicNotifications Topic = "notifications"
+	TopicReports       Topic = "reports"
+	TopicMessages      Topic = "messages"
+	TopicModeration    Topic = "moderation"
+)
+
+// Publish tells the open apps of memberIDs to refetch topic, if and when tx commits.
+func Publish(ctx context.Context, tx *database.Tx, topic Topic, memberIDs ...uuid.UUID) error {
+	if len(memberIDs) == 0 {
+		return nil
+	}
+	if err := tx.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Topic: string(topic), MemberIds: memberIDs}); err != nil {
+		return fmt.Errorf("publish topic %s: %w", topic, err)
+	}
+	return nil
+}

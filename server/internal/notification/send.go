@@ -1,0 +1,60 @@
+// Package notification keeps each member's inbox and delivers live events to open apps.
+package notification
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+)
+
+// Message is a notification to send. MemberID and Type are required; a zero value omits any other field.
+type Message struct {
+	// MemberID is the recipient.
+	MemberID uuid.UUID
+	Type     Type
+	// ActorID is the other member that the text names.
+	ActorID uuid.UUID
+	AppID   uuid.UUID
+	// TargetID identifies what a tap opens. Its meaning depends on Type.
+	TargetID   uuid.UUID
+	DeadlineAt time.Time
+	// Amount is a number of credits or of testers.
+	Amount int32
+}
+
+// Send adds message to its recipient's inbox and publishes TopicNotifications.
+// It does nothing if the recipient is deleted.
+func Send(ctx context.Context, tx *database.Tx, now time.Time, message Message) error {
+	if message.Type.Category() == "" {
+		return fmt.Errorf("notification type %q has no category", message.Type)
+	}
+	err := tx.InsertNotification(ctx, db.InsertNotificationParams{
+		// A version 7 id keeps the notifications of one instant in the order that they were sent.
+		ID:         uuid.Must(uuid.NewV7()),
+		MemberID:   message.MemberID,
+		Type:       string(message.Type),
+		ActorID:    database.NullIfZero(message.ActorID),
+		AppID:      database.NullIfZero(message.AppID),
+		TargetID:   database.NullIfZero(message.TargetID),
+		DeadlineAt: database.NullIfZero(message.DeadlineAt),
+		Amount:     database.NullIfZero(message.Amount),
+		CreatedAt:  now,
+	})
+	if err != nil {
+		return fmt.Errorf("send notification %s: %w", message.Type, err)
+	}
+	return nil
+}
+
+// DeleteMemberData deletes a member's inbox and settings. Devices are deleted with their auth sessions.
+func DeleteMemberData(ctx context.Context, tx *database.Tx, memberID uuid.UUID) error {
+	if err := tx.DeleteMemberNotificationData(ctx, memberID); err != nil {
+		return fmt.Errorf("delete notification data: %w", err)
+	}
+	return nil
+}
