@@ -56,7 +56,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright calls a fixture's callback `use`, which is not React's `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
-  restrictImports(['index.ts', 'root.tsx', 'app/**'], []),
+  restrictImports(['index.ts', 'root.tsx', 'background-steps.ts', 'app/**'], []),
   restrictImports(['features/**'], [routeImports, featureInternalImports]),
   restrictImports(['shared/**', 'config/**', 'modules/**'], [routeImports, featureImports]),
 ]);

@@ -2,6 +2,9 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+/** For queued uploads: an axios timeout covers the whole upload, and nobody waits on these. */
+export const UPLOAD_TIMEOUT_MS = 120_000;
+
 /** The one axios instance. `configureHttpClient` gives it its address and interceptors. */
 export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -10,6 +13,10 @@ export async function sendRequest<T>(
   request: AxiosRequestConfig,
   overrides?: AxiosRequestConfig,
 ): Promise<T> {
-  const response = await httpClient.request<T>({ ...request, ...overrides });
+  const response = await httpClient.request<T>({
+    ...request,
+    ...overrides,
+    headers: { ...request.headers, ...overrides?.headers },
+  });
   return response.data;
 }

@@ -1,0 +1,4 @@
+import type { BackgroundStep } from '@/shared/runtime';
+
+/** What the background task does, in this order, after it has sent the offline queue. */
+export const backgroundSteps: BackgroundStep[] = [];

@@ -1,0 +1,50 @@
+import type {
+  App,
+  AppOverview,
+  Assignment,
+  CreditCatalog,
+  CreditTx,
+  Draft,
+  Handshake,
+  Notification,
+  NotificationSettings,
+  ReplacementOffer,
+  ServerConfig,
+} from '@/shared/api';
+
+import { buildMember } from './builders';
+
+/** What the fake server holds, as the signed-in member sees it. */
+export function createFakeData() {
+  return {
+    member: buildMember(),
+    config: {
+      groupAddress: 'dozen-testers@googlegroups.com',
+      groupUrl: 'https://groups.google.com/g/dozen-testers',
+      supportEmail: 'support@dozen.test',
+      googleSignInEnabled: true,
+      purchasesEnabled: true,
+    } as ServerConfig,
+
+    apps: [] as App[],
+    draft: undefined as Draft | undefined,
+    handshakes: [] as Handshake[],
+    replacementOffers: [] as ReplacementOffer[],
+
+    /** The member's own, and those of the testers of the member's apps. */
+    assignments: [] as Assignment[],
+    overviews: [] as AppOverview[],
+
+    notifications: [] as Notification[],
+    notificationSettings: { disabledCategories: [], dailyReminderHour: 18 } as NotificationSettings,
+    creditTransactions: [] as CreditTx[],
+    creditCatalog: {
+      packs: [],
+      accountId: 'account-id',
+      confirmingCount: 0,
+      boostCost: 10,
+    } as CreditCatalog,
+  };
+}
+
+export type FakeData = ReturnType<typeof createFakeData>;

@@ -1,0 +1,4 @@
+export * from './builders';
+export type { FakeData } from './data';
+export * from './http-fake';
+export { ProblemError } from './route';

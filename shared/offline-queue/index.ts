@@ -1,0 +1,2 @@
+export * from './offline-queue';
+export type { BugReportFields, QueueEntry, QueueItem } from './queue-item';

@@ -1,0 +1,8 @@
+export * from './account-queries';
+export type { AuthSession } from './auth';
+export * from './auth-hooks';
+export * from './background-work';
+export { createRuntime, type Runtime } from './runtime';
+export * from './runtime-provider';
+export type { ServerClock } from './server-clock';
+export * from './state-hooks';
