@@ -1,0 +1,91 @@
+package account
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/textinput"
+)
+
+const maxDisplayNameLength = 40
+
+// Profile is a member's own view of their account.
+type Profile = db.GetProfileRow
+
+// ProfileUpdate holds the fields to change. A nil field keeps its value.
+type ProfileUpdate struct {
+	DisplayName              *string
+	TesterEmail              *string
+	TimeZone                 *string
+	Country                  *string
+	AndroidAPILevel          *int32
+	TermsAccepted            *bool
+	InstallCheckConsent      *bool
+	GroupJoined              *bool
+	ReplacementOffersEnabled *bool
+}
+
+// GetProfile returns the member's own profile.
+func (s *Service) GetProfile(ctx context.Context, memberID uuid.UUID) (Profile, error) {
+	profile, err := s.queries.GetProfile(ctx, memberID)
+	return profile, database.NotFoundIfNoRows(err)
+}
+
+// UpdateProfile applies update, or changes nothing and returns an error that
+// names every refused field.
+func (s *Service) UpdateProfile(ctx context.Context, memberID uuid.UUID, input ProfileUpdate) (Profile, error) {
+	update, err := parseProfileUpdate(input)
+	if err != nil {
+		return Profile{}, err
+	}
+	now := s.clock.Now()
+	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Profile, error) {
+		members, err := tx.LockMembers(ctx, []uuid.UUID{memberID})
+		if err != nil {
+			return Profile{}, fmt.Errorf("lock member: %w", err)
+		}
+		// A deletion that committed after authentication must not get a name back.
+		if len(members) == 0 || members[0].Status == db.MemberStatusDeleted {
+			return Profile{}, apperror.Unauthenticated()
+		}
+		err = tx.UpdateProfile(ctx, db.UpdateProfileParams{
+			ID:                       memberID,
+			Now:                      now,
+			DisplayName:              update.DisplayName,
+			TesterEmail:              update.TesterEmail,
+			TimeZone:                 update.TimeZone,
+			Country:                  update.Country,
+			AndroidApiLevel:          update.AndroidAPILevel,
+			TermsAccepted:            update.TermsAccepted,
+			InstallCheckConsent:      update.InstallCheckConsent,
+			GroupJoined:              update.GroupJoined,
+			ReplacementOffersEnabled: update.ReplacementOffersEnabled,
+		})
+		if err != nil {
+			return Profile{}, fmt.Errorf("update profile: %w", err)
+		}
+		return tx.GetProfile(ctx, memberID)
+	})
+}
+
+func parseProfileUpdate(update ProfileUpdate) (ProfileUpdate, error) {
+	var fieldErrors []error
+	if update.DisplayName != nil {
+		displayName, err := textinput.ParseRequired("displayName", *update.DisplayName, maxDisplayNameLength)
+		update.DisplayName, fieldErrors = &displayName, append(fieldErrors, err)
+	}
+	if update.TesterEmail != nil {
+		testerEmail, err := parseAddress("testerEmail", *update.TesterEmail)
+		update.TesterEmail, fieldErrors = &testerEmail, append(fieldErrors, err)
+	}
+	if update.TimeZone != nil {
+		_, err := textinput.ParseTimeZone("timeZone", *update.TimeZone)
+		fieldErrors = append(fieldErrors, err)
+	}
+	return update, apperror.JoinFields(fieldErrors...)
+}

@@ -1,0 +1,64 @@
+// Package worker runs the background jobs on River. Each worker calls a service
+// and holds no rules.
+package worker
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"dozen/server/internal/account"
+	"dozen/server/internal/exchange"
+)
+
+const (
+	maxConcurrentJobs = 4
+	cleanupInterval   = time.Hour
+)
+
+// Services are the application services that the workers call.
+type Services struct {
+	Account  *account.Service
+	Exchange *exchange.Service
+}
+
+// NewClient returns a River client that works and schedules every job.
+func NewClient(pool *pgxpool.Pool, logger *slog.Logger, services Services) (*river.Client[pgx.Tx], error) {
+	workers := river.NewWorkers()
+	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
+		return services.Account.DeleteExpiredRows(ctx)
+	}))
+
+	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
+		Logger:  logger,
+		Workers: workers,
+		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		PeriodicJobs: []*river.PeriodicJob{
+			newPeriodicJob(cleanupInterval, cleanupArgs{}),
+		},
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create River client: %w", err)
+	}
+	return client, nil
+}
+
+// newPeriodicJob also runs at start, because River skips runs that were missed.
+// A failed run is not retried: the next run does its work.
+func newPeriodicJob(interval time.Duration, args river.JobArgs) *river.PeriodicJob {
+	return river.NewPeriodicJob(
+		river.PeriodicInterval(interval),
+		func() (river.JobArgs, *river.InsertOpts) { return args, &river.InsertOpts{MaxAttempts: 1} },
+		&river.PeriodicJobOpts{RunOnStart: true},
+	)
+}
+
+type cleanupArgs struct{}
+
+func (cleanupArgs) Kind() string { return "delete_expired_rows" }
