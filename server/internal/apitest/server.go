@@ -19,6 +19,7 @@ import (
 	"dozen/server/internal/googleid/googleidtest"
 	"dozen/server/internal/httpapi"
 	"dozen/server/internal/imagestore"
+	"dozen/server/internal/playstore/playstoretest"
 	"dozen/server/internal/wiring"
 )
 
@@ -45,6 +46,7 @@ type Server struct {
 	Services    httpapi.Services
 	Pool        *pgxpool.Pool
 	Outbox      *emailtest.Outbox
+	PlayStore   *playstoretest.Fake
 	// ImageDirectory holds the files of the image store.
 	ImageDirectory string
 
@@ -61,6 +63,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	server := &Server{
 		Outbox:         &emailtest.Outbox{},
+		PlayStore:      &playstoretest.Fake{},
 		ImageDirectory: t.TempDir(),
 		clock:          clocktest.NewFrozen(StartTime),
 		statements:     &statementCounter{},
@@ -78,6 +81,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		EmailSender:    server.Outbox,
 		ImageStore:     imageStore,
 		GoogleVerifier: googleidtest.Verifier{},
+		PlayStore:      server.PlayStore,
 	}
 	for _, applyOption := range options {
 		applyOption(&dependencies)

@@ -32,6 +32,8 @@ type Settings struct {
 	GroupURL       string         `env:"TESTER_GROUP_URL"`
 	SupportEmail   string         `env:"SUPPORT_EMAIL,notEmpty"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	// AndroidPackageName is the package id of Dozen itself on Google Play.
+	AndroidPackageName string `env:"ANDROID_PACKAGE_NAME"`
 }
 
 // Database is all that the commands other than serve need.
@@ -71,6 +73,8 @@ type Config struct {
 	ImageDirectory string     `env:"IMAGE_DIRECTORY" envDefault:"data/images"`
 	// GoogleClientIDs are the accepted audiences. Without one, Google sign-in is off.
 	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
+	// PlayCredentialsFile is the path of a service account's JSON key. Without it, purchases are off.
+	PlayCredentialsFile string `env:"PLAY_CREDENTIALS_FILE"`
 }
 
 // Load reads the production configuration from environment, a list of
@@ -93,6 +97,7 @@ func Load(environment []string) (Config, error) {
 		checkURL("TESTER_GROUP_URL", settings.GroupURL),
 		checkAddress("SUPPORT_EMAIL", settings.SupportEmail),
 		checkS3(config.S3),
+		checkPlay(config),
 	)
 }
 
@@ -119,6 +124,13 @@ func checkURL(name, value string) error {
 func checkAddress(name, value string) error {
 	if parsed, err := mail.ParseAddress(value); err != nil || parsed.Address != value {
 		return fmt.Errorf("%s must be an email address, but is %q", name, value)
+	}
+	return nil
+}
+
+func checkPlay(config Config) error {
+	if config.PlayCredentialsFile != "" && config.Settings.AndroidPackageName == "" {
+		return errors.New("PLAY_CREDENTIALS_FILE requires ANDROID_PACKAGE_NAME")
 	}
 	return nil
 }

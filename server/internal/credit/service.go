@@ -29,6 +29,11 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, store playstore.Client, a
 	return &Service{pool: pool, queries: db.New(pool), clock: clock, store: store, accountIDKey: accountIDKey}
 }
 
+// IsPurchasingEnabled reports whether a store is configured.
+func (s *Service) IsPurchasingEnabled() bool {
+	return s.store != nil
+}
+
 // ListTransactions returns the member's ledger, newest first.
 func (s *Service) ListTransactions(
 	ctx context.Context, memberID uuid.UUID, request pagination.Request,

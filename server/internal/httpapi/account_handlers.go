@@ -13,6 +13,7 @@ func (h *handler) GetConfig(context.Context, contract.GetConfigRequestObject) (c
 		GroupURL:            h.settings.GroupURL,
 		SupportEmail:        h.settings.SupportEmail,
 		GoogleSignInEnabled: h.Account.IsGoogleSignInEnabled(),
+		PurchasesEnabled:    h.Credit.IsPurchasingEnabled(),
 	}, nil
 }
 

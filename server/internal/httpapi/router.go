@@ -79,6 +79,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	})
 	router.Get(livenessPath, serveLiveness)
 	router.Get(readinessPath, serveReadiness(options.CheckReadiness))
+	router.Get(livePath, h.serveLive(options.WebSocketOriginPatterns))
 
 	strictHandler := contract.NewStrictHandlerWithOptions(h, nil, contract.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,

@@ -2,13 +2,18 @@ package httpapi
 
 import (
 	"dozen/server/internal/account"
+	"dozen/server/internal/credit"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/imagestore"
+	"dozen/server/internal/notification"
 )
 
 // Services are the application services that the handlers call.
 type Services struct {
-	Account  *account.Service
-	Exchange *exchange.Service
-	Images   *imagestore.Uploader
+	Account      *account.Service
+	Exchange     *exchange.Service
+	Images       *imagestore.Uploader
+	Credit       *credit.Service
+	Notification *notification.Service
+	Hub          *notification.Hub
 }

@@ -26,6 +26,11 @@ type PublisherClient struct {
 	packageName string
 }
 
+// WithCredentialsFile authenticates with the JSON key of a service account.
+func WithCredentialsFile(path string) option.ClientOption {
+	return option.WithAuthCredentialsFile(option.ServiceAccount, path)
+}
+
 // NewPublisherClient returns a client for the app packageName. options carry the credentials.
 func NewPublisherClient(ctx context.Context, packageName string, options ...option.ClientOption) (*PublisherClient, error) {
 	service, err := androidpublisher.NewService(ctx, options...)

@@ -14,11 +14,14 @@ import (
 	"dozen/server/internal/account"
 	"dozen/server/internal/clock"
 	"dozen/server/internal/config"
+	"dozen/server/internal/credit"
 	"dozen/server/internal/email"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/googleid"
 	"dozen/server/internal/httpapi"
 	"dozen/server/internal/imagestore"
+	"dozen/server/internal/notification"
+	"dozen/server/internal/playstore"
 	"dozen/server/internal/worker"
 )
 
@@ -32,6 +35,8 @@ type Dependencies struct {
 	ImageStore  imagestore.Store
 	// GoogleVerifier is nil when Google sign-in is not configured.
 	GoogleVerifier googleid.Verifier
+	// PlayStore is nil when purchases are not configured.
+	PlayStore playstore.Client
 	// WebSocketOriginPatterns is empty in production, where no browser is a client.
 	WebSocketOriginPatterns []string
 }
@@ -51,13 +56,18 @@ func New(dependencies Dependencies) (*Application, error) {
 	pool, serverClock, settings := dependencies.Pool, dependencies.Clock, dependencies.Settings
 
 	services := httpapi.Services{
-		Account:  account.NewService(pool, serverClock, settings, dependencies.EmailSender, dependencies.GoogleVerifier),
-		Exchange: exchange.NewService(pool, serverClock, dependencies.ImageStore),
-		Images:   imagestore.NewUploader(dependencies.ImageStore),
+		Account:      account.NewService(pool, serverClock, settings, dependencies.EmailSender, dependencies.GoogleVerifier),
+		Exchange:     exchange.NewService(pool, serverClock, dependencies.ImageStore),
+		Images:       imagestore.NewUploader(dependencies.ImageStore),
+		Credit:       credit.NewService(pool, serverClock, dependencies.PlayStore, []byte(settings.HashSecret)),
+		Notification: notification.NewService(pool, serverClock),
+		Hub:          notification.NewHub(pool),
 	}
 	workerServices := worker.Services{
 		Account:  services.Account,
 		Exchange: services.Exchange,
+		Credit:   services.Credit,
+		Images:   dependencies.ImageStore,
 	}
 
 	metrics := prometheus.NewRegistry()

@@ -14,7 +14,10 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"dozen/server/internal/account"
+	"dozen/server/internal/credit"
 	"dozen/server/internal/exchange"
+	"dozen/server/internal/imagestore"
+	"dozen/server/internal/jobargs"
 )
 
 const (
@@ -26,6 +29,8 @@ const (
 type Services struct {
 	Account  *account.Service
 	Exchange *exchange.Service
+	Credit   *credit.Service
+	Images   imagestore.Store
 }
 
 // NewClient returns a River client that works and schedules every job.
@@ -34,6 +39,11 @@ func NewClient(pool *pgxpool.Pool, logger *slog.Logger, services Services) (*riv
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
 		return services.Account.DeleteExpiredRows(ctx)
 	}))
+	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[jobargs.DeleteImages]) error {
+		return imagestore.DeleteAll(ctx, services.Images, job.Args.Keys)
+	}))
+	river.AddWorker(workers, &retryPurchaseWorker{credits: services.Credit})
+	river.AddWorker(workers, &refundWorker{credits: services.Credit})
 
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
 		Logger:  logger,
@@ -41,6 +51,7 @@ func NewClient(pool *pgxpool.Pool, logger *slog.Logger, services Services) (*riv
 		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(cleanupInterval, cleanupArgs{}),
+			newPeriodicJob(refundInterval, refundArgs{}),
 		},
 	})
 	if err != nil {

@@ -3,6 +3,7 @@ export * from './apps';
 export * from './assignments';
 export * from './credits';
 export * from './handshakes';
+export * from './icons';
 export * from './messages';
 export * from './notifications';
 export * from './overview';
