@@ -1,0 +1,28 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+
+import { useProblemMessages } from '@/shared/i18n';
+
+import { EmptyState } from './empty-state';
+
+interface ErrorStateProps {
+  /** A request error. `null` means that the request waits for a connection. */
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Takes the place of content that failed to load and has no cached copy. */
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const { getErrorMessage } = useProblemMessages();
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="neutral"
+      title={t('errorState.title')}
+      message={error === null ? t('errorState.offline') : getErrorMessage(error)}
+      action={{ label: t('actions.retry'), icon: RotateCw, onPress: onRetry }}
+    />
+  );
+}

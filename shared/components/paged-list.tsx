@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/shared/theme';
+
+import { Notice } from './notice';
+import { QueryPlaceholder, type QueryStatus } from './query-view';
+import { useRefreshControl, useScreenContentStyle } from './screen-body';
+import { Skeleton } from './skeleton';
+
+/** The part of `usePagedQuery`'s result that the list reads. */
+interface PagedQueryStatus<Item> extends QueryStatus {
+  data: unknown;
+  items: readonly Item[];
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+  /** To show other rows than the fetched ones, pass `{ ...query, items: rows }`. */
+  query: PagedQueryStatus<Item>;
+  /** Rows are recycled: a row's own state must depend on the item's id. */
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Usually an `EmptyState`. */
+  empty: ReactElement;
+  /** Scrolls with the list and shows in every state. Its children are a row gap apart. */
+  header?: ReactNode;
+  /** Shown after the last page. */
+  footer?: ReactNode;
+  skeleton?: ReactNode;
+  /** Replaces `query.refetch`, for a screen that shows more than one query. */
+  onRefresh?: () => Promise<unknown>;
+  /** Separates the recycling pools of rows with different layouts. */
+  getItemType?: (item: Item) => string;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** The body of a screen with `body="list"`: skeleton, empty state, error, refresh and paging. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  footer,
+  skeleton = <Skeleton />,
+  onRefresh = query.refetch,
+  getItemType,
+  ref,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (!query.hasNextPage) return query.data === undefined ? null : footer;
+    const hasStopped = query.isPaused || (query.isFetchNextPageError && !query.isFetching);
+    if (!hasStopped) return <Skeleton count={1} />;
+    return (
+      <Notice
+        message={t('errorState.nextPage')}
+        action={{ label: t('actions.retry'), onPress: loadNextPage }}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={query.items}
+      keyExtractor={(item) => item.id}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty
+      }
+      ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // Anchoring would keep a row that moves to the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md },
+});

@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Switches between two to four views. Each segment's role is `tab`. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="caption"
+                weight="medium"
+                align="center"
+                color={isSelected ? 'primary' : 'textSecondary'}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  target: { flexGrow: 1, minWidth: '25%', minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.control - spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.surfaceVariant,
+  },
+  selected: {
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, spacing } from '@/shared/theme';
+
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { BottomPaddingContext, ScrollBody, type ScreenBodyProps } from './screen-body';
+import { ScreenFrame } from './screen-frame';
+import { Text } from './text';
+
+/** Goes back, or to the start when a link opened the app on this screen. */
+export function navigateBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface StackScreenProps extends ScreenBodyProps {
+  /** Without a title and with `onBack={null}`, the screen has no header. */
+  title?: string;
+  subtitle?: string;
+  /** Replaces the back button's action. `null` removes the button. */
+  onBack?: (() => void) | null;
+  /** Shown at the end of the header, such as an `ActionMenu` or `StatusChip`. */
+  right?: ReactNode;
+  /** The main actions. They stay visible, above the keyboard when it is open. */
+  footer?: ReactNode;
+}
+
+/** The shell of every screen that is not a tab. */
+export function StackScreen({
+  title,
+  subtitle,
+  onBack = navigateBack,
+  right,
+  footer,
+  body,
+  onRefresh,
+  children,
+}: StackScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const footerBar = footer ? (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <ScreenFrame>
+      {(title !== undefined || onBack) && (
+        <Row gap="sm" style={styles.header}>
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              variant="square"
+              label={t('actions.back')}
+              onPress={onBack}
+            />
+          )}
+          <Column fill gap="none">
+            {title ? (
+              <Text role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+            ) : null}
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {right}
+        </Row>
+      )}
+      <BottomPaddingContext value={footer ? spacing.lg : insets.bottom + spacing.xxl}>
+        {body === 'list' ? (
+          // The keyboard covers the bottom inset, which the footer already leaves free.
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.fill}
+          >
+            <View style={styles.fill}>{children}</View>
+            {footerBar}
+          </KeyboardAvoidingView>
+        ) : (
+          <>
+            <ScrollBody onRefresh={onRefresh} footerHeight={footer ? footerHeight : 0}>
+              {children}
+            </ScrollBody>
+            <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>
+          </>
+        )}
+      </BottomPaddingContext>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: 13, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+}));

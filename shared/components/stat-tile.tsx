@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useWindowDimensions } from 'react-native';
+
+import { spacing, type Tone } from '@/shared/theme';
+
+import { Card } from './card';
+import { IconTile } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+
+const MIN_TILE_WIDTH = 140;
+
+interface StatTileProps {
+  icon: LucideIcon;
+  value: string | number;
+  label: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** One figure with its label. In a `<Row wrap align="stretch">`, tiles stack at a large font scale. */
+export function StatTile({ icon, value, label, tone, onPress }: StatTileProps) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card
+      accessible
+      onPress={onPress}
+      style={{
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: MIN_TILE_WIDTH * fontScale,
+        flexDirection: 'row',
+        alignItems: 'center',
+        padding: spacing.md,
+      }}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <Column fill gap="none">
+        <Text variant="cardTitle">{value}</Text>
+        <Text variant="label" weight="regular" color="textSecondary">
+          {label}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

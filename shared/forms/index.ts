@@ -1,0 +1,6 @@
+export { applyServerFieldErrors } from './server-field-errors';
+export {
+  countCodePoints,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+} from './text-schemas';

@@ -1,0 +1,33 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getProblem, isUnreachableError } from '@/shared/api';
+
+export function createProblemMessages(t: TFunction<'problems'>) {
+  /** The sentence for a problem code, such as an app's `blockedReason`. */
+  function getCodeMessage(code: string): string {
+    return t(code, { defaultValue: t('unknown') });
+  }
+
+  /** The sentence for a field error code, from the server or from a form's schema. */
+  function getFieldMessage(field: string, code: string): string {
+    return t([`${field}.${code}`, `field.${code}`, code], { defaultValue: t('field.invalid') });
+  }
+
+  /** The sentence for anything that a request can throw. */
+  function getErrorMessage(error: unknown): string {
+    const problem = getProblem(error);
+    const fieldError = problem?.errors?.[0];
+    if (fieldError) return getFieldMessage(fieldError.field, fieldError.code);
+    if (problem) return getCodeMessage(problem.code);
+    return isUnreachableError(error) ? t('unreachable') : t('unknown');
+  }
+
+  return { getCodeMessage, getFieldMessage, getErrorMessage };
+}
+
+export function useProblemMessages() {
+  const { t } = useTranslation('problems');
+  return useMemo(() => createProblemMessages(t), [t]);
+}
