@@ -4,8 +4,10 @@ import { useProblemMessages } from '@/shared/i18n';
 
 import { TextField, type TextFieldProps } from './text-field';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

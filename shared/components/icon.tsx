@@ -1,14 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import {
-  radius,
-  sizes,
-  toneColors,
-  useTheme,
-  type ColorName,
-  type Tone,
-} from '@/shared/theme';
+import { radius, sizes, toneColors, useTheme, type ColorName, type Tone } from '@/shared/theme';
 
 interface IconProps {
   icon: LucideIcon;

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline, useQueuedItems } from '@/shared/runtime';
+import { useIsOffline, useQueueItems } from '@/shared/runtime';
 import { createThemedStyles, sizes, spacing } from '@/shared/theme';
 
 import { Icon } from './icon';
@@ -16,7 +16,7 @@ export function OfflineBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const items = useQueuedItems();
+  const items = useQueueItems();
   const refusedCount = items.filter((item) => item.refusal).length;
   const pendingCount = items.length - refusedCount;
 

@@ -17,7 +17,7 @@ interface PagedQueryStatus<Item> extends QueryStatus {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
+  loadMore: () => void;
 }
 
 interface PagedListProps<Item> {
@@ -55,10 +55,6 @@ export function PagedList<Item extends { id: string }>({
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   function renderFooter() {
     if (!query.hasNextPage) return query.data === undefined ? null : footer;
     const hasStopped = query.isPaused || (query.isFetchNextPageError && !query.isFetching);
@@ -66,7 +62,7 @@ export function PagedList<Item extends { id: string }>({
     return (
       <Notice
         message={t('errorState.nextPage')}
-        action={{ label: t('actions.retry'), onPress: loadNextPage }}
+        action={{ label: t('actions.retry'), onPress: query.loadMore }}
       />
     );
   }
@@ -83,7 +79,7 @@ export function PagedList<Item extends { id: string }>({
         query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty
       }
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
-      onEndReached={loadNextPage}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // Anchoring would keep a row that moves to the top out of view.

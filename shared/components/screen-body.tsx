@@ -42,16 +42,16 @@ export interface ScreenBodyProps extends PropsWithChildren {
 }
 
 interface ScrollBodyProps extends Omit<ScreenBodyProps, 'body'> {
-  footerHeight?: number;
+  keyboardClearance?: number;
 }
 
 /** Scrolls its children, and keeps the focused field and its error above keyboard and footer. */
-export function ScrollBody({ onRefresh, footerHeight = 0, children }: ScrollBodyProps) {
+export function ScrollBody({ onRefresh, keyboardClearance = 0, children }: ScrollBodyProps) {
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={footerHeight + 2 * spacing.xxxl}
+      bottomOffset={keyboardClearance + 2 * spacing.xxxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentStyle]}

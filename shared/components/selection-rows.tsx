@@ -162,7 +162,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   activeTrack: { alignItems: 'flex-end', paddingHorizontal: 2 },
-  thumb: { width: 16, height: 16, borderRadius: radius.full, backgroundColor: colors.outlineStrong },
+  thumb: {
+    width: 16,
+    height: 16,
+    borderRadius: radius.full,
+    backgroundColor: colors.outlineStrong,
+  },
   activeThumb: {
     width: 22,
     height: 22,

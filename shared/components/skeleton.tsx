@@ -24,7 +24,9 @@ interface SkeletonBlockProps {
 export function SkeletonBlock({ width = '100%', height = 12 }: SkeletonBlockProps) {
   const { colors } = useTheme();
   return (
-    <View style={{ width, height, borderRadius: radius.control, backgroundColor: colors.outline }} />
+    <View
+      style={{ width, height, borderRadius: radius.control, backgroundColor: colors.outline }}
+    />
   );
 }
 

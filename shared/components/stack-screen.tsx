@@ -30,6 +30,8 @@ interface StackScreenProps extends ScreenBodyProps {
   right?: ReactNode;
   /** The main actions. They stay visible, above the keyboard when it is open. */
   footer?: ReactNode;
+  /** Without a footer: the height below the focused field that must also clear the keyboard. */
+  keyboardClearance?: number;
 }
 
 /** The shell of every screen that is not a tab. */
@@ -39,6 +41,7 @@ export function StackScreen({
   onBack = navigateBack,
   right,
   footer,
+  keyboardClearance,
   body,
   onRefresh,
   children,
@@ -97,7 +100,10 @@ export function StackScreen({
           </KeyboardAvoidingView>
         ) : (
           <>
-            <ScrollBody onRefresh={onRefresh} footerHeight={footer ? footerHeight : 0}>
+            <ScrollBody
+              onRefresh={onRefresh}
+              keyboardClearance={footer ? footerHeight : keyboardClearance}
+            >
               {children}
             </ScrollBody>
             <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getProblem, isUnreachableError } from '@/shared/api';
+import { getProblem, isUnreachableError, type Problem } from '@/shared/api';
 
 export function createProblemMessages(t: TFunction<'problems'>) {
   /** The sentence for a problem code, such as an app's `blockedReason`. */
@@ -15,16 +15,21 @@ export function createProblemMessages(t: TFunction<'problems'>) {
     return t([`${field}.${code}`, `field.${code}`, code], { defaultValue: t('field.invalid') });
   }
 
+  /** The sentence for a problem's first field error, or else for its code. */
+  function getProblemMessage(problem: Pick<Problem, 'code' | 'errors'>): string {
+    const fieldError = problem.errors?.[0];
+    if (fieldError) return getFieldMessage(fieldError.field, fieldError.code);
+    return getCodeMessage(problem.code);
+  }
+
   /** The sentence for anything that a request can throw. */
   function getErrorMessage(error: unknown): string {
     const problem = getProblem(error);
-    const fieldError = problem?.errors?.[0];
-    if (fieldError) return getFieldMessage(fieldError.field, fieldError.code);
-    if (problem) return getCodeMessage(problem.code);
+    if (problem) return getProblemMessage(problem);
     return isUnreachableError(error) ? t('unreachable') : t('unknown');
   }
 
-  return { getCodeMessage, getFieldMessage, getErrorMessage };
+  return { getCodeMessage, getFieldMessage, getProblemMessage, getErrorMessage };
 }
 
 export function useProblemMessages() {

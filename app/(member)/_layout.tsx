@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+
+import { useDeviceSync } from '@/features/auth';
+
+/** A link into any screen has the tabs below it, so that Back stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Mounted while a member is signed in, so hooks that run beside every screen are called here. */
+export default function MemberLayout() {
+  useDeviceSync();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

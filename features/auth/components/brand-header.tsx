@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, REQUIRED_TESTER_COUNT, TesterProgressRing, Text } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+
+/** Below this window height, a smaller logo keeps the form in view. */
+const COMPACT_WINDOW_HEIGHT = 720;
+
+export function BrandHeader() {
+  const { t } = useTranslation(['auth', 'common']);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return (
+    <Column align="center" justify="center" gap="sm" style={styles.header}>
+      <TesterProgressRing
+        testerCount={REQUIRED_TESTER_COUNT - 1}
+        size={isCompact ? 80 : 132}
+        decorative
+      >
+        <Text variant={isCompact ? 'title' : 'display'} color="primary" allowFontScaling={false}>
+          {REQUIRED_TESTER_COUNT}
+        </Text>
+      </TesterProgressRing>
+      <Text variant="caption" weight="semibold" color="primary" style={styles.wordmark}>
+        {t('common:appName')}
+      </Text>
+      <Text role="heading" variant="title" align="center">
+        {t('signIn.tagline')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t('signIn.pitch')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexGrow: 1, paddingTop: spacing.lg },
+  wordmark: { marginTop: spacing.md, letterSpacing: 3, textTransform: 'uppercase' },
+});

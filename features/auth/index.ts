@@ -1,0 +1,17 @@
+export { ProfileFields } from './components/profile-fields';
+export { SignOutButton } from './components/sign-out-button';
+export { StartTabRedirect } from './components/start-tab-redirect';
+export { START_ROUTES, useAccountState } from './hooks/use-account-state';
+export { useDeviceSync } from './hooks/use-device-sync';
+export { useEnsureConsent } from './hooks/use-ensure-consent';
+export { useOpenLegalPage } from './hooks/use-open-legal-page';
+export { useUpdateMe } from './queries';
+export { profileSchema } from './schemas';
+export { AccountLoadingScreen } from './screens/account-loading-screen';
+export { CodeScreen } from './screens/code-screen';
+export { ConsentScreen } from './screens/consent-screen';
+export { CrashScreen } from './screens/crash-screen';
+export { NotFoundScreen } from './screens/not-found-screen';
+export { ProfileSetupScreen } from './screens/profile-setup-screen';
+export { SignInScreen } from './screens/sign-in-screen';
+export { SuspendedScreen } from './screens/suspended-screen';

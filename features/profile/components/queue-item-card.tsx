@@ -1,0 +1,116 @@
+import { useMutation } from '@tanstack/react-query';
+import Bug from 'lucide-react-native/icons/bug';
+import Copy from 'lucide-react-native/icons/copy';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  IconTile,
+  Notice,
+  Row,
+  StatusChip,
+  Text,
+  useCopyText,
+  useShowError,
+} from '@/shared/components';
+import { useFormatters, useProblemMessages } from '@/shared/i18n';
+import type { QueueItem } from '@/shared/offline-queue';
+import { useOfflineQueue } from '@/shared/runtime';
+
+const kindIcons = { session: Play, installCheck: PackageSearch, bugReport: Bug };
+
+function getCreationTime(item: QueueItem): string {
+  switch (item.kind) {
+    case 'session':
+      return item.body.openedAt;
+    case 'installCheck':
+      return item.body.checkedAt;
+    case 'bugReport':
+      return item.body.createdAt;
+  }
+}
+
+export function QueueItemCard({ item }: { item: QueueItem }) {
+  const { t } = useTranslation('profile');
+  const { formatDateTime } = useFormatters();
+  return (
+    <Card tone={item.refusal ? 'error' : undefined}>
+      <Row>
+        <IconTile icon={kindIcons[item.kind]} />
+        <Column fill gap="none">
+          <Text variant="cardTitle">{'appName' in item ? item.appName : t('queue.allApps')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`queue.kinds.${item.kind}`, { time: formatDateTime(getCreationTime(item)) })}
+          </Text>
+        </Column>
+        {item.refusal ? (
+          <StatusChip tone="error" label={t('queue.refused')} />
+        ) : (
+          <StatusChip tone="warning" label={t('queue.pending')} />
+        )}
+      </Row>
+      {item.kind === 'bugReport' && <Text weight="medium">{item.body.title}</Text>}
+      {item.refusal && <RefusalPanel item={item} refusal={item.refusal} />}
+    </Card>
+  );
+}
+
+function RefusalPanel({
+  item,
+  refusal,
+}: {
+  item: QueueItem;
+  refusal: NonNullable<QueueItem['refusal']>;
+}) {
+  const { t } = useTranslation(['profile', 'common']);
+  const { getProblemMessage } = useProblemMessages();
+  const queue = useOfflineQueue();
+  const copyText = useCopyText();
+  const showError = useShowError();
+  const retry = useMutation({ mutationFn: () => queue.retry(item.id), onError: showError });
+  const discard = useMutation({ mutationFn: () => queue.discard(item.id), onError: showError });
+
+  async function requestDiscard() {
+    const isConfirmed = await confirm({
+      title: t('queue.discardTitle'),
+      message: t(`queue.discardMessages.${item.kind}`),
+      confirmLabel: t('queue.confirmDiscard'),
+      destructive: true,
+    });
+    if (isConfirmed) discard.mutate();
+  }
+
+  return (
+    <>
+      <Notice tone="error" message={getProblemMessage(refusal)} />
+      <Row>
+        <Button
+          fill
+          variant="secondary"
+          label={t('queue.discard')}
+          loading={discard.isPending}
+          onPress={requestDiscard}
+        />
+        <Button
+          fill
+          label={t('common:actions.retry')}
+          loading={retry.isPending}
+          onPress={() => retry.mutate()}
+        />
+      </Row>
+      {item.kind === 'bugReport' && (
+        <Button
+          variant="text"
+          icon={Copy}
+          label={t('queue.copyReport')}
+          onPress={() => copyText(`${item.body.title}\n\n${item.body.steps}`)}
+        />
+      )}
+    </>
+  );
+}
