@@ -10,8 +10,10 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
 
 	"dozen/server/internal/account"
 	"dozen/server/internal/credit"
@@ -33,8 +35,16 @@ type Services struct {
 	Images   imagestore.Store
 }
 
+// Options configure the client.
+type Options struct {
+	Logger  *slog.Logger
+	Metrics prometheus.Registerer
+	// ShutdownTimeout is how long running jobs get to finish after the client's context is cancelled.
+	ShutdownTimeout time.Duration
+}
+
 // NewClient returns a River client that works and schedules every job.
-func NewClient(pool *pgxpool.Pool, logger *slog.Logger, services Services) (*river.Client[pgx.Tx], error) {
+func NewClient(pool *pgxpool.Pool, services Services, options Options) (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
 		return services.Account.DeleteExpiredRows(ctx)
@@ -46,9 +56,11 @@ func NewClient(pool *pgxpool.Pool, logger *slog.Logger, services Services) (*riv
 	river.AddWorker(workers, &refundWorker{credits: services.Credit})
 
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Logger:  logger,
-		Workers: workers,
-		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Logger:          options.Logger,
+		Middleware:      []rivertype.Middleware{observeJobs(options.Metrics)},
+		SoftStopTimeout: options.ShutdownTimeout,
+		Workers:         workers,
+		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
 		PeriodicJobs: []*river.PeriodicJob{
 			newPeriodicJob(cleanupInterval, cleanupArgs{}),
 			newPeriodicJob(refundInterval, refundArgs{}),
