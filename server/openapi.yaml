@@ -1618,6 +1618,10 @@ components:
       description: What leaving does now. `completion` means that the commitment is met.
       type: string
       enum: [penalty, free, completion]
+    ReinstatementRefusal:
+      description: Why a Session that arrived after the drop did not reinstate the assignment.
+      type: string
+      enum: [not_dropped_for_inactivity, drop_not_prevented, already_reinstated, test_unavailable]
     Flag:
       type: object
       required: [id, assignmentId, reason, resolved, dropAt, createdAt]
@@ -1731,6 +1735,11 @@ components:
           $ref: '#/components/schemas/DropReason'
         isPenalized:
           type: boolean
+        penaltyCredits:
+          type: integer
+          description: What the penalty took. Set when `isPenalized`.
+        reinstatementRefusal:
+          $ref: '#/components/schemas/ReinstatementRefusal'
         endedAt:
           type: string
           format: date-time

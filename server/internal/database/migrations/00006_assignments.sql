@@ -5,6 +5,9 @@ CREATE TYPE drop_reason AS ENUM (
     'uninstalled', 'inactive', 'opt_in_deadline', 'left', 'app_archived', 'tester_suspended',
     'member_deleted'
 );
+CREATE TYPE reinstatement_refusal AS ENUM (
+    'not_dropped_for_inactivity', 'drop_not_prevented', 'already_reinstated', 'test_unavailable'
+);
 
 CREATE TABLE assignments (
     id uuid PRIMARY KEY,
@@ -16,17 +19,39 @@ CREATE TABLE assignments (
     round integer NOT NULL,
     state assignment_state NOT NULL,
     opted_in_at timestamptz,
+    opt_in_deadline_at timestamptz NOT NULL,
+    is_opt_in_reminder_sent boolean NOT NULL DEFAULT false,
+    -- Null until activation.
     joined_at timestamptz,
+    -- Of an external tester who rejoined. It becomes joined_at at activation.
+    previous_joined_at timestamptz,
+    -- The latest Session that found the app installed, counted or not.
     last_session_at timestamptz,
-    -- The days of this assignment's counted Sessions, ascending, so that lists need no join.
+    -- The days on which a Session of this tester and app counted, ascending, so that lists need no join.
     counted_days date[] NOT NULL DEFAULT '{}',
+    -- The phone that logged the last counted Session. Its row is gone after a sign-out.
+    last_auth_session_id uuid,
+    -- The latest of: activation, a dismissal, a moderator's reinstatement, the end of the owner's suspension.
+    missed_days_reset_at timestamptz,
+    was_found_missing boolean NOT NULL DEFAULT false,
     installer_package_name text,
     version_code bigint,
+    -- Stays set after the pause, because an assignment is paused only once.
     paused_until timestamptz,
-    -- The earliest of this assignment's deadlines. Null when it has none.
+    -- The session_failed reports that were not upheld as invalid, and the time of the latest.
+    start_failure_count integer NOT NULL DEFAULT 0,
+    start_failure_reported_at timestamptz,
+    is_start_failure_confirmed boolean NOT NULL DEFAULT false,
+    -- From this app in this round: the most that a penalty takes.
+    earned_credits integer NOT NULL DEFAULT 0,
+    -- The earliest of this assignment's deadlines, or earlier. Null when it has none.
     next_deadline_at timestamptz,
     drop_reason drop_reason,
     is_penalized boolean NOT NULL DEFAULT false,
+    -- What the penalty took, which the balance limited.
+    penalty_credits integer NOT NULL DEFAULT 0,
+    was_reinstated_by_session boolean NOT NULL DEFAULT false,
+    reinstatement_refusal reinstatement_refusal,
     ended_at timestamptz,
     created_at timestamptz NOT NULL,
     CHECK ((state = 'dropped') = (drop_reason IS NOT NULL)),
@@ -35,7 +60,7 @@ CREATE TABLE assignments (
 
 CREATE UNIQUE INDEX assignments_open_idx ON assignments (app_id, tester_id) WHERE ended_at IS NULL;
 CREATE INDEX assignments_tester_idx ON assignments (tester_id, (ended_at IS NULL), created_at, id);
-CREATE INDEX assignments_app_idx ON assignments (app_id, created_at, id);
+CREATE INDEX assignments_app_idx ON assignments (app_id, (ended_at IS NULL), created_at, id);
 CREATE INDEX assignments_handshake_idx ON assignments (handshake_id) WHERE handshake_id IS NOT NULL;
 CREATE INDEX assignments_deadline_idx ON assignments (next_deadline_at)
     WHERE next_deadline_at IS NOT NULL;
@@ -46,6 +71,8 @@ CREATE TABLE sessions (
     id uuid NOT NULL,
     assignment_id uuid NOT NULL REFERENCES assignments,
     app_id uuid NOT NULL,
+    auth_session_id uuid NOT NULL,
+    time_zone text NOT NULL,
     day date NOT NULL,
     installed boolean NOT NULL,
     counted boolean NOT NULL,
@@ -64,13 +91,74 @@ CREATE TABLE flags (
     id uuid PRIMARY KEY,
     assignment_id uuid NOT NULL REFERENCES assignments,
     reason flag_reason NOT NULL,
+    -- Also set when the assignment ends, so an unresolved flag means the state 'flagged'.
     resolved boolean NOT NULL DEFAULT false,
+    -- When the phone found the app missing, which precedes created_at if it was offline.
+    detected_at timestamptz NOT NULL,
+    drop_at timestamptz NOT NULL,
     created_at timestamptz NOT NULL
 );
 
 CREATE UNIQUE INDEX flags_unresolved_idx ON flags (assignment_id) WHERE NOT resolved;
 CREATE INDEX flags_assignment_idx ON flags (assignment_id, created_at);
 
+-- An assignment with everything else that its rules and its API representation read.
+CREATE VIEW assignment_details AS
+SELECT
+    assignments.*,
+    apps.name AS app_name,
+    apps.package_id AS app_package_id,
+    apps.icon_key AS app_icon_key,
+    apps.price AS app_price,
+    apps.access_notes AS app_access_notes,
+    apps.status AS app_status,
+    apps.round AS app_round,
+    apps.test_start_at AS app_test_start_at,
+    apps.is_owner_suspended,
+    apps.owner_id,
+    owners.display_name AS owner_display_name,
+    owners.rank AS owner_rank,
+    owners.completed_test_count AS owner_completed_test_count,
+    owners.ended_test_count AS owner_ended_test_count,
+    testers.display_name AS tester_display_name,
+    testers.rank AS tester_rank,
+    testers.completed_test_count AS tester_completed_test_count,
+    testers.ended_test_count AS tester_ended_test_count,
+    members.time_zone AS tester_time_zone,
+    flags.id AS flag_id,
+    flags.reason AS flag_reason,
+    flags.detected_at AS flag_detected_at,
+    flags.drop_at AS flag_drop_at,
+    flags.created_at AS flag_created_at,
+    -- Whether the owner or the app has released the tester from the commitment.
+    (assignments.ended_at IS NULL AND (
+        apps.is_owner_suspended
+        OR EXISTS (
+            SELECT FROM assignments AS partner
+            WHERE partner.handshake_id = assignments.handshake_id AND partner.id <> assignments.id
+                AND (partner.is_penalized OR partner.drop_reason = 'opt_in_deadline')
+        )
+        OR EXISTS (SELECT FROM blocks WHERE blocker_id = apps.owner_id AND blocked_id = assignments.tester_id)
+        OR assignments.start_failure_count > 0 AND (assignments.is_start_failure_confirmed OR EXISTS (
+            SELECT FROM assignments AS other
+            WHERE other.app_id = assignments.app_id AND other.round = assignments.round
+                AND other.tester_id <> assignments.tester_id AND other.start_failure_count > 0
+        ))
+    ))::boolean AS is_leaving_free
+FROM assignments
+JOIN apps ON apps.id = assignments.app_id
+JOIN members ON members.id = assignments.tester_id
+JOIN member_summaries AS owners ON owners.id = apps.owner_id
+JOIN member_summaries AS testers ON testers.id = assignments.tester_id
+LEFT JOIN flags ON flags.assignment_id = assignments.id AND NOT flags.resolved;
+
+-- One row, from which an outage is detected.
+CREATE TABLE deadline_runs (
+    is_latest boolean PRIMARY KEY DEFAULT true CHECK (is_latest),
+    started_at timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE flags, sessions, assignments;
-DROP TYPE flag_reason, drop_reason, assignment_origin, assignment_state;
+DROP VIEW assignment_details;
+DROP TABLE deadline_runs, flags, sessions, assignments;
+DROP TYPE flag_reason, reinstatement_refusal, drop_reason, assignment_origin, assignment_state;

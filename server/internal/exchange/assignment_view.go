@@ -1,0 +1,214 @@
+package exchange
+
+import (
+	"cmp"
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/pagination"
+)
+
+// DayState is one segment of an assignment's progress bar.
+type DayState string
+
+// The values of DayState.
+const (
+	DayStateCounted DayState = "counted"
+	DayStateMissed  DayState = "missed"
+	DayStateToday   DayState = "today"
+	DayStateFuture  DayState = "future"
+)
+
+// AssignmentScope limits a list of assignments. Its zero value selects all.
+type AssignmentScope string
+
+// The values of AssignmentScope.
+const (
+	AssignmentScopeOpen  AssignmentScope = "open"
+	AssignmentScopeEnded AssignmentScope = "ended"
+)
+
+// AssignmentView is an assignment as one member sees it at one time. A nil
+// field does not apply to the state or is not for that member.
+type AssignmentView struct {
+	Row                 db.AssignmentDetail
+	DayNumber           int
+	Days                []DayState
+	MissedDays          int
+	IsTodayCounted      bool
+	TodayEndsAt         time.Time
+	OptInDeadlineAt     *time.Time
+	InactiveFlagAt      *time.Time
+	IsPaused            bool
+	PausedUntil         *time.Time
+	IsInstalledFromPlay *bool
+	AccessNotes         *string
+	LeaveOutcome        *LeaveOutcome
+}
+
+// NewAssignmentViews converts rows of the SQL view assignment_details. The
+// caller has checked that viewerID may see them.
+func NewAssignmentViews(rows []db.AssignmentDetail, viewerID uuid.UUID, now time.Time) ([]AssignmentView, error) {
+	views := make([]AssignmentView, len(rows))
+	for index, row := range rows {
+		assignment, err := parseAssignment(row)
+		if err != nil {
+			return nil, err
+		}
+		views[index] = assignment.getView(viewerID, now)
+	}
+	return views, nil
+}
+
+// LoadAssignmentViews loads the assignments with the given ids in one
+// statement, in id order. The caller has checked that viewerID may see them.
+func LoadAssignmentViews(
+	ctx context.Context, queries *db.Queries, now time.Time, viewerID uuid.UUID, ids []uuid.UUID,
+) ([]AssignmentView, error) {
+	rows, err := queries.ListAssignmentDetails(ctx, ids)
+	if err != nil {
+		return nil, err
+	}
+	return NewAssignmentViews(rows, viewerID, now)
+}
+
+// LoadAssignmentView returns NotFound unless viewerID is the tester or the app's owner.
+func LoadAssignmentView(
+	ctx context.Context, queries *db.Queries, now time.Time, viewerID, id uuid.UUID,
+) (AssignmentView, error) {
+	views, err := LoadAssignmentViews(ctx, queries, now, viewerID, []uuid.UUID{id})
+	if err != nil {
+		return AssignmentView{}, err
+	}
+	if len(views) == 0 || (views[0].Row.TesterID != viewerID && views[0].Row.OwnerID != viewerID) {
+		return AssignmentView{}, apperror.NotFound()
+	}
+	return views[0], nil
+}
+
+// GetAssignment returns NotFound unless viewerID is the tester or the app's owner.
+func (s *Service) GetAssignment(ctx context.Context, viewerID, id uuid.UUID) (AssignmentView, error) {
+	return LoadAssignmentView(ctx, s.queries, s.clock.Now(), viewerID, id)
+}
+
+// ListAssignments returns a tester's assignments: open ones first, then newest first.
+func (s *Service) ListAssignments(
+	ctx context.Context, testerID uuid.UUID, scope AssignmentScope, request pagination.Request,
+) (pagination.Page[AssignmentView], error) {
+	return s.listAssignmentPage(testerID, scope, request, func(after assignmentKey) ([]db.AssignmentDetail, error) {
+		return s.queries.ListTesterAssignmentPage(ctx, db.ListTesterAssignmentPageParams{
+			TesterID: testerID, IsOpen: after.IsOpen, CreatedAt: after.Time, ID: after.ID,
+			IsOpenOnly: scope == AssignmentScopeOpen, RowLimit: request.FetchLimit(),
+		})
+	})
+}
+
+// ListAppAssignments returns an app's assignments in the order of
+// ListAssignments, or NotFound unless ownerID owns the app.
+func (s *Service) ListAppAssignments(
+	ctx context.Context, ownerID, appID uuid.UUID, scope AssignmentScope, request pagination.Request,
+) (pagination.Page[AssignmentView], error) {
+	return s.listAssignmentPage(ownerID, scope, request, func(after assignmentKey) ([]db.AssignmentDetail, error) {
+		app, err := s.queries.GetApp(ctx, appID)
+		if err != nil {
+			return nil, database.NotFoundIfNoRows(err)
+		}
+		if app.OwnerID != ownerID {
+			return nil, apperror.NotFound()
+		}
+		return s.queries.ListAppAssignmentPage(ctx, db.ListAppAssignmentPageParams{
+			AppID: appID, IsOpen: after.IsOpen, CreatedAt: after.Time, ID: after.ID,
+			IsOpenOnly: scope == AssignmentScopeOpen, RowLimit: request.FetchLimit(),
+		})
+	})
+}
+
+// assignmentKey is the descending sort key of a list of assignments.
+type assignmentKey struct {
+	pagination.TimeKey
+
+	IsOpen bool `json:"isOpen"`
+}
+
+func (s *Service) listAssignmentPage(
+	viewerID uuid.UUID, scope AssignmentScope, request pagination.Request,
+	listRows func(after assignmentKey) ([]db.AssignmentDetail, error),
+) (pagination.Page[AssignmentView], error) {
+	var empty pagination.Page[AssignmentView]
+	firstKey := assignmentKey{TimeKey: pagination.NewestFirst(), IsOpen: scope != AssignmentScopeEnded}
+	after, err := pagination.DecodeCursor(request, firstKey)
+	if err != nil {
+		return empty, err
+	}
+	rows, err := listRows(after)
+	if err != nil {
+		return empty, err
+	}
+	views, err := NewAssignmentViews(rows, viewerID, s.clock.Now())
+	if err != nil {
+		return empty, err
+	}
+	return pagination.NewPage(request, views, func(view AssignmentView) assignmentKey {
+		return assignmentKey{
+			TimeKey: pagination.TimeKey{Time: view.Row.CreatedAt, ID: view.Row.ID},
+			IsOpen:  view.Row.EndedAt == nil,
+		}
+	})
+}
+
+func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {
+	today := getCalendarDay(now, a.location)
+	view := AssignmentView{
+		Row:             a.AssignmentDetail,
+		DayNumber:       GetDayNumber(a.JoinedAt, *cmp.Or(a.EndedAt, &now)),
+		Days:            a.listDayStates(now),
+		MissedDays:      a.countMissedDays(now),
+		IsTodayCounted:  a.isDayCounted(today),
+		TodayEndsAt:     getDayStart(addDays(today, 1), a.location),
+		OptInDeadlineAt: a.getOptInExpiryTime(),
+		InactiveFlagAt:  a.getInactiveFlagTime(),
+		IsPaused:        a.IsOpen() && (a.IsOwnerSuspended || a.isPausedByReport(now)),
+	}
+	if view.IsPaused && !a.IsOwnerSuspended {
+		view.PausedUntil = a.PausedUntil
+	}
+	if a.InstallerPackageName != nil {
+		view.IsInstalledFromPlay = new(!a.hasNonPlayInstaller())
+	}
+	if a.IsOpen() && viewerID == a.TesterID {
+		view.LeaveOutcome = new(a.getLeaveOutcome(now))
+		view.AccessNotes = database.NullIfZero(a.AppAccessNotes)
+	}
+	return view
+}
+
+// listDayStates covers the tester's first TestDayCount calendar days, and after those the last.
+func (a *Assignment) listDayStates(now time.Time) []DayState {
+	states := slices.Repeat([]DayState{DayStateFuture}, TestDayCount)
+	if a.JoinedAt == nil {
+		return states
+	}
+	lastDay := a.getLastDay(now)
+	if !a.IsOpen() && !a.isDayCounted(lastDay) {
+		// The day on which it ended was cut short, so it is neither missed nor due.
+		lastDay = addDays(lastDay, -1)
+	}
+	firstDay := getLaterTime(getCalendarDay(*a.JoinedAt, a.location), addDays(lastDay, 1-TestDayCount))
+	for index := range states {
+		switch day := addDays(firstDay, index); {
+		case a.isDayCounted(day):
+			states[index] = DayStateCounted
+		case day.Equal(lastDay) && a.IsOpen():
+			states[index] = DayStateToday
+		case !day.After(lastDay):
+			states[index] = DayStateMissed
+		}
+	}
+	return states
+}

@@ -1,0 +1,131 @@
+package exchange
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+)
+
+// Every transaction locks members, then apps, then assignments, each in id
+// order, so that transactions wait for each other instead of deadlocking.
+
+// LockSet names the rows to lock.
+type LockSet struct {
+	MemberIDs []uuid.UUID
+	AppIDs    []uuid.UUID
+}
+
+// Locked holds the current values of locked rows, by id. An unknown id has no entry.
+type Locked struct {
+	Members map[uuid.UUID]db.Member
+	Apps    map[uuid.UUID]db.App
+}
+
+// Lock locks members and then apps until tx ends. Assignments are locked with
+// LockAssignment or LockAssignments.
+func Lock(ctx context.Context, tx *database.Tx, set LockSet) (Locked, error) {
+	locked := Locked{Members: map[uuid.UUID]db.Member{}, Apps: map[uuid.UUID]db.App{}}
+	members, err := tx.LockMembers(ctx, set.MemberIDs)
+	if err != nil {
+		return locked, fmt.Errorf("lock members: %w", err)
+	}
+	for _, member := range members {
+		locked.Members[member.ID] = member
+	}
+	apps, err := tx.LockApps(ctx, set.AppIDs)
+	if err != nil {
+		return locked, fmt.Errorf("lock apps: %w", err)
+	}
+	for _, app := range apps {
+		locked.Apps[app.ID] = app
+	}
+	return locked, nil
+}
+
+// LockAssignments locks the testers, the apps and then the assignments with the
+// given ids, and loads the assignments. Unknown ids are skipped.
+func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*Assignment, error) {
+	if err := tx.LockAssignments(ctx, ids); err != nil {
+		return nil, fmt.Errorf("lock assignments: %w", err)
+	}
+	return loadAssignments(ctx, tx.Queries, ids)
+}
+
+// LockAssignment is LockAssignments for one id. It returns NotFound if id is unknown.
+func LockAssignment(ctx context.Context, tx *database.Tx, id uuid.UUID) (*Assignment, error) {
+	assignments, err := LockAssignments(ctx, tx, []uuid.UUID{id})
+	if err != nil {
+		return nil, err
+	}
+	if len(assignments) == 0 {
+		return nil, apperror.NotFound()
+	}
+	return assignments[0], nil
+}
+
+// LockAppWithTesters locks an app together with its open assignments and their
+// testers, for a change that ends them. It returns NotFound if appID is unknown.
+func LockAppWithTesters(ctx context.Context, tx *database.Tx, appID uuid.UUID) (db.App, error) {
+	ids, err := tx.ListOpenAppAssignmentIDs(ctx, appID)
+	if err != nil {
+		return db.App{}, err
+	}
+	if err := tx.LockAssignments(ctx, ids); err != nil {
+		return db.App{}, fmt.Errorf("lock assignments: %w", err)
+	}
+	apps, err := tx.LockApps(ctx, []uuid.UUID{appID})
+	if err != nil {
+		return db.App{}, fmt.Errorf("lock app: %w", err)
+	}
+	if len(apps) == 0 {
+		return db.App{}, apperror.NotFound()
+	}
+	return apps[0], nil
+}
+
+// lockOwnAssignment is LockAssignment that also returns NotFound for another tester's assignment.
+func lockOwnAssignment(ctx context.Context, tx *database.Tx, testerID, id uuid.UUID) (*Assignment, error) {
+	assignment, err := LockAssignment(ctx, tx, id)
+	if err == nil && assignment.TesterID != testerID {
+		return nil, apperror.NotFound()
+	}
+	return assignment, err
+}
+
+// updateAssignments locks the assignments with the given ids and calls update
+// for each. It stops at the first error.
+func updateAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID, update func(*Assignment) error) error {
+	assignments, err := LockAssignments(ctx, tx, ids)
+	if err != nil {
+		return err
+	}
+	return updateEach(assignments, update)
+}
+
+// updateOpenAppAssignments calls update for each open assignment of an app that
+// the caller has locked. It locks no testers, so update must not change them.
+func updateOpenAppAssignments(ctx context.Context, tx *database.Tx, appID uuid.UUID, update func(*Assignment) error) error {
+	ids, err := tx.LockOpenAppAssignments(ctx, appID)
+	if err != nil {
+		return fmt.Errorf("lock the assignments of app %s: %w", appID, err)
+	}
+	assignments, err := loadAssignments(ctx, tx.Queries, ids)
+	if err != nil {
+		return err
+	}
+	return updateEach(assignments, update)
+}
+
+func updateEach(assignments []*Assignment, update func(*Assignment) error) error {
+	for _, assignment := range assignments {
+		if err := update(assignment); err != nil {
+			return err
+		}
+	}
+	return nil
+}
