@@ -54,8 +54,8 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright calls a fixture's callback `use`, which is not React's `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright calls a fixture's callback `use`, which is not React's, and needs `{}` as a parameter.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   restrictImports(['index.ts', 'root.tsx', 'background-steps.ts', 'app/**'], []),
   restrictImports(['features/**'], [routeImports, featureInternalImports]),
   restrictImports(['shared/**', 'config/**', 'modules/**'], [routeImports, featureImports]),

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/shared/services/android/oauth-redirect';

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export type { AppDriver } from './app-driver';
+export { captureScreen } from './capture-screen';
+export { test } from './fixtures';
+export * from './scenarios';
+export type { TestMember, TestServer } from './test-server';
