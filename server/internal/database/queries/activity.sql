@@ -44,3 +44,24 @@ WITH seen AS (
 UPDATE apps SET owner_last_active_at = @now
 FROM seen
 WHERE apps.owner_id = seen.id AND apps.status <> 'archived';
+
+-- name: RefreshScoreRanks :exec
+WITH score_counts AS (
+    SELECT activity_score, count(*) AS member_count
+    FROM members
+    WHERE status = 'active' AND activity_score > 0
+    GROUP BY activity_score
+), scores AS (
+    SELECT generate_series(0, coalesce(max(score_counts.activity_score), 0)) AS activity_score FROM score_counts
+), obsolete AS (
+    DELETE FROM score_ranks WHERE score_ranks.activity_score NOT IN (SELECT scores.activity_score FROM scores)
+)
+INSERT INTO score_ranks (activity_score, rank)
+SELECT
+    scores.activity_score,
+    1 + coalesce(sum(score_counts.member_count) OVER (
+        ORDER BY scores.activity_score DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+    ), 0)
+FROM scores
+LEFT JOIN score_counts ON score_counts.activity_score = scores.activity_score
+ON CONFLICT (activity_score) DO UPDATE SET rank = excluded.rank WHERE score_ranks.rank <> excluded.rank;

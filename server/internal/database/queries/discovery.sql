@@ -1,0 +1,83 @@
+-- name: ListDiscoveryApps :many
+-- Reads apps_discovery_idx in order.
+SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
+FROM apps
+JOIN member_summaries ON member_summaries.id = apps.owner_id
+WHERE apps.status IN ('recruiting', 'testing') AND NOT apps.is_owner_suspended AND NOT apps.is_at_capacity
+    AND (apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id) > (
+        sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
+        sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
+    )
+    AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
+    AND apps.owner_last_active_at > sqlc.arg(seen_after)
+    AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
+ORDER BY apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id
+LIMIT sqlc.arg(row_limit);
+
+-- name: SearchLeadingApps :many
+-- Searches only the next 300 apps of apps_search_order_idx, which fill a page for a common term.
+-- That number is a literal so that the generic plan is costed with it.
+SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
+FROM (
+    SELECT ranked.id, ranked.name, ranked.package_id, ranked.boosted_until IS NULL AS is_unboosted,
+        -ranked.owner_activity_score AS negated_score, ranked.tester_count, ranked.created_at
+    FROM apps AS ranked
+    WHERE ranked.status IN ('recruiting', 'testing') AND NOT ranked.is_owner_suspended
+        AND (ranked.boosted_until IS NULL, -ranked.owner_activity_score, ranked.tester_count, ranked.created_at, ranked.id) > (
+            sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
+            sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
+        )
+    ORDER BY ranked.boosted_until IS NULL, -ranked.owner_activity_score, ranked.tester_count, ranked.created_at, ranked.id
+    LIMIT 300
+) AS next_apps
+JOIN apps ON apps.id = next_apps.id
+JOIN member_summaries ON member_summaries.id = apps.owner_id
+WHERE get_app_search_text(next_apps.name, next_apps.package_id) LIKE lower(sqlc.arg(pattern)::text)
+    AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
+    AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
+ORDER BY next_apps.is_unboosted, next_apps.negated_score, next_apps.tester_count, next_apps.created_at, next_apps.id
+LIMIT sqlc.arg(row_limit);
+
+-- name: SearchAllApps :many
+-- Sorts every match of the trigram index, which is fast for a rare term.
+SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
+FROM apps
+JOIN member_summaries ON member_summaries.id = apps.owner_id
+WHERE apps.id = ANY(ARRAY(
+    SELECT matched.id
+    FROM apps AS matched
+    WHERE NOT matched.is_owner_suspended
+        AND (matched.boosted_until IS NULL, -matched.owner_activity_score, matched.tester_count, matched.created_at, matched.id) > (
+            sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
+            sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
+        )
+        AND matched.id = ANY(ARRAY(SELECT app_id FROM app_search_texts WHERE search_text LIKE lower(sqlc.arg(pattern)::text)))
+        AND (NOT sqlc.arg(needs_testers)::boolean OR matched.tester_count < sqlc.arg(required_tester_count)::integer)
+        AND matched.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
+    ORDER BY matched.boosted_until IS NULL, -matched.owner_activity_score, matched.tester_count, matched.created_at, matched.id
+    LIMIT sqlc.arg(row_limit)
+))
+ORDER BY apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id;
+
+-- name: SubscribeToNextAppIfAlone :exec
+-- Subscribes the member unless Discovery shows them another member's app.
+INSERT INTO next_app_subscriptions (member_id)
+SELECT sqlc.arg(member_id)::uuid
+WHERE NOT EXISTS (
+    SELECT FROM apps
+    WHERE status IN ('recruiting', 'testing') AND NOT is_owner_suspended AND NOT is_at_capacity
+        AND owner_last_active_at > sqlc.arg(seen_after)
+        AND owner_id <> sqlc.arg(member_id)::uuid
+        AND owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE mutual_blocks.member_id = sqlc.arg(member_id)::uuid)
+)
+ON CONFLICT DO NOTHING;
+
+-- name: TakeNextAppSubscribers :many
+-- Ends and returns the subscriptions of the members who can see the apps of owner_id.
+DELETE FROM next_app_subscriptions
+USING members
+WHERE members.id = next_app_subscriptions.member_id
+    AND members.status = 'active'
+    AND members.id <> sqlc.arg(owner_id)
+    AND members.id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE mutual_blocks.member_id = sqlc.arg(owner_id))
+RETURNING next_app_subscriptions.member_id;
