@@ -27,7 +27,7 @@ LIMIT 1;
 
 -- name: ListCountedTesters :many
 -- The members in an app's tester count, in the order that they joined.
-SELECT sqlc.embed(member_summaries)
+SELECT member_summaries.*
 FROM (
     SELECT tester_id, min(joined_at) AS joined_at
     FROM assignments

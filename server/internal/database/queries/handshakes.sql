@@ -17,10 +17,9 @@ SELECT
 FROM handshakes
 WHERE from_member_id = @from_member_id;
 
--- name: InsertHandshake :one
+-- name: InsertHandshake :exec
 INSERT INTO handshakes (id, from_member_id, to_member_id, from_app_id, to_app_id, state, expires_at, created_at)
-VALUES (@id, @from_member_id, @to_member_id, @from_app_id, @to_app_id, 'proposed', @expires_at, @created_at)
-RETURNING *;
+VALUES (@id, @from_member_id, @to_member_id, @from_app_id, @to_app_id, 'proposed', @expires_at, @created_at);
 
 -- name: CloseProposal :execrows
 UPDATE handshakes SET state = @state, answered_at = sqlc.arg(now)::timestamptz WHERE id = @id AND state = 'proposed';
@@ -74,3 +73,24 @@ LIMIT sqlc.arg(row_limit);
 SELECT count(*) FROM handshakes
 WHERE to_member_id = @member_id AND state = 'proposed' AND expires_at > @now
     AND from_member_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = @member_id);
+
+-- name: CountUsedSlots :one
+SELECT (
+    (SELECT count(*) FROM assignments WHERE app_id = @app_id AND ended_at IS NULL AND NOT external)
+    + (
+        SELECT count(*) FROM handshakes
+        WHERE state = 'proposed' AND expires_at > @now AND (from_app_id = @app_id OR to_app_id = @app_id)
+            AND handshakes.id <> @excluded_handshake_id
+    )
+)::integer;
+
+-- name: HasLinkableAssignment :one
+SELECT EXISTS (
+    SELECT FROM assignments
+    WHERE app_id = @app_id AND tester_id = @tester_id AND ended_at IS NULL AND handshake_id IS NULL
+);
+
+-- name: LinkAssignmentToHandshake :execrows
+-- The tester now gets a test in return, so the assignment has a handshake's obligations.
+UPDATE assignments SET handshake_id = @handshake_id, origin = 'handshake', external = false
+WHERE app_id = @app_id AND tester_id = @tester_id AND ended_at IS NULL;

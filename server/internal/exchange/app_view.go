@@ -1,0 +1,97 @@
+package exchange
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+)
+
+const maxListedTesters = 20
+
+// AppListing is an app as one member sees it in a list.
+type AppListing struct {
+	App       db.App
+	Owner     db.MemberSummary
+	DayNumber int
+	IsOwn     bool
+	IsBoosted bool
+}
+
+// NewAppListing returns app as viewerID sees it at now.
+func NewAppListing(app db.App, owner db.MemberSummary, viewerID uuid.UUID, now time.Time) AppListing {
+	return AppListing{
+		App:       app,
+		Owner:     owner,
+		DayNumber: GetDayNumber(app.TestStartAt, now),
+		IsOwn:     app.OwnerID == viewerID,
+		IsBoosted: isBoosted(app, now),
+	}
+}
+
+// AppView is one app with its testers and what the viewer can do.
+type AppView struct {
+	AppListing
+
+	Testers []db.MemberSummary
+	// AssignmentID is the viewer's open assignment on the app.
+	AssignmentID *uuid.UUID
+	// HandshakeID is the unanswered proposal between the app and one of the viewer's.
+	HandshakeID *uuid.UUID
+	// OfferRefusalCode refuses a proposal whichever app the viewer offers. It is empty if none does.
+	OfferRefusalCode  string
+	IsPackageIDLocked bool
+}
+
+// GetApp returns an app in any status. It returns NotFound if the owner is
+// suspended or deleted, or if either member blocked the other.
+func (s *Service) GetApp(ctx context.Context, viewerID, appID uuid.UUID) (AppView, error) {
+	return LoadAppView(ctx, s.queries, s.clock.Now(), viewerID, appID)
+}
+
+// LoadAppView is GetApp for a caller that may be in a transaction.
+func LoadAppView(ctx context.Context, queries *db.Queries, now time.Time, viewerID, appID uuid.UUID) (AppView, error) {
+	row, err := queries.GetAppForViewer(ctx, db.GetAppForViewerParams{AppID: appID, ViewerID: viewerID, Now: now})
+	if err != nil {
+		return AppView{}, database.NotFoundIfNoRows(err)
+	}
+	view := AppView{
+		AppListing:        NewAppListing(row.App, row.MemberSummary, viewerID, now),
+		AssignmentID:      row.AssignmentID,
+		HandshakeID:       row.HandshakeID,
+		IsPackageIDLocked: row.HasAssignment,
+	}
+	view.Testers, err = queries.ListCountedTesters(ctx, db.ListCountedTestersParams{
+		AppID: appID, Round: row.App.Round, ViewerID: viewerID, RowLimit: maxListedTesters,
+	})
+	if err != nil {
+		return AppView{}, err
+	}
+	view.OfferRefusalCode, err = findOfferRefusalCode(ctx, queries, row.Member, row.App)
+	return view, err
+}
+
+// findOfferRefusalCode ignores missing consent, which the app asks for on the way to an offer.
+func findOfferRefusalCode(ctx context.Context, queries *db.Queries, viewer db.Member, app db.App) (string, error) {
+	if app.OwnerID == viewer.ID {
+		return CodeOwnApp, nil
+	}
+	err := CheckCanTest(ctx, queries, viewer, app, CodeConsentRequired)
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.KindConflict {
+		return refusal.Code, nil
+	}
+	switch {
+	case err != nil:
+		return "", err
+	case !IsLive(app):
+		return CodeAppNotLive, nil
+	case app.IsAtCapacity:
+		return codeAppAtCapacity, nil
+	}
+	return "", nil
+}
