@@ -329,9 +329,10 @@ paths:
           $ref: '#/components/responses/Problem'
     put:
       operationId: saveDraft
+      x-verbatim-text: true
       summary: Store the draft unless a later edit exists
       description: >-
-        Returns the later of the two drafts. 409 `draft_closed` when a submit or a discard came after `updatedAt`.
+        Returns the later of the two drafts. 409 `draft_closed` when a submit or a discard came at or after `updatedAt`. Blank fields leave no draft.
       tags: [apps]
       requestBody:
         required: true
@@ -637,7 +638,7 @@ paths:
       operationId: acceptHandshake
       summary: Accept, creating both assignments
       description: >-
-        Only the recipient. A repeat returns the same result. 409 `handshake_expired`, `handshake_not_proposed`, and the codes of `POST /handshakes`.
+        Only the recipient. A repeat returns the same result. 409 `handshake_expired`, `handshake_not_proposed`, `partner_consent_required`, and the codes of `POST /handshakes`, where `own_app` is the recipient's app and `partner` is the proposer.
       tags: [handshakes]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1429,7 +1430,8 @@ components:
           description: The unanswered proposal between this app and one of the viewer's.
         offerRefusalCode:
           type: string
-          description: The 409 code of `POST /handshakes` that applies whichever app is offered.
+          description: >-
+            The 409 code of `POST /handshakes` that applies whichever app is offered. Never `consent_required`, which the viewer can remedy on the way.
     AppSettings:
       description: Present for the owner, except in Discovery.
       type: object

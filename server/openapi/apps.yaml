@@ -173,10 +173,11 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
     put:
       operationId: saveDraft
+      x-verbatim-text: true
       summary: Store the draft unless a later edit exists
       description: >-
         Returns the later of the two drafts. 409 `draft_closed` when a submit or a discard came
-        after `updatedAt`.
+        at or after `updatedAt`. Blank fields leave no draft.
       tags: [apps]
       requestBody:
         required: true
@@ -307,7 +308,9 @@ components:
           description: The unanswered proposal between this app and one of the viewer's.
         offerRefusalCode:
           type: string
-          description: The 409 code of `POST /handshakes` that applies whichever app is offered.
+          description: >-
+            The 409 code of `POST /handshakes` that applies whichever app is offered. Never
+            `consent_required`, which the viewer can remedy on the way.
     AppSettings:
       description: Present for the owner, except in Discovery.
       type: object

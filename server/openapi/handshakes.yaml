@@ -78,7 +78,8 @@ paths:
       summary: Accept, creating both assignments
       description: >-
         Only the recipient. A repeat returns the same result. 409 `handshake_expired`,
-        `handshake_not_proposed`, and the codes of `POST /handshakes`.
+        `handshake_not_proposed`, `partner_consent_required`, and the codes of `POST /handshakes`,
+        where `own_app` is the recipient's app and `partner` is the proposer.
       tags: [handshakes]
       parameters:
         - $ref: '#/components/parameters/Id'

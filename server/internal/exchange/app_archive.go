@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/notification"
@@ -16,12 +15,8 @@ import (
 func (s *Service) ArchiveOwnApp(ctx context.Context, ownerID, appID uuid.UUID) (AppView, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AppView, error) {
-		app, err := tx.GetApp(ctx, appID)
-		if err != nil {
-			return AppView{}, database.NotFoundIfNoRows(err)
-		}
-		if app.OwnerID != ownerID {
-			return AppView{}, apperror.NotFound()
+		if _, err := GetOwnApp(ctx, tx.Queries, ownerID, appID); err != nil {
+			return AppView{}, err
 		}
 		if err := ArchiveApp(ctx, tx, now, appID, db.DropReasonAppArchived); err != nil {
 			return AppView{}, err

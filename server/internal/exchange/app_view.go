@@ -76,6 +76,15 @@ func LoadAppView(ctx context.Context, queries *db.Queries, now time.Time, viewer
 	return view, err
 }
 
+// GetOwnApp returns an app without locking it. Another member's app is NotFound.
+func GetOwnApp(ctx context.Context, queries *db.Queries, ownerID, appID uuid.UUID) (db.App, error) {
+	app, err := queries.GetApp(ctx, appID)
+	if err == nil && app.OwnerID != ownerID {
+		return db.App{}, apperror.NotFound()
+	}
+	return app, database.NotFoundIfNoRows(err)
+}
+
 // findOfferRefusalCode ignores missing consent, which the app asks for on the way to an offer.
 func findOfferRefusalCode(ctx context.Context, queries *db.Queries, viewer db.Member, app db.App) (string, error) {
 	if app.OwnerID == viewer.ID {

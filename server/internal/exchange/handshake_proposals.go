@@ -25,7 +25,7 @@ type ProposalResult struct {
 // proposer's fromAppID. The contract lists its conflict codes. The app of a
 // blocked or suspended member is NotFound.
 func (s *Service) ProposeHandshake(ctx context.Context, proposerID, fromAppID, toAppID uuid.UUID) (HandshakeView, error) {
-	if _, err := getOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
+	if _, err := GetOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
 		return HandshakeView{}, err
 	}
 	now := s.clock.Now()
@@ -43,7 +43,7 @@ func (s *Service) ProposeHandshake(ctx context.Context, proposerID, fromAppID, t
 func (s *Service) ProposeHandshakes(
 	ctx context.Context, proposerID, fromAppID uuid.UUID, toAppIDs []uuid.UUID,
 ) ([]ProposalResult, error) {
-	if _, err := getOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
+	if _, err := GetOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
 		return nil, err
 	}
 	now := s.clock.Now()

@@ -126,7 +126,7 @@ func createApp(ctx context.Context, tx *database.Tx, now time.Time, owner db.Mem
 
 // IsProfileComplete reports whether member has finished the first sign-in.
 func IsProfileComplete(member db.Member) bool {
-	return member.DisplayName != "" && member.TesterEmail != "" && member.TermsAcceptedAt != nil
+	return member.DisplayName != "" && member.TermsAcceptedAt != nil
 }
 
 // claimPackageID reserves packageID until tx ends. If an app that is not

@@ -46,8 +46,12 @@ func (s *Service) ListSuggestedPartners(ctx context.Context, ownerID, appID uuid
 	if !IsLive(own.App) {
 		return suggestions, nil
 	}
+	usedSlotCount, err := s.queries.CountUsedSlots(ctx, db.CountUsedSlotsParams{AppID: appID, Now: now})
+	if err != nil {
+		return SuggestedPartners{}, err
+	}
 	suggestions.ProposalAllowance = max(0, min(
-		AppCapacity-int(own.UsedSlotCount),
+		AppCapacity-int(usedSlotCount),
 		maxOutgoingProposals-suggestions.PendingProposalCount,
 		MaxOpenAssignments-suggestions.OpenAssignmentCount,
 	))
