@@ -2,14 +2,12 @@ package exchange
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
-	"dozen/server/internal/textinput"
 )
 
 const (
@@ -25,10 +23,11 @@ const (
 func RecordActivity(
 	ctx context.Context, tx *database.Tx, now time.Time, member db.Member, day time.Time, sessionDelta, reportDelta int32,
 ) error {
-	window, err := getScoreWindow(member, now)
+	location, err := loadStoredTimeZone(member.TimeZone)
 	if err != nil {
 		return err
 	}
+	today := getCalendarDay(now, location)
 	return tx.RecordActivity(ctx, db.RecordActivityParams{
 		MemberID:         member.ID,
 		Day:              day,
@@ -36,8 +35,8 @@ func RecordActivity(
 		ReportDelta:      reportDelta,
 		PointsPerSession: pointsPerSession,
 		MaxReportsPerDay: maxScoredReportsPerDay,
-		FirstDay:         window.firstDay,
-		NextDayStart:     window.nextDayStart,
+		FirstDay:         addDays(today, 1-scoreWindowDayCount),
+		NextDayStart:     getDayStart(addDays(today, 1), location),
 	})
 }
 
@@ -53,21 +52,16 @@ func RecordMemberSeen(ctx context.Context, queries *db.Queries, now time.Time, m
 	return queries.RecordMemberSeen(ctx, db.RecordMemberSeenParams{MemberID: memberID, Now: now})
 }
 
-// scoreWindow is the range of calendar days that a score covers.
-type scoreWindow struct {
-	firstDay time.Time
-	// nextDayStart is when the window moves on.
-	nextDayStart time.Time
-}
-
-func getScoreWindow(member db.Member, now time.Time) (scoreWindow, error) {
-	location, err := textinput.ParseTimeZone("timeZone", member.TimeZone)
+// decayActivityScore runs when a calendar day begins for a member who has a score.
+func decayActivityScore(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID) error {
+	member, err := LockMember(ctx, tx, memberID)
 	if err != nil {
-		return scoreWindow{}, fmt.Errorf("member %s has the unknown time zone %q", member.ID, member.TimeZone)
+		return err
 	}
-	year, month, day := now.In(location).Date()
-	return scoreWindow{
-		firstDay:     time.Date(year, month, day-scoreWindowDayCount+1, 0, 0, 0, 0, time.UTC),
-		nextDayStart: time.Date(year, month, day+1, 0, 0, 0, 0, location),
-	}, nil
+	// This keeps every day that is inside the window in some time zone, because the member can move.
+	firstKeptDay := addDays(getCalendarDay(now, time.UTC), -scoreWindowDayCount-1)
+	if err := tx.DeleteActivityDaysBefore(ctx, db.DeleteActivityDaysBeforeParams{MemberID: memberID, Day: firstKeptDay}); err != nil {
+		return err
+	}
+	return RefreshActivityScore(ctx, tx, now, member)
 }

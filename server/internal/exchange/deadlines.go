@@ -26,6 +26,10 @@ const (
 var deadlineKinds = []deadlineKind{
 	newDeadlineKind("app completion", listDueAppTests, completeAppTest),
 	newDeadlineKind("assignment", (*db.Queries).ListDueAssignments, applyAssignmentDeadline),
+	newDeadlineKind("proposal expiry", (*db.Queries).ListDueProposals, expireProposal),
+	newDeadlineKind("draft reminder", listDueDraftReminders, sendDraftReminder),
+	newDeadlineKind("boost end", (*db.Queries).ListDueBoosts, endBoost),
+	newDeadlineKind("score decay", (*db.Queries).ListDueScores, decayActivityScore),
 }
 
 // dueRow is a row with a deadline that has passed. It has the fields of a query
@@ -68,8 +72,8 @@ type dueDeadline struct {
 
 // ProcessDeadlines applies every deadline that has passed, in the order that
 // they fell due, each in its own transaction. A deadline that fails stays due
-// and does not stop the others; the result joins all such errors. A concurrent
-// call, also from another instance, waits for this one.
+// and does not stop the others; the result joins all such errors. Ranks are
+// refreshed last. A concurrent call, also from another instance, waits for this one.
 func (s *Service) ProcessDeadlines(ctx context.Context) error {
 	// This transaction only holds the advisory lock, and writes nothing.
 	return database.InTransaction(ctx, s.pool, func(lockTx *database.Tx) error {
@@ -81,7 +85,7 @@ func (s *Service) ProcessDeadlines(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("record the deadline run: %w", err)
 		}
-		return s.applyDueDeadlines(ctx, now)
+		return errors.Join(s.applyDueDeadlines(ctx, now), s.queries.RefreshScoreRanks(ctx))
 	})
 }
 

@@ -13,6 +13,7 @@ import (
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/notification"
+	"dozen/server/internal/pagination"
 )
 
 const (
@@ -56,7 +57,7 @@ func (s *Service) GetDraft(ctx context.Context, memberID uuid.UUID) (Draft, erro
 func (s *Service) SaveDraft(ctx context.Context, edit Draft) (Draft, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Draft, error) {
-		if _, err := lockOneMember(ctx, tx, edit.MemberID); err != nil {
+		if _, err := LockMember(ctx, tx, edit.MemberID); err != nil {
 			return Draft{}, err
 		}
 		stored, err := tx.GetDraft(ctx, edit.MemberID)
@@ -78,7 +79,7 @@ func (s *Service) SaveDraft(ctx context.Context, edit Draft) (Draft, error) {
 func (s *Service) DiscardDraft(ctx context.Context, memberID uuid.UUID) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		if _, err := lockOneMember(ctx, tx, memberID); err != nil {
+		if _, err := LockMember(ctx, tx, memberID); err != nil {
 			return err
 		}
 		return closeDraft(ctx, tx, now, memberID)
@@ -108,6 +109,14 @@ func storeDraft(ctx context.Context, tx *database.Tx, now time.Time, edit Draft)
 func closeDraft(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID) error {
 	_, err := tx.UpsertDraft(ctx, db.UpsertDraftParams{MemberID: memberID, UpdatedAt: now})
 	return err
+}
+
+//nolint:revive // The parameters are in the order of a generated query's method expression.
+func listDueDraftReminders(queries *db.Queries, ctx context.Context, now time.Time) ([]dueRow, error) {
+	drafts, err := queries.ListUnremindedDrafts(ctx, now.Add(-draftReminderDelay))
+	return pagination.MapItems(drafts, func(draft db.ListUnremindedDraftsRow) dueRow {
+		return dueRow{ID: draft.MemberID, DueAt: draft.UpdatedAt.Add(draftReminderDelay)}
+	}), err
 }
 
 // sendDraftReminder does nothing if the draft was edited, closed or reminded of since it was listed as due.

@@ -47,6 +47,18 @@ func Lock(ctx context.Context, tx *database.Tx, set LockSet) (Locked, error) {
 	return locked, nil
 }
 
+// LockMember locks one member. It returns NotFound if id is unknown.
+func LockMember(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Member, error) {
+	members, err := tx.LockMembers(ctx, []uuid.UUID{id})
+	if err != nil {
+		return db.Member{}, fmt.Errorf("lock member: %w", err)
+	}
+	if len(members) == 0 {
+		return db.Member{}, apperror.NotFound()
+	}
+	return members[0], nil
+}
+
 // LockAssignments locks the testers, the apps and then the assignments with the
 // given ids, and loads the assignments. Unknown ids are skipped.
 func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*Assignment, error) {

@@ -11,11 +11,15 @@ import (
 )
 
 // SuspendMember applies a suspension to the exchange: the member's open
-// assignments are dropped with the penalty, their apps leave Discovery, and
-// those apps' testers are paused. The caller sets the member's status.
+// assignments are dropped with the penalty, their proposals are cancelled,
+// their apps leave Discovery, and those apps' testers are paused. The caller
+// sets the member's status.
 func SuspendMember(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID) error {
 	drop := Drop{Reason: db.DropReasonTesterSuspended, IsPenalized: true}
 	if err := DropTesterAssignments(ctx, tx, now, memberID, drop); err != nil {
+		return err
+	}
+	if err := CancelMemberProposals(ctx, tx, now, memberID); err != nil {
 		return err
 	}
 	return setOwnerSuspended(ctx, tx, memberID, true, func(assignment *Assignment) error {

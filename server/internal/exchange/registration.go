@@ -47,7 +47,7 @@ func (s *Service) RegisterApp(ctx context.Context, ownerID uuid.UUID, form Regis
 	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AppView, error) {
-		owner, err := lockOneMember(ctx, tx, ownerID)
+		owner, err := LockMember(ctx, tx, ownerID)
 		if err != nil {
 			return AppView{}, err
 		}

@@ -10,7 +10,6 @@ import (
 
 	"dozen/server/internal/clock"
 	"dozen/server/internal/database/db"
-	"dozen/server/internal/imagestore"
 )
 
 // Service is the entry point for requests and jobs. It is safe for concurrent use.
@@ -19,10 +18,9 @@ type Service struct {
 	// queries runs reads that need no transaction.
 	queries *db.Queries
 	clock   clock.Clock
-	images  imagestore.Store
 }
 
-// NewService returns a Service that keeps app icons in images.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, images imagestore.Store) *Service {
-	return &Service{pool: pool, queries: db.New(pool), clock: clock, images: images}
+// NewService returns a Service that stores its data in pool and takes business time from clock.
+func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
+	return &Service{pool: pool, queries: db.New(pool), clock: clock}
 }

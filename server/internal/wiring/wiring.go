@@ -57,7 +57,7 @@ func New(dependencies Dependencies) (*Application, error) {
 
 	services := httpapi.Services{
 		Account:      account.NewService(pool, serverClock, settings, dependencies.EmailSender, dependencies.GoogleVerifier),
-		Exchange:     exchange.NewService(pool, serverClock, dependencies.ImageStore),
+		Exchange:     exchange.NewService(pool, serverClock),
 		Images:       imagestore.NewUploader(dependencies.ImageStore),
 		Credit:       credit.NewService(pool, serverClock, dependencies.PlayStore, []byte(settings.HashSecret)),
 		Notification: notification.NewService(pool, serverClock),
@@ -95,5 +95,5 @@ func New(dependencies Dependencies) (*Application, error) {
 // ProcessDeadlines does the work of the periodic deadline job once, for callers
 // that move the clock.
 func (a *Application) ProcessDeadlines(ctx context.Context) error {
-	return ctx.Err()
+	return a.Services.Exchange.ProcessDeadlines(ctx)
 }

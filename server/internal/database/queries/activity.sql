@@ -65,3 +65,6 @@ SELECT
 FROM scores
 LEFT JOIN score_counts ON score_counts.activity_score = scores.activity_score
 ON CONFLICT (activity_score) DO UPDATE SET rank = excluded.rank WHERE score_ranks.rank <> excluded.rank;
+
+-- name: ListDueScores :many
+SELECT id, score_decays_at::timestamptz AS due_at FROM members WHERE score_decays_at <= sqlc.arg(now)::timestamptz;

@@ -49,6 +49,3 @@ UPDATE apps SET status = 'archived', boosted_until = NULL WHERE id = $1;
 
 -- name: ListOpenTesterIDs :many
 SELECT tester_id FROM assignments WHERE app_id = $1 AND ended_at IS NULL;
-
--- name: UpdateOwnerSuspension :exec
-UPDATE apps SET is_owner_suspended = @is_owner_suspended WHERE owner_id = @owner_id;

@@ -15,3 +15,6 @@ RETURNING *;
 -- name: MarkDraftReminderSent :execrows
 UPDATE drafts SET reminder_sent = true
 WHERE member_id = @member_id AND fields IS NOT NULL AND NOT reminder_sent AND updated_at <= @updated_until;
+
+-- name: ListUnremindedDrafts :many
+SELECT member_id, updated_at FROM drafts WHERE fields IS NOT NULL AND NOT reminder_sent AND updated_at <= @updated_until;

@@ -94,3 +94,6 @@ SELECT EXISTS (
 -- The tester now gets a test in return, so the assignment has a handshake's obligations.
 UPDATE assignments SET handshake_id = @handshake_id, origin = 'handshake', external = false
 WHERE app_id = @app_id AND tester_id = @tester_id AND ended_at IS NULL;
+
+-- name: ListDueProposals :many
+SELECT id, expires_at AS due_at FROM handshakes WHERE state = 'proposed' AND expires_at <= @now;
