@@ -38,6 +38,9 @@ func ArchiveApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 	if err := CancelAppProposals(ctx, tx, now, appID); err != nil {
 		return err
 	}
+	if err := closeAppRequests(ctx, tx, now, appID); err != nil {
+		return err
+	}
 	if err := EndAppAssignments(ctx, tx, now, appID, reason); err != nil {
 		return err
 	}

@@ -25,6 +25,11 @@ func RefreshApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 	if err := notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID); err != nil {
 		return err
 	}
+	if !needsTesters(app.Status, app.TesterCount) {
+		if err := closeAppRequests(ctx, tx, now, appID); err != nil {
+			return err
+		}
+	}
 	message := notification.Message{MemberID: app.OwnerID, AppID: appID, Amount: app.TesterCount}
 	hasEnoughTesters := app.TesterCount >= RequiredTesterCount
 	switch {
@@ -80,7 +85,7 @@ func completeAppTest(ctx context.Context, tx *database.Tx, now time.Time, appID 
 	if err != nil {
 		return err
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID); err != nil {
+	if err := RefreshApp(ctx, tx, now, appID); err != nil {
 		return err
 	}
 	return notification.Send(ctx, tx, now, notification.Message{

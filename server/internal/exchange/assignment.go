@@ -60,8 +60,8 @@ func loadAssignments(ctx context.Context, queries *db.Queries, ids []uuid.UUID) 
 }
 
 // saveAssignment writes a locked assignment and everything derived from it: its
-// next deadline, the tester's completion rate and the app's counts. It tells
-// the tester's and the owner's open apps to refetch.
+// next deadline, the tester's completion rate, the app's counts and its
+// replacement request. It tells the tester's and the owner's open apps to refetch.
 func saveAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
 	assignment.NextDeadlineAt = nil
 	if deadline, ok := assignment.getNextDeadline(); ok {
@@ -80,7 +80,10 @@ func saveAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 		return notification.Publish(ctx, tx, notification.TopicApps, assignment.OwnerID)
 	}
 	assignment.storedState = assignment.State
-	return RefreshApp(ctx, tx, now, assignment.AppID)
+	if err := RefreshApp(ctx, tx, now, assignment.AppID); err != nil {
+		return err
+	}
+	return updateReplacements(ctx, tx, now, assignment)
 }
 
 func saveTestCounts(ctx context.Context, tx *database.Tx, assignment *Assignment) error {

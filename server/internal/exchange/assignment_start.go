@@ -55,6 +55,9 @@ func CreateAssignment(ctx context.Context, tx *database.Tx, now time.Time, reque
 	if err := saveAssignment(ctx, tx, now, assignment); err != nil {
 		return uuid.Nil, err
 	}
+	if err := withdrawStaleOffers(ctx, tx, request.AppID); err != nil {
+		return uuid.Nil, err
+	}
 	return id, RefreshApp(ctx, tx, now, request.AppID)
 }
 

@@ -26,6 +26,7 @@ const (
 var deadlineKinds = []deadlineKind{
 	newDeadlineKind("app completion", listDueAppTests, completeAppTest),
 	newDeadlineKind("assignment", (*db.Queries).ListDueAssignments, applyAssignmentDeadline),
+	newDeadlineKind("replacement offer", (*db.Queries).ListDueReplacementRequests, applyOfferDeadline),
 	newDeadlineKind("proposal expiry", (*db.Queries).ListDueProposals, expireProposal),
 	newDeadlineKind("draft reminder", listDueDraftReminders, sendDraftReminder),
 	newDeadlineKind("boost end", (*db.Queries).ListDueBoosts, endBoost),

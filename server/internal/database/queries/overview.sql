@@ -1,0 +1,21 @@
+-- name: ListOwnAppPage :many
+SELECT
+    sqlc.embed(apps),
+    sqlc.embed(member_summaries),
+    EXISTS (SELECT FROM assignments WHERE assignments.app_id = apps.id) AS has_assignment,
+    (
+        SELECT count(*) FROM handshakes
+        WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND state = 'proposed' AND expires_at > @now
+    ) AS pending_proposal_count
+FROM apps
+JOIN member_summaries ON member_summaries.id = apps.owner_id
+WHERE apps.owner_id = @owner_id AND apps.status <> 'archived'
+    AND (apps.created_at, apps.id) < (@created_at::timestamptz, @id::uuid)
+ORDER BY apps.created_at DESC, apps.id DESC
+LIMIT @row_limit;
+
+-- name: ListCurrentAssignmentDetails :many
+-- The open assignments and this round's completed ones, those that need attention first.
+SELECT * FROM assignment_details
+WHERE app_id = ANY(@app_ids::uuid[]) AND (ended_at IS NULL OR state = 'completed' AND round = app_round)
+ORDER BY array_position('{flagged,active,pending_optin,completed}'::assignment_state[], state), created_at, id;

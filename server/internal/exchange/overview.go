@@ -1,0 +1,107 @@
+package exchange
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/pagination"
+)
+
+// filledRequestDisplayPeriod is how long an overview keeps showing who accepted a request.
+const filledRequestDisplayPeriod = 72 * time.Hour
+
+// AppOverview is an app as its owner follows it.
+type AppOverview struct {
+	AppListing
+
+	IsPackageIDLocked    bool
+	PendingProposalCount int
+	// Assignments are the open ones and this round's completed ones, flagged ones first.
+	Assignments         []AssignmentView
+	ReplacementRequests []db.ReplacementRequestDetail
+}
+
+// CountAssignments returns the number of the overview's assignments in state.
+func (o *AppOverview) CountAssignments(state db.AssignmentState) int {
+	count := 0
+	for index := range o.Assignments {
+		if o.Assignments[index].Row.State == state {
+			count++
+		}
+	}
+	return count
+}
+
+// CountOpenedToday returns the number of active testers with a counted Session on their own current day.
+func (o *AppOverview) CountOpenedToday() int {
+	count := 0
+	for index := range o.Assignments {
+		if view := &o.Assignments[index]; view.Row.State == db.AssignmentStateActive && view.IsTodayCounted {
+			count++
+		}
+	}
+	return count
+}
+
+// ListOwnApps returns the owner's apps that are not archived, newest first.
+func (s *Service) ListOwnApps(
+	ctx context.Context, ownerID uuid.UUID, request pagination.Request,
+) (pagination.Page[*AppOverview], error) {
+	var empty pagination.Page[*AppOverview]
+	now := s.clock.Now()
+	after, err := pagination.DecodeCursor(request, pagination.NewestFirst())
+	if err != nil {
+		return empty, err
+	}
+	rows, err := s.queries.ListOwnAppPage(ctx, db.ListOwnAppPageParams{
+		OwnerID: ownerID, Now: now, CreatedAt: after.Time, ID: after.ID, RowLimit: request.FetchLimit(),
+	})
+	if err != nil {
+		return empty, err
+	}
+	overviews := pagination.MapItems(rows, func(row db.ListOwnAppPageRow) *AppOverview {
+		return &AppOverview{
+			AppListing:           NewAppListing(row.App, row.MemberSummary, ownerID, now),
+			IsPackageIDLocked:    row.HasAssignment,
+			PendingProposalCount: int(row.PendingProposalCount),
+		}
+	})
+	if err := s.loadOverviewLists(ctx, now, ownerID, overviews); err != nil {
+		return empty, err
+	}
+	return pagination.NewPage(request, overviews, func(overview *AppOverview) pagination.TimeKey {
+		return pagination.TimeKey{Time: overview.App.CreatedAt, ID: overview.App.ID}
+	})
+}
+
+// loadOverviewLists fills in the assignments and requests of all overviews, in one statement each.
+func (s *Service) loadOverviewLists(ctx context.Context, now time.Time, ownerID uuid.UUID, overviews []*AppOverview) error {
+	overviewsByAppID := make(map[uuid.UUID]*AppOverview, len(overviews))
+	appIDs := make([]uuid.UUID, len(overviews))
+	for index, overview := range overviews {
+		overviewsByAppID[overview.App.ID], appIDs[index] = overview, overview.App.ID
+	}
+	rows, err := s.queries.ListCurrentAssignmentDetails(ctx, appIDs)
+	if err != nil {
+		return err
+	}
+	views, err := NewAssignmentViews(rows, ownerID, now)
+	if err != nil {
+		return err
+	}
+	for _, view := range views {
+		overview := overviewsByAppID[view.Row.AppID]
+		overview.Assignments = append(overview.Assignments, view)
+	}
+	requests, err := s.queries.ListCurrentReplacementRequests(ctx, db.ListCurrentReplacementRequestsParams{
+		AppIds: appIDs, FilledAfter: now.Add(-filledRequestDisplayPeriod),
+	})
+	for _, request := range requests {
+		overview := overviewsByAppID[request.AppID]
+		overview.ReplacementRequests = append(overview.ReplacementRequests, request)
+	}
+	return err
+}

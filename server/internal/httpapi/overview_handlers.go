@@ -1,0 +1,43 @@
+package httpapi
+
+import (
+	"context"
+
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
+	"dozen/server/internal/httpapi/contract"
+	"dozen/server/internal/pagination"
+)
+
+// maxOverviewTesters is the maxItems of AppOverview.testers in the contract.
+const maxOverviewTesters = 5
+
+func (h *handler) ListOwnApps(
+	ctx context.Context, request contract.ListOwnAppsRequestObject,
+) (contract.ListOwnAppsResponseObject, error) {
+	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := h.Exchange.ListOwnApps(ctx, getMemberID(ctx), pageRequest)
+	if err != nil {
+		return nil, err
+	}
+	return contract.ListOwnApps200JSONResponse{
+		Items: pagination.MapItems(page.Items, newAppOverview), NextCursor: page.NextCursor,
+	}, nil
+}
+
+func newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
+	app := newListedApp(overview.AppListing)
+	app.Settings = newAppSettings(overview.AppListing, overview.IsPackageIDLocked)
+	firstAssignments := overview.Assignments[:min(len(overview.Assignments), maxOverviewTesters)]
+	return contract.AppOverview{
+		App:                  app,
+		OpenAssignmentCount:  int(overview.App.OpenAssignmentCount),
+		PendingOptInCount:    overview.CountAssignments(db.AssignmentStatePendingOptin),
+		FlaggedCount:         overview.CountAssignments(db.AssignmentStateFlagged),
+		ActiveCount:          overview.CountAssignments(db.AssignmentStateActive),
+		OpenedTodayCount:     overview.CountOpenedToday(),
+		PendingProposalCount: overview.PendingProposalCount,
+		Testers:              pagination.MapItems(firstAssignments, newAssignment),
+		ReplacementRequests:  pagination.MapItems(overview.ReplacementRequests, newReplacementRequest),
+	}
+}
