@@ -1,0 +1,1 @@
+export { HandshakesScreen as default } from '@/features/handshakes';

@@ -1,0 +1,1 @@
+export { AppDetailScreen as default } from '@/features/discovery';

@@ -1,0 +1,1 @@
+export { HandshakeScreen as default } from '@/features/handshakes';

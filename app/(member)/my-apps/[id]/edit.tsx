@@ -1,0 +1,1 @@
+export { EditAppScreen as default } from '@/features/registration';

@@ -1,0 +1,92 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import { isNotFoundError, type App, type MemberSummary } from '@/shared/api';
+import {
+  Card,
+  ListGroup,
+  ListRow,
+  MemberLine,
+  QueryView,
+  StackScreen,
+  Text,
+} from '@/shared/components';
+import { useApp } from '@/shared/queries';
+
+import { AppHeader } from '../components/app-header';
+import { AppRequirements } from '../components/app-requirements';
+import { OfferAction } from '../components/offer-action';
+import { Section } from '../components/section';
+import { UnavailableState } from '../components/unavailable-state';
+
+function MemberLink({ member }: { member: MemberSummary }) {
+  return <MemberLine member={member} onPress={() => router.push(`/members/${member.id}`)} />;
+}
+
+function AppDetail({ app }: { app: App }) {
+  const { t } = useTranslation('discovery');
+  const testers = app.detail?.testers ?? [];
+  const assignmentId = app.detail?.assignmentId;
+  return (
+    <>
+      <AppHeader app={app} />
+      {app.isOwn && (
+        <ListGroup>
+          <ListRow
+            icon={LayoutGrid}
+            title={t('detail.manage')}
+            onPress={() => router.dismissTo({ pathname: '/my-app', params: { appId: app.id } })}
+          />
+        </ListGroup>
+      )}
+      {assignmentId && (
+        <ListGroup>
+          <ListRow
+            icon={Play}
+            title={t('detail.openAssignment')}
+            onPress={() => router.push(`/assignments/${assignmentId}`)}
+          />
+        </ListGroup>
+      )}
+      <Section title={t('detail.developer')}>
+        <Card>
+          <MemberLink member={app.owner} />
+        </Card>
+      </Section>
+      <Section title={t('requirements.title')}>
+        <AppRequirements app={app} />
+      </Section>
+      <Section title={t('detail.testerList')}>
+        <Card>
+          {testers.map((tester) => (
+            <MemberLink key={tester.id} member={tester} />
+          ))}
+          {testers.length === 0 && <Text color="textSecondary">{t('detail.noTesters')}</Text>}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export function AppDetailScreen() {
+  const { t } = useTranslation('discovery');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApp(id);
+  const isUnavailable = isNotFoundError(query.error);
+
+  return (
+    <StackScreen
+      title={t('detail.title')}
+      onRefresh={query.refetch}
+      footer={query.data && !isUnavailable && <OfferAction app={query.data} />}
+    >
+      {isUnavailable ? (
+        <UnavailableState subject="app" />
+      ) : (
+        <QueryView query={query}>{(app) => <AppDetail app={app} />}</QueryView>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { AppSummary, MemberSummary } from '@/shared/api';
+import { AppIcon, Card, Column, Icon, Row, Text, useMemberLabels } from '@/shared/components';
+
+import { useFormatAppName } from '../hooks/use-format-app-name';
+
+const ICON_SIZE = 44;
+
+function ExchangeSide({ app, caption }: { app: AppSummary; caption: string }) {
+  const formatAppName = useFormatAppName();
+  return (
+    <Column accessible fill align="center" gap="sm">
+      <AppIcon app={app} size={ICON_SIZE} />
+      <Column gap="none" style={styles.labels}>
+        <Text variant="caption" weight="semibold" align="center" numberOfLines={3}>
+          {formatAppName(app)}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+          {caption}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+interface AppExchangeProps {
+  partner: MemberSummary;
+  partnerApp: AppSummary;
+  ownApp: AppSummary;
+}
+
+/** Who tests which app. The app that the member tests comes first. */
+export function AppExchange({ partner, partnerApp, ownApp }: AppExchangeProps) {
+  const { t } = useTranslation('handshakes');
+  const name = useMemberLabels().formatName(partner);
+  return (
+    <Card variant="inset">
+      <Row align="flex-start" gap="sm">
+        <ExchangeSide app={partnerApp} caption={t('exchange.youTest')} />
+        <View style={styles.symbol}>
+          <Icon icon={ArrowLeftRight} color="primary" />
+        </View>
+        <ExchangeSide app={ownApp} caption={t('exchange.partnerTests', { name })} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { alignSelf: 'stretch' },
+  symbol: { alignSelf: 'center' },
+});

@@ -1,0 +1,4 @@
+export { HandshakeScreen } from './screens/handshake-screen';
+export { HandshakesScreen } from './screens/handshakes-screen';
+export { OfferScreen } from './screens/offer-screen';
+export { PartnersScreen } from './screens/partners-screen';

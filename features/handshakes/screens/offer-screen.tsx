@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, QueryPlaceholder, StackScreen } from '@/shared/components';
+import { isLiveApp, useApp, useOwnApps } from '@/shared/queries';
+
+import { OfferForm } from '../components/offer-form';
+
+export function OfferScreen() {
+  const { t } = useTranslation(['handshakes', 'discovery']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const partnerApp = useApp(id);
+  const ownApps = useOwnApps();
+
+  if (!partnerApp.data || !ownApps.data) {
+    return (
+      <StackScreen title={t('offer.title')}>
+        <QueryPlaceholder query={partnerApp.data ? ownApps : partnerApp} />
+      </StackScreen>
+    );
+  }
+
+  const liveApps = ownApps.data.map(({ app }) => app).filter(isLiveApp);
+  const defaultOwnApp = liveApps.find((app) => !app.isAtCapacity) ?? liveApps[0];
+  if (defaultOwnApp) {
+    return (
+      <OfferForm partnerApp={partnerApp.data} ownApps={liveApps} defaultOwnApp={defaultOwnApp} />
+    );
+  }
+  return (
+    <StackScreen title={t('offer.title')}>
+      <EmptyState
+        icon={PackagePlus}
+        title={t('offer.noLiveApp.title')}
+        message={t('offer.noLiveApp.message', { appName: partnerApp.data.name })}
+        action={{
+          label: t('discovery:registerApp'),
+          icon: Plus,
+          onPress: () => router.replace('/register'),
+        }}
+      />
+    </StackScreen>
+  );
+}

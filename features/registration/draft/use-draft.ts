@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAuthSession, useIsOffline, useOnForeground, useRuntime } from '@/shared/runtime';
+
+import { getDraftStore } from './draft-store';
+
+/** The member's draft and its store. Syncs on mount, on reconnect and in the foreground. */
+export function useDraft() {
+  const runtime = useRuntime();
+  // Kept from the first render, because a screen can render once more after a sign-out.
+  const [session] = useState(useAuthSession());
+  if (!session) throw new Error('useDraft was called without an auth session.');
+  const store = getDraftStore(runtime, session);
+  const { record, ...status } = useStore(store.state);
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!isOffline) void store.sync();
+  }, [isOffline, store]);
+  useOnForeground(() => void store.sync());
+
+  return { store, draft: record.draft, ...status };
+}

@@ -1,0 +1,4 @@
+export { ContinueDraftBanner } from './components/continue-draft-banner';
+export { syncDraft } from './draft/draft-store';
+export { EditAppScreen } from './screens/edit-app-screen';
+export { RegisterScreen } from './screens/register-screen';
