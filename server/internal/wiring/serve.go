@@ -78,6 +78,7 @@ func serveHTTP(ctx context.Context, endpoint Endpoint, logger *slog.Logger) erro
 		return fmt.Errorf("serve %s: %w", endpoint.Listener.Addr(), err)
 	case <-ctx.Done():
 	}
+	logger.InfoContext(ctx, "shutting down", "address", endpoint.Listener.Addr().String())
 	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {
