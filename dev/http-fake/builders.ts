@@ -5,10 +5,12 @@ import type {
   AppOverview,
   AppSummary,
   Assignment,
+  BugReport,
   DayState,
   Handshake,
   Member,
   MemberSummary,
+  Message,
 } from '@/shared/api';
 
 /** The id of the member whom the fake signs in. */
@@ -184,6 +186,53 @@ export function buildAssignment(overrides?: Partial<Assignment>): Assignment {
     isPenalized: false,
     leaveOutcome: 'penalty',
     createdAt: getTimeInHours(-52),
+    ...overrides,
+  };
+}
+
+/** An open bug without images, filed by the assignment's tester. */
+export function buildBugReport(assignment: Assignment, overrides?: Partial<BugReport>): BugReport {
+  const createdAt = overrides?.createdAt ?? getTimeInHours(-3);
+  return {
+    id: randomUUID(),
+    clientId: randomUUID(),
+    assignmentId: assignment.id,
+    appId: assignment.appId,
+    app: assignment.app,
+    ownerId: assignment.owner.id,
+    reporter: assignment.tester,
+    round: 1,
+    type: 'bug',
+    title: 'Crash when saving a note',
+    steps: 'Write a note, then tap Save.',
+    imageUrls: [],
+    images: [],
+    status: 'open',
+    allowedStatuses: [],
+    isUnread: false,
+    unreadMessageCount: 0,
+    day: createdAt.slice(0, 'YYYY-MM-DD'.length),
+    createdAt,
+    ...overrides,
+  };
+}
+
+/** The other member of an assignment's thread. */
+export function getCounterpart({ tester, owner }: Assignment): MemberSummary {
+  return tester.id === MEMBER_ID ? owner : tester;
+}
+
+/** A message that the member received and has read, unless `isOwn` is set. */
+export function buildMessage(assignment: Assignment, overrides?: Partial<Message>): Message {
+  return {
+    id: randomUUID(),
+    clientId: randomUUID(),
+    assignmentId: assignment.id,
+    senderId: overrides?.isOwn ? MEMBER_ID : getCounterpart(assignment).id,
+    isOwn: false,
+    text: 'Which phone do you use?',
+    isUnread: false,
+    createdAt: getTimeInHours(0),
     ...overrides,
   };
 }

@@ -2,10 +2,12 @@ import type {
   App,
   AppOverview,
   Assignment,
+  BugReport,
   CreditCatalog,
   CreditTx,
   Draft,
   Handshake,
+  Message,
   Notification,
   NotificationSettings,
   ReplacementOffer,
@@ -34,6 +36,9 @@ export function createFakeData() {
     /** The member's own, and those of the testers of the member's apps. */
     assignments: [] as Assignment[],
     overviews: [] as AppOverview[],
+    /** Reports and messages are newest first. */
+    reports: [] as BugReport[],
+    messages: [] as Message[],
 
     notifications: [] as Notification[],
     notificationSettings: { disabledCategories: [], dailyReminderHour: 18 } as NotificationSettings,

@@ -4,3 +4,4 @@ export {
   createOptionalTextSchema,
   createRequiredTextSchema,
 } from './text-schemas';
+export { useDraftStorage, useInitialDraft } from './stored-draft';

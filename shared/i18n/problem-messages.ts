@@ -12,7 +12,12 @@ export function createProblemMessages(t: TFunction<'problems'>) {
 
   /** The sentence for a field error code, from the server or from a form's schema. */
   function getFieldMessage(field: string, code: string): string {
-    return t([`${field}.${code}`, `field.${code}`, code], { defaultValue: t('field.invalid') });
+    // An element of a list, such as `images[0]`, has its list's sentence with its position.
+    const [name, index] = field.split(/[[\]]/);
+    return t([`${name}.${code}`, `field.${code}`, code], {
+      position: Number(index) + 1,
+      defaultValue: t('field.invalid'),
+    });
   }
 
   /** The sentence for a problem's first field error, or else for its code. */

@@ -4,7 +4,9 @@ import { appRoutes } from './apps';
 import { assignmentRoutes } from './assignments';
 import { creditRoutes } from './credits';
 import { handshakeRoutes } from './handshakes';
+import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
+import { reportRoutes } from './reports';
 
 export const routes: Route[] = [
   ...accountRoutes,
@@ -12,5 +14,7 @@ export const routes: Route[] = [
   ...assignmentRoutes,
   ...creditRoutes,
   ...handshakeRoutes,
+  ...messageRoutes,
   ...notificationRoutes,
+  ...reportRoutes,
 ];

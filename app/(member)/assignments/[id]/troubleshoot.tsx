@@ -1,0 +1,1 @@
+export { TroubleshootScreen as default } from '@/features/reports';

@@ -1,0 +1,1 @@
+export { AppReportsScreen as default } from '@/features/reports';

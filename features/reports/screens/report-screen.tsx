@@ -1,0 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView, StackScreen } from '@/shared/components';
+
+import { ReportDetails } from '../components/report-details';
+import { StatusActions } from '../components/status-actions';
+import { useReport } from '../queries';
+
+export function ReportScreen() {
+  const { t } = useTranslation('reports');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const queryClient = useQueryClient();
+  const query = useReport(id);
+  const report = query.data;
+
+  return (
+    <StackScreen
+      title={t('detail.title')}
+      subtitle={report?.app.name}
+      onRefresh={() =>
+        Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: ['messages'] })])
+      }
+      footer={report && report.allowedStatuses.length > 0 && <StatusActions report={report} />}
+    >
+      <QueryView query={query}>{(data) => <ReportDetails report={data} />}</QueryView>
+    </StackScreen>
+  );
+}
