@@ -33,7 +33,11 @@ const config: ExpoConfig = {
     versionCode: 1,
     // A restored backup would copy one phone's offline queue and installation token to another.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PRIMARY_COLOR,
+    },
     intentFilters: getIntentFilters(process.env.EXPO_PUBLIC_API_URL),
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -48,14 +52,14 @@ const config: ExpoConfig = {
     'expo-localization',
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: PRIMARY_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
     [
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
         imageWidth: 160,
         backgroundColor: LIGHT_BACKGROUND,
-        dark: { backgroundColor: DARK_BACKGROUND },
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
   ],
