@@ -61,6 +61,7 @@ func (d *devRoutes) newRouter() http.Handler {
 	router.Post("/dev/clock/advance", d.serveJSON(d.advanceClock))
 	router.Get("/dev/members", d.serveJSON(d.listMembers))
 	router.Post("/dev/sign-in", d.serveJSON(d.signIn))
+	router.Post("/dev/purchases/complete", d.serveJSON(d.completePurchases))
 
 	// Not mounted on router, which would prefix the application's route patterns.
 	return allowPreviewOrigins()(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

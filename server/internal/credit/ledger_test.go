@@ -38,18 +38,21 @@ func newTestLedger(t *testing.T, balance int32) testLedger {
 }
 
 func (l testLedger) grantCredits(t *testing.T, amount int32) error {
+	t.Helper()
 	return database.InTransaction(t.Context(), l.pool, func(tx *database.Tx) error {
 		return credit.Grant(t.Context(), tx, now, credit.Entry{MemberID: l.memberID, Amount: amount, Reason: db.CreditReasonTestDay})
 	})
 }
 
 func (l testLedger) spendCredits(t *testing.T, amount int32) error {
+	t.Helper()
 	return database.InTransaction(t.Context(), l.pool, func(tx *database.Tx) error {
 		return credit.Spend(t.Context(), tx, now, credit.Entry{MemberID: l.memberID, Amount: amount, Reason: db.CreditReasonSpend})
 	})
 }
 
 func (l testLedger) deductCredits(t *testing.T, amount int32) (int32, error) {
+	t.Helper()
 	return database.InTransactionWithResult(t.Context(), l.pool, func(tx *database.Tx) (int32, error) {
 		entry := credit.Entry{MemberID: l.memberID, Amount: amount, Reason: db.CreditReasonDropPenalty}
 		return credit.DeductUpToBalance(t.Context(), tx, now, entry)

@@ -67,7 +67,7 @@ func (h *handler) ReplaceNotificationSettings(
 			func(category contract.NotificationCategory) notification.Category {
 				return notification.Category(category)
 			}),
-		DailyReminderHour: int32(request.Body.DailyReminderHour), //nolint:gosec // The contract limits the hour to 23.
+		DailyReminderHour: int32(request.Body.DailyReminderHour),
 	})
 	if err != nil {
 		return nil, err

@@ -67,8 +67,7 @@ func (s *S3Store) Get(ctx context.Context, key string) (Object, error) {
 		return Object{}, ErrNotFound
 	}
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: aws.String(s.bucket), Key: aws.String(key)})
-	var noSuchKey *types.NoSuchKey
-	if errors.As(err, &noSuchKey) {
+	if _, ok := errors.AsType[*types.NoSuchKey](err); ok {
 		return Object{}, ErrNotFound
 	}
 	if err != nil {

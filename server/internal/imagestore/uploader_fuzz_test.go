@@ -24,8 +24,7 @@ func FuzzSaveScreenshot(f *testing.F) {
 
 		screenshot, err := batch.SaveScreenshot(t.Context(), bytes.NewReader(upload))
 
-		var invalidImage *InvalidImageError
-		if errors.As(err, &invalidImage) {
+		if _, ok := errors.AsType[*InvalidImageError](err); ok {
 			return
 		}
 		if err != nil {

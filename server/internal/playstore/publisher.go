@@ -92,12 +92,11 @@ func parsePurchase(response *androidpublisher.ProductPurchaseV2) (Purchase, erro
 
 // classifyError maps err to this package's errors, and drops the parts that may contain the token.
 func classifyError(err error) error {
-	var transportErr *url.Error
-	if errors.As(err, &transportErr) {
+	if transportErr, ok := errors.AsType[*url.Error](err); ok {
 		return transportErr.Err
 	}
-	var apiErr *googleapi.Error
-	if !errors.As(err, &apiErr) {
+	apiErr, ok := errors.AsType[*googleapi.Error](err)
+	if !ok {
 		return err
 	}
 	switch apiErr.Code {
