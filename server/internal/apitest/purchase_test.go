@@ -271,7 +271,7 @@ func TestPurchasesAreDisabledWithoutAStore(t *testing.T) {
 
 	member.VerifyPurchase(t, purchaseToken).ExpectProblem(t, http.StatusConflict, credit.CodePurchasesDisabled)
 	apitest.ExpectEqual(t, "pack count", 0, len(member.GetCreditCatalog(t).Packs))
-	apitest.ExpectEqual(t, "purchasesEnabled", false, apitest.Decode[contract.Config](t, member.Get(t, "/config")).PurchasesEnabled)
+	apitest.ExpectEqual(t, "purchasesEnabled", false, apitest.Decode[contract.ServerConfig](t, member.Get(t, "/config")).PurchasesEnabled)
 }
 
 func TestEveryPackCanBeBoughtFromTheFakeStore(t *testing.T) {
