@@ -9,6 +9,7 @@ import (
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/textinput"
 )
 
@@ -68,6 +69,11 @@ func (s *Service) UpdateProfile(ctx context.Context, memberID uuid.UUID, input P
 		})
 		if err != nil {
 			return Profile{}, fmt.Errorf("update profile: %w", err)
+		}
+		if update.TimeZone != nil && *update.TimeZone != members[0].TimeZone {
+			if err := exchange.ApplyTimeZoneChange(ctx, tx, now, memberID); err != nil {
+				return Profile{}, err
+			}
 		}
 		return tx.GetProfile(ctx, memberID)
 	})
