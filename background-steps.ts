@@ -1,4 +1,5 @@
+import { syncDraft } from '@/features/registration';
 import type { BackgroundStep } from '@/shared/runtime';
 
 /** What the background task does, in this order, after it has sent the offline queue. */
-export const backgroundSteps: BackgroundStep[] = [];
+export const backgroundSteps: BackgroundStep[] = [syncDraft];
