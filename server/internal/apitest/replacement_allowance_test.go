@@ -10,7 +10,7 @@ import (
 )
 
 // dropFourTesters leaves an owner who tests nothing with four open requests and enough candidates.
-func dropFourTesters(t *testing.T, server *apitest.Server) (apitest.Test, []*apitest.Member) {
+func dropFourTesters(t *testing.T, server *apitest.Server) (apitest.AppTest, []*apitest.Member) {
 	t.Helper()
 	tests := server.CreateAppWithActiveTesters(t, 4)
 	candidates := server.SignUpMembers(t, 12)
@@ -51,7 +51,7 @@ func TestTestingAnotherAppReleasesOneRequest(t *testing.T) {
 	server := apitest.NewServer(t)
 	test, _ := dropFourTesters(t, server)
 	otherApp := server.SignUpDeveloper(t, "Mara", "Compass").App
-	ownTest := apitest.Test{ID: server.CreateAssignment(t, test.Owner, otherApp.ID, db.AssignmentOriginHandshake), Tester: test.Owner}
+	ownTest := apitest.AppTest{ID: server.CreateAssignment(t, test.Owner, otherApp.ID, db.AssignmentOriginHandshake), Tester: test.Owner}
 
 	ownTest.Activate(t)
 	server.AdvanceClock(t, 0)
@@ -64,7 +64,7 @@ func TestTestingByInviteReleasesNoRequest(t *testing.T) {
 	server := apitest.NewServer(t)
 	test, _ := dropFourTesters(t, server)
 	otherApp := server.SignUpDeveloper(t, "Mara", "Compass").App
-	ownTest := apitest.Test{ID: server.CreateAssignment(t, test.Owner, otherApp.ID, db.AssignmentOriginInvite), Tester: test.Owner}
+	ownTest := apitest.AppTest{ID: server.CreateAssignment(t, test.Owner, otherApp.ID, db.AssignmentOriginInvite), Tester: test.Owner}
 
 	ownTest.Activate(t)
 	server.AdvanceClock(t, 0)

@@ -54,20 +54,20 @@ func (m *Member) ListOwnApps(t testing.TB) []contract.AppOverview {
 }
 
 // Leave taps "Stop testing".
-func (test Test) Leave(t testing.TB) {
+func (test AppTest) Leave(t testing.TB) {
 	t.Helper()
 	test.Tester.LeaveAssignment(t, test.ID)
 }
 
 // ListRequests returns the replacement requests of the test's app, newest first.
-func (test Test) ListRequests(t testing.TB) []contract.ReplacementRequest {
+func (test AppTest) ListRequests(t testing.TB) []contract.ReplacementRequest {
 	t.Helper()
 	response := test.Owner.Get(t, GetAppPath(test.App.ID)+"/replacement-requests")
 	return Decode[contract.ReplacementRequestPage](t, response).Items
 }
 
 // GetOnlyRequest stops the test unless the app has exactly one replacement request.
-func (test Test) GetOnlyRequest(t testing.TB) contract.ReplacementRequest {
+func (test AppTest) GetOnlyRequest(t testing.TB) contract.ReplacementRequest {
 	t.Helper()
 	requests := test.ListRequests(t)
 	if len(requests) != 1 {
