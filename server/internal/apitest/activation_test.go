@@ -95,8 +95,8 @@ func TestRepeatedOptInChangesNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
-	expected := test.GetAssignment(t)
 	server.AdvanceClock(t, time.Hour)
+	expected := test.GetAssignment(t)
 
 	apitest.ExpectEqual(t, "assignment", expected, test.Tester.OptIn(t, test.ID))
 }
