@@ -1085,11 +1085,6 @@ paths:
       responses:
         '200':
           description: Success.
-          headers:
-            Cache-Control:
-              required: true
-              schema:
-                type: string
           content:
             image/jpeg:
               schema:

@@ -94,8 +94,6 @@ paths:
       responses:
         '200':
           description: Success.
-          headers:
-            Cache-Control: { required: true, schema: { type: string } }
           content:
             image/jpeg:
               schema: { type: string, format: binary }

@@ -53,10 +53,14 @@ func (s *Service) OpenImage(
 		key = image.ThumbnailKey
 	}
 	object, err := s.images.Get(ctx, key)
-	if errors.Is(err, imagestore.ErrNotFound) {
+	switch {
+	case errors.Is(err, imagestore.ErrNotFound):
 		return imagestore.Object{}, apperror.NotFound()
+	case err != nil:
+		return imagestore.Object{}, apperror.Unavailable(err)
+	default:
+		return object, nil
 	}
-	return object, err
 }
 
 // AppFilter narrows an app's reports. Its zero value selects all.

@@ -50,6 +50,7 @@ type AssignmentView struct {
 	IsInstalledFromPlay *bool
 	AccessNotes         *string
 	LeaveOutcome        *LeaveOutcome
+	UnreadMessageCount  int
 }
 
 // NewAssignmentViews converts rows of the SQL view assignment_details. The
@@ -180,6 +181,12 @@ func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {
 	}
 	if a.InstallerPackageName != nil {
 		view.IsInstalledFromPlay = new(!a.hasNonPlayInstaller())
+	}
+	switch viewerID {
+	case a.TesterID:
+		view.UnreadMessageCount = int(a.TesterUnreadMessageCount)
+	case a.OwnerID:
+		view.UnreadMessageCount = int(a.OwnerUnreadMessageCount)
 	}
 	if a.IsOpen() && viewerID == a.TesterID {
 		view.LeaveOutcome = new(a.getLeaveOutcome(now))

@@ -19,6 +19,8 @@ type AppOverview struct {
 
 	IsPackageIDLocked    bool
 	PendingProposalCount int
+	ReportCount          int
+	UnreadReportCount    int
 	// Assignments are the open ones and this round's completed ones, flagged ones first.
 	Assignments         []AssignmentView
 	ReplacementRequests []db.ReplacementRequestDetail
@@ -67,6 +69,8 @@ func (s *Service) ListOwnApps(
 			AppListing:           NewAppListing(row.App, row.MemberSummary, ownerID, now),
 			IsPackageIDLocked:    row.HasAssignment,
 			PendingProposalCount: int(row.PendingProposalCount),
+			ReportCount:          int(row.ReportCount),
+			UnreadReportCount:    int(row.UnreadReportCount),
 		}
 	})
 	if err := s.loadOverviewLists(ctx, now, ownerID, overviews); err != nil {

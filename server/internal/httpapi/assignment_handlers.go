@@ -157,6 +157,7 @@ func newAssignment(view exchange.AssignmentView) contract.Assignment {
 		DropReason:           (*contract.DropReason)(row.DropReason),
 		IsPenalized:          row.IsPenalized,
 		ReinstatementRefusal: (*contract.ReinstatementRefusal)(row.ReinstatementRefusal),
+		UnreadMessageCount:   &view.UnreadMessageCount,
 		EndedAt:              row.EndedAt,
 		CreatedAt:            row.CreatedAt,
 	}

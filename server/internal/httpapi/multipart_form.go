@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"mime/multipart"
 	"slices"
@@ -38,7 +39,8 @@ type multipartForm struct {
 
 // readMultipartForm streams the files of a form to their consumers and keeps
 // its text fields. A file over maxBytes is a 413; one file too many or a refused
-// image is a field error. Any other error of a consumer is returned unchanged.
+// image is a field error. Each names a file of a list by index, as "images[0]".
+// Any other error of a consumer is returned unchanged.
 func readMultipartForm(reader *multipart.Reader, fileParts ...filePart) (*multipartForm, error) {
 	form := &multipartForm{values: map[string]string{}}
 	fileCounts := map[string]int{}
@@ -65,16 +67,20 @@ func readMultipartForm(reader *multipart.Reader, fileParts ...filePart) (*multip
 }
 
 func readFilePart(part *multipart.Part, file filePart, fileCount int) error {
-	if fileCount > file.maxCount {
-		return apperror.InvalidField(file.field, apperror.FieldTooMany)
+	field := file.field
+	if file.maxCount > 1 {
+		field = fmt.Sprintf("%s[%d]", file.field, fileCount-1)
 	}
-	source := &partReader{part: part, remainingBytes: file.maxBytes}
+	if fileCount > file.maxCount {
+		return apperror.InvalidField(field, apperror.FieldTooMany)
+	}
+	source := &partReader{part: part, field: field, remainingBytes: file.maxBytes}
 	err := file.consume(source)
 	if source.err != nil {
 		return source.err
 	}
 	if imageErr, ok := errors.AsType[*imagestore.InvalidImageError](err); ok {
-		return apperror.InvalidField(file.field, imageErr.Code)
+		return apperror.InvalidField(field, imageErr.Code)
 	}
 	return err
 }
@@ -95,6 +101,7 @@ func readTextPart(part *multipart.Part) (string, error) {
 // is reported however the consumer wraps it.
 type partReader struct {
 	part           *multipart.Part
+	field          string
 	remainingBytes int64
 	err            error
 }
@@ -104,7 +111,7 @@ func (r *partReader) Read(buffer []byte) (int, error) {
 	r.remainingBytes -= int64(count)
 	switch {
 	case r.remainingBytes < 0:
-		r.err = apperror.TooLarge(apperror.FieldError{Field: r.part.FormName(), Code: imagestore.ErrFileTooLarge.Code})
+		r.err = apperror.TooLarge(apperror.FieldError{Field: r.field, Code: imagestore.ErrFileTooLarge.Code})
 	case err != nil && !errors.Is(err, io.EOF):
 		r.err = classifyReadError(err)
 	default:
@@ -153,11 +160,8 @@ func (f *multipartForm) getTime(field string) time.Time {
 	})
 }
 
-func (f *multipartForm) getOptionalInt32(field string) *int32 {
-	return parseOptionalField(f, field, func(text string) (int32, error) {
-		parsed, err := strconv.ParseInt(text, 10, 32)
-		return int32(parsed), err
-	})
+func (f *multipartForm) getOptionalInt64(field string) *int64 {
+	return parseOptionalField(f, field, func(text string) (int64, error) { return strconv.ParseInt(text, 10, 64) })
 }
 
 func parseRequiredField[Value any](form *multipartForm, field string, parse func(string) (Value, error)) Value {

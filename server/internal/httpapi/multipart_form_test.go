@@ -116,7 +116,7 @@ func TestMultipartFormNamesEveryUnparsableField(t *testing.T) {
 	form.getUUID("id")
 	form.getTime("createdAt")
 	form.getBool("confirmed")
-	form.getOptionalInt32("level")
+	form.getOptionalInt64("level")
 	form.getOptionalUUID("absent")
 
 	expectError(t, apperror.Invalid(

@@ -37,6 +37,8 @@ func newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
 		ActiveCount:          overview.CountAssignments(db.AssignmentStateActive),
 		OpenedTodayCount:     overview.CountOpenedToday(),
 		PendingProposalCount: overview.PendingProposalCount,
+		ReportCount:          &overview.ReportCount,
+		UnreadReportCount:    &overview.UnreadReportCount,
 		Testers:              pagination.MapItems(firstAssignments, newAssignment),
 		ReplacementRequests:  pagination.MapItems(overview.ReplacementRequests, newReplacementRequest),
 	}

@@ -2,9 +2,11 @@ package httpapi
 
 import (
 	"dozen/server/internal/account"
+	"dozen/server/internal/bugreport"
 	"dozen/server/internal/credit"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/imagestore"
+	"dozen/server/internal/message"
 	"dozen/server/internal/notification"
 )
 
@@ -15,5 +17,7 @@ type Services struct {
 	Images       *imagestore.Uploader
 	Credit       *credit.Service
 	Notification *notification.Service
+	Reports      *bugreport.Service
+	Messages     *message.Service
 	Hub          *notification.Hub
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 
 	"dozen/server/internal/account"
+	"dozen/server/internal/bugreport"
 	"dozen/server/internal/clock"
 	"dozen/server/internal/config"
 	"dozen/server/internal/credit"
@@ -20,6 +21,7 @@ import (
 	"dozen/server/internal/googleid"
 	"dozen/server/internal/httpapi"
 	"dozen/server/internal/imagestore"
+	"dozen/server/internal/message"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/playstore"
 	"dozen/server/internal/worker"
@@ -61,6 +63,8 @@ func New(dependencies Dependencies) (*Application, error) {
 		Images:       imagestore.NewUploader(dependencies.ImageStore),
 		Credit:       credit.NewService(pool, serverClock, dependencies.PlayStore, []byte(settings.HashSecret)),
 		Notification: notification.NewService(pool, serverClock),
+		Reports:      bugreport.NewService(pool, serverClock, dependencies.ImageStore),
+		Messages:     message.NewService(pool, serverClock),
 		Hub:          notification.NewHub(pool),
 	}
 	workerServices := worker.Services{

@@ -1,10 +1,3 @@
--- name: GetReportedAssignment :one
-SELECT sqlc.embed(assignments), sqlc.embed(apps), owners.status AS owner_status
-FROM assignments
-JOIN apps ON apps.id = assignments.app_id
-JOIN members AS owners ON owners.id = apps.owner_id
-WHERE assignments.id = @id AND assignments.tester_id = @tester_id;
-
 -- name: FindBugReportID :one
 SELECT id FROM bug_reports WHERE reporter_id = $1 AND client_id = $2;
 
@@ -17,11 +10,6 @@ INSERT INTO bug_reports (
 -- name: InsertBugReportImage :exec
 INSERT INTO bug_report_images (report_id, image_index, image_key, thumbnail_key, width, height)
 VALUES ($1, $2, $3, $4, $5, $6);
-
--- name: ListRecentSessionFailureReporterIDs :many
-SELECT DISTINCT reporter_id FROM bug_reports
-WHERE app_id = @app_id AND type = 'session_failed' AND created_at > @since
-    AND dispute_state IS DISTINCT FROM 'upheld';
 
 -- name: GetBugReport :one
 SELECT sqlc.embed(bug_reports), sqlc.embed(apps), sqlc.embed(member_summaries)

@@ -6,7 +6,9 @@ SELECT
     (
         SELECT count(*) FROM handshakes
         WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND state = 'proposed' AND expires_at > @now
-    ) AS pending_proposal_count
+    ) AS pending_proposal_count,
+    (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id) AS report_count,
+    (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id AND NOT is_read_by_owner) AS unread_report_count
 FROM apps
 JOIN member_summaries ON member_summaries.id = apps.owner_id
 WHERE apps.owner_id = @owner_id AND apps.status <> 'archived'
