@@ -176,6 +176,9 @@ linters:
         - { pattern: '^time\.(Now|Since|Until)$', msg: read the injected clock.Clock instead }
     gocognit:
       min-complexity: 25
+    gocritic:
+      # Test inputs with surrounding white space are intended.
+      disabled-checks: [mapKey]
     gosec:
       # G115 reports every conversion between the contract's int and the database's int32.
       excludes: [G115]

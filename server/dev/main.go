@@ -96,7 +96,7 @@ func runServer(ctx context.Context, environment []string, output io.Writer) erro
 }
 
 func buildSettings(publicURL string) config.Settings {
-	return config.Settings{ //nolint:gosec // These secrets protect development data only.
+	return config.Settings{
 		PublicURL:    strings.TrimRight(publicURL, "/"),
 		TokenSecret:  "token secret of the development server",
 		HashSecret:   "hash secret of the development server",

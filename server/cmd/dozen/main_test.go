@@ -26,6 +26,7 @@ func buildEnvironment(t *testing.T) []string {
 		"DATABASE_URL=" + databasetest.NewURL(t),
 		"HTTP_ADDRESS=127.0.0.1:0",
 		"METRICS_ADDRESS=127.0.0.1:0",
+		"LOG_LEVEL=debug",
 		"IMAGE_DIRECTORY=" + t.TempDir(),
 		"PUBLIC_URL=" + apitest.Settings.PublicURL,
 		"TOKEN_SECRET=" + apitest.Settings.TokenSecret,
@@ -110,6 +111,14 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 
 	expectedSample := `dozen_http_request_duration_seconds_count{route="unmatched",status="404"} 1`
 	apitest.ExpectEqual(t, "has "+expectedSample, true, strings.Contains(string(metrics.Body), expectedSample))
+}
+
+func TestPeriodicJobsRunAtStart(t *testing.T) {
+	server := startServer(t)
+
+	for _, kind := range []string{"process_deadlines", "delete_expired_rows"} {
+		server.WaitForOutput(t, `"msg":"job ended","kind":"(`+kind+`)","outcome":"completed"`)
+	}
 }
 
 func TestShutdownCompletesRunningRequest(t *testing.T) {

@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -46,12 +47,12 @@ func (s *Service) UpdateProfile(ctx context.Context, memberID uuid.UUID, input P
 	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Profile, error) {
-		members, err := tx.LockMembers(ctx, []uuid.UUID{memberID})
+		member, err := exchange.LockMember(ctx, tx, memberID)
 		if err != nil {
-			return Profile{}, fmt.Errorf("lock member: %w", err)
+			return Profile{}, err
 		}
 		// A deletion that committed after authentication must not get a name back.
-		if len(members) == 0 || members[0].Status == db.MemberStatusDeleted {
+		if member.Status == db.MemberStatusDeleted {
 			return Profile{}, apperror.Unauthenticated()
 		}
 		err = tx.UpdateProfile(ctx, db.UpdateProfileParams{
@@ -70,13 +71,22 @@ func (s *Service) UpdateProfile(ctx context.Context, memberID uuid.UUID, input P
 		if err != nil {
 			return Profile{}, fmt.Errorf("update profile: %w", err)
 		}
-		if update.TimeZone != nil && *update.TimeZone != members[0].TimeZone {
-			if err := exchange.ApplyTimeZoneChange(ctx, tx, now, memberID); err != nil {
+		if update.TimeZone != nil && *update.TimeZone != member.TimeZone {
+			member.TimeZone = *update.TimeZone
+			if err := applyTimeZone(ctx, tx, now, member); err != nil {
 				return Profile{}, err
 			}
 		}
 		return tx.GetProfile(ctx, memberID)
 	})
+}
+
+// applyTimeZone recomputes what depends on the member's calendar days.
+func applyTimeZone(ctx context.Context, tx *database.Tx, now time.Time, member db.Member) error {
+	if err := exchange.RefreshActivityScore(ctx, tx, now, member); err != nil {
+		return err
+	}
+	return exchange.ApplyTimeZoneChange(ctx, tx, now, member.ID)
 }
 
 func parseProfileUpdate(update ProfileUpdate) (ProfileUpdate, error) {

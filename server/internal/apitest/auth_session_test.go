@@ -164,6 +164,17 @@ func TestSuspendedMemberCanSignOut(t *testing.T) {
 	expectSignedOut(t, member.Client)
 }
 
+func TestNewMemberWithSuspendedAddressStartsSuspended(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.RequestCode(t, "sam@example.com")
+	server.ExecuteSQL(t, "INSERT INTO suspended_addresses SELECT address_hash FROM email_codes")
+
+	profile := server.SignIn(t, "sam@example.com").GetProfile(t)
+
+	apitest.ExpectEqual(t, "status", contract.MemberStatusSuspended, profile.Status)
+}
+
 func TestCleanupDeletesOnlyExpiredSignInRows(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

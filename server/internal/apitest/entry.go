@@ -9,7 +9,10 @@ import (
 	"strings"
 	"sync"
 	"testing"
+	"time"
 )
+
+const outputTimeout = time.Minute
 
 // EntryFunc runs a server entry, which writes to output, until ctx is cancelled.
 type EntryFunc func(ctx context.Context, output io.Writer) error
@@ -63,6 +66,7 @@ func (e *Entry) Write(data []byte) (int, error) {
 func (e *Entry) WaitForOutput(t testing.TB, pattern string) string {
 	t.Helper()
 	expression := regexp.MustCompile(pattern)
+	timeout := time.After(outputTimeout)
 	for {
 		e.mutex.Lock()
 		output := e.output.String()
@@ -72,6 +76,8 @@ func (e *Entry) WaitForOutput(t testing.TB, pattern string) string {
 		}
 		select {
 		case <-e.written:
+		case <-timeout:
+			t.Fatalf("the entry did not write %q within %v; output:\n%s", pattern, outputTimeout, output)
 		case <-e.exited:
 			t.Fatalf("the entry exited before it wrote %q; output:\n%s", pattern, output)
 		}

@@ -4,8 +4,10 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"dozen/server/internal/apitest"
+	"dozen/server/internal/database/db"
 	"dozen/server/internal/httpapi/contract"
 )
 
@@ -78,6 +80,45 @@ func TestProfileAcceptsIANATimeZones(t *testing.T) {
 		profile := member.UpdateProfile(t, contract.MemberUpdate{TimeZone: &timeZone})
 		apitest.ExpectEqual(t, "timeZone", timeZone, profile.TimeZone)
 	}
+}
+
+func TestTimeZoneChangeMovesInactivityDeadline(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	thursdayInKathmandu := time.Date(2027, time.March, 3, 18, 15, 0, 0, time.UTC)
+
+	test.Tester.UpdateProfile(t, contract.MemberUpdate{TimeZone: new("Asia/Kathmandu")})
+	server.AdvanceClock(t, thursdayInKathmandu.Sub(server.Now()))
+
+	apitest.ExpectEqual(t, "state", contract.AssignmentStateFlagged, test.GetAssignment(t).State)
+}
+
+func TestTimeZoneChangeMovesScoreWindow(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	tester := server.CreateActiveTest(t).Tester
+	server.JumpClock(13 * apitest.Day)
+	apitest.ExpectEqual(t, "score on day 14", 2, tester.GetProfile(t).ActivityScore)
+
+	profile := tester.UpdateProfile(t, contract.MemberUpdate{TimeZone: new("Pacific/Kiritimati")})
+
+	apitest.ExpectEqual(t, "score where it is day 15", 0, profile.ActivityScore)
+}
+
+func TestMemberIsExternalOnlyWithoutAppOrOtherAssignment(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owners := server.SignUpDevelopers(t, 2)
+	invited, replacement, developer := server.SignUp(t, "Invited"), server.SignUp(t, "Replacement"), owners[1].Member
+	for _, tester := range []*apitest.Member{invited, replacement, developer} {
+		server.CreateAssignment(t, tester, owners[0].App.ID, db.AssignmentOriginInvite)
+	}
+	server.CreateAssignment(t, replacement, owners[1].App.ID, db.AssignmentOriginReplacement)
+
+	apitest.ExpectEqual(t, "with only an invite", true, invited.GetProfile(t).IsExternalOnly)
+	apitest.ExpectEqual(t, "with a replacement assignment", false, replacement.GetProfile(t).IsExternalOnly)
+	apitest.ExpectEqual(t, "with an app", false, developer.GetProfile(t).IsExternalOnly)
 }
 
 func TestProfileUpdateNamesRefusedField(t *testing.T) {

@@ -40,13 +40,14 @@ func IsUniqueViolation(err error, constraintName string) bool {
 }
 
 // IsUnavailable reports whether err means that PostgreSQL is unreachable,
-// shutting down or out of resources, so that a later attempt may succeed.
+// shutting down, out of resources or deadlocked, so that a later attempt may succeed.
 func IsUnavailable(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isConnectError || isNetworkError ||
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, pgconn.ErrConnClosed) ||
+		hasSQLState(err, sqlStateDeadlockDetected) ||
 		hasSQLState(err, sqlStateClassConnectionException) ||
 		hasSQLState(err, sqlStateClassInsufficientResources) ||
 		hasSQLState(err, sqlStateClassOperatorIntervention)

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"dozen/server/internal/account"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 )
 
@@ -106,7 +107,7 @@ func toMember(profile account.Profile) contract.Member {
 		InstallCheckConsent:      member.InstallCheckConsent,
 		GroupJoined:              member.GroupJoined,
 		ReplacementOffersEnabled: member.ReplacementOffersEnabled,
-		IsProfileComplete:        member.DisplayName != "" && member.TermsAcceptedAt != nil,
+		IsProfileComplete:        exchange.IsProfileComplete(member),
 		IsModerator:              member.IsModerator,
 		IsExternalOnly:           profile.IsExternalOnly,
 		UnreadNotificationCount:  int(profile.UnreadNotificationCount),

@@ -2,6 +2,7 @@ package worker
 
 import (
 	"context"
+	"log/slog"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -11,7 +12,7 @@ import (
 )
 
 // observeJobs records the duration and the outcome of every job run.
-func observeJobs(metrics prometheus.Registerer) river.WorkerMiddlewareFunc {
+func observeJobs(logger *slog.Logger, metrics prometheus.Registerer) river.WorkerMiddlewareFunc {
 	durations := promauto.With(metrics).NewSummaryVec(prometheus.SummaryOpts{
 		Name: "dozen_job_duration_seconds",
 		Help: "Duration of background jobs by kind and outcome.",
@@ -25,6 +26,7 @@ func observeJobs(metrics prometheus.Registerer) river.WorkerMiddlewareFunc {
 			outcome = "not_completed"
 		}
 		durations.WithLabelValues(job.Kind, outcome).Observe(time.Since(startTime).Seconds())
+		logger.DebugContext(ctx, "job ended", "kind", job.Kind, "outcome", outcome)
 		return err
 	}
 }

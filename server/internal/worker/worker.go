@@ -46,6 +46,7 @@ type Options struct {
 // NewClient returns a River client that works and schedules every job.
 func NewClient(pool *pgxpool.Pool, services Services, options Options) (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
+	river.AddWorker(workers, &deadlineWorker{exchange: services.Exchange})
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
 		return services.Account.DeleteExpiredRows(ctx)
 	}))
@@ -57,11 +58,15 @@ func NewClient(pool *pgxpool.Pool, services Services, options Options) (*river.C
 
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
 		Logger:          options.Logger,
-		Middleware:      []rivertype.Middleware{observeJobs(options.Metrics)},
+		Middleware:      []rivertype.Middleware{observeJobs(options.Logger, options.Metrics)},
 		SoftStopTimeout: options.ShutdownTimeout,
 		Workers:         workers,
-		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: maxConcurrentJobs},
+			deadlineQueue:      {MaxWorkers: 1},
+		},
 		PeriodicJobs: []*river.PeriodicJob{
+			newPeriodicJob(deadlineInterval, deadlineArgs{}),
 			newPeriodicJob(cleanupInterval, cleanupArgs{}),
 			newPeriodicJob(refundInterval, refundArgs{}),
 		},

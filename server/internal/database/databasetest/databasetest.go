@@ -19,7 +19,7 @@ import (
 )
 
 const (
-	defaultServerURL = "postgres://postgres:postgres@localhost:5432/postgres?sslmode=disable"
+	defaultServerURL = "postgres://postgres:postgres@localhost:5432/postgres?sslmode=disable" //nolint:gosec // The usual password of a local installation.
 	defaultPort      = "5432"
 
 	// maxConnections keeps parallel tests within PostgreSQL's default limit of
