@@ -5,6 +5,8 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
+
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
@@ -224,4 +226,25 @@ func addHandshakePartner(
 	// The newest assignment is listed first.
 	return apitest.AppTest{ID: proposer.ListAssignments(t)[0].ID, Tester: proposer, Owner: recipient, App: app},
 		apitest.AppTest{ID: recipient.ListAssignments(t)[0].ID, Tester: recipient, Owner: proposer, App: proposerApp}
+}
+
+func TestBoostRacingAPenaltyEndsInOneValidResult(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	server.OpenAppsDaily(t, 9, test)
+	boostPath := apitest.GetAppPath(test.Tester.RegisterApp(t, "Moss").ID) + "/boosts"
+
+	responses := apitest.SendConcurrently(
+		func() *apitest.Response { return test.Tester.Post(t, boostPath, map[string]any{"id": uuid.New()}) },
+		func() *apitest.Response { return test.Tester.Post(t, "/assignments/"+test.ID.String()+"/leave", nil) },
+	)
+
+	expectedPenalty := 0
+	if !responses[0].IsSuccess() {
+		responses[0].ExpectProblem(t, http.StatusConflict, "insufficient_credits")
+		expectedPenalty = 10
+	}
+	apitest.ExpectEqual(t, "penaltyCredits", &expectedPenalty, apitest.Decode[contract.Assignment](t, responses[1]).PenaltyCredits)
+	expectTesterCredits(t, test, 0)
 }

@@ -223,3 +223,34 @@ func TestSessionRunsAConstantNumberOfStatements(t *testing.T) {
 		t.Errorf("expected at most %d statements, actual %d", maxStatementCount, expected)
 	}
 }
+
+func TestSessionRefreshesBothSidesOpenApps(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	server.SkipTime(t, apitest.Day)
+	live := server.StartLive(t)
+	testerSocket, ownerSocket := live.Connect(t, test.Tester), live.Connect(t, test.Owner)
+
+	test.OpenApp(t)
+
+	testerSocket.WaitForTopic(t, notification.TopicAssignments)
+	ownerSocket.WaitForTopic(t, notification.TopicApps)
+}
+
+func TestConcurrentSessionsOfHandshakePartnersBothCount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test, partner := createHandshakeTests(t, server)
+	var requests []func() *apitest.Response
+	for _, side := range []apitest.AppTest{test, partner} {
+		side.Tester.OptIn(t, side.ID)
+		requests = append(requests, func() *apitest.Response {
+			return side.Tester.Post(t, "/sessions", apitest.NewSessionReport(side.ID, server.Now()))
+		})
+	}
+
+	for _, response := range apitest.SendConcurrently(requests...) {
+		apitest.ExpectEqual(t, "counted", true, apitest.Decode[contract.Session](t, response).Counted)
+	}
+}
