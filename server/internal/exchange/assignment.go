@@ -45,6 +45,15 @@ func loadStoredTimeZone(name string) (*time.Location, error) {
 	return location, nil
 }
 
+// loadAssignment returns NotFound if id is unknown.
+func loadAssignment(ctx context.Context, queries *db.Queries, id uuid.UUID) (*Assignment, error) {
+	row, err := queries.GetAssignmentDetail(ctx, id)
+	if err != nil {
+		return nil, database.NotFoundIfNoRows(err)
+	}
+	return parseAssignment(row)
+}
+
 func loadAssignments(ctx context.Context, queries *db.Queries, ids []uuid.UUID) ([]*Assignment, error) {
 	rows, err := queries.ListAssignmentDetails(ctx, ids)
 	if err != nil {

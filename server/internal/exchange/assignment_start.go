@@ -44,11 +44,10 @@ func CreateAssignment(ctx context.Context, tx *database.Tx, now time.Time, reque
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("insert assignment: %w", err)
 	}
-	assignments, err := loadAssignments(ctx, tx.Queries, []uuid.UUID{id})
+	assignment, err := loadAssignment(ctx, tx.Queries, id)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	assignment := assignments[0]
 	if err := inheritFromDroppedAssignment(ctx, tx, assignment); err != nil {
 		return uuid.Nil, err
 	}

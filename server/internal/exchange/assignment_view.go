@@ -83,14 +83,14 @@ func LoadAssignmentViews(
 func LoadAssignmentView(
 	ctx context.Context, queries *db.Queries, now time.Time, viewerID, id uuid.UUID,
 ) (AssignmentView, error) {
-	views, err := LoadAssignmentViews(ctx, queries, now, viewerID, []uuid.UUID{id})
+	assignment, err := loadAssignment(ctx, queries, id)
 	if err != nil {
 		return AssignmentView{}, err
 	}
-	if len(views) == 0 || (views[0].Row.TesterID != viewerID && views[0].Row.OwnerID != viewerID) {
+	if assignment.TesterID != viewerID && assignment.OwnerID != viewerID {
 		return AssignmentView{}, apperror.NotFound()
 	}
-	return views[0], nil
+	return assignment.getView(viewerID, now), nil
 }
 
 // GetAssignment returns NotFound unless viewerID is the tester or the app's owner.
@@ -116,12 +116,8 @@ func (s *Service) ListAppAssignments(
 	ctx context.Context, ownerID, appID uuid.UUID, scope AssignmentScope, request pagination.Request,
 ) (pagination.Page[AssignmentView], error) {
 	return s.listAssignmentPage(ownerID, scope, request, func(after assignmentKey) ([]db.AssignmentDetail, error) {
-		app, err := s.queries.GetApp(ctx, appID)
-		if err != nil {
-			return nil, database.NotFoundIfNoRows(err)
-		}
-		if app.OwnerID != ownerID {
-			return nil, apperror.NotFound()
+		if _, err := GetOwnApp(ctx, s.queries, ownerID, appID); err != nil {
+			return nil, err
 		}
 		return s.queries.ListAppAssignmentPage(ctx, db.ListAppAssignmentPageParams{
 			AppID: appID, IsOpen: after.IsOpen, CreatedAt: after.Time, ID: after.ID,

@@ -70,14 +70,10 @@ func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*
 
 // LockAssignment is LockAssignments for one id. It returns NotFound if id is unknown.
 func LockAssignment(ctx context.Context, tx *database.Tx, id uuid.UUID) (*Assignment, error) {
-	assignments, err := LockAssignments(ctx, tx, []uuid.UUID{id})
-	if err != nil {
-		return nil, err
+	if err := tx.LockAssignments(ctx, []uuid.UUID{id}); err != nil {
+		return nil, fmt.Errorf("lock assignment %s: %w", id, err)
 	}
-	if len(assignments) == 0 {
-		return nil, apperror.NotFound()
-	}
-	return assignments[0], nil
+	return loadAssignment(ctx, tx.Queries, id)
 }
 
 // LockAppWithTesters locks an app together with its open assignments and their

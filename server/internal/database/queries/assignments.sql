@@ -36,6 +36,9 @@ UPDATE assignments SET
     ended_at = @ended_at
 WHERE id = @id;
 
+-- name: GetAssignmentDetail :one
+SELECT * FROM assignment_details WHERE id = $1;
+
 -- name: ListAssignmentDetails :many
 SELECT * FROM assignment_details WHERE id = ANY(@ids::uuid[]) ORDER BY id;
 
