@@ -1,0 +1,128 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { buildMember, MEMBER_ID, startTestRuntime } from '@/dev/testing';
+import { getMemberKey, writeStoredValue } from '@/shared/storage';
+
+import { meQuery } from './account-queries';
+
+const saveCache = () => jest.advanceTimersByTimeAsync(1_000);
+
+async function readAllStoredValues(): Promise<string> {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+describe('auth session', () => {
+  test('survives a restart', async () => {
+    const { runtime, startRuntime } = await startTestRuntime({ signedOut: true });
+    await runtime.auth.signIn({ token: 'new-token', member: buildMember() });
+
+    const restarted = await startRuntime();
+
+    expect(restarted.auth.store.getState().session?.token).toBe('new-token');
+  });
+
+  test('is absent when the stored value is malformed', async () => {
+    const { runtime } = await startTestRuntime({ phone: { storedToken: '{"token":' } });
+
+    expect(runtime.auth.store.getState().session).toBeNull();
+  });
+
+  test('is revoked on the server at sign-out', async () => {
+    const { runtime, server } = await startTestRuntime();
+
+    await runtime.auth.signOut();
+
+    expect(server.getRequests('POST /auth/sign-out')).toHaveLength(1);
+  });
+
+  test('is deleted at an offline sign-out', async () => {
+    const { runtime, phone } = await startTestRuntime({ phone: { isOffline: true } });
+
+    await runtime.auth.signOut();
+
+    expect(phone.getState().storedToken).toBeNull();
+  });
+});
+
+test("sign-out cancels the member's scheduled notices", async () => {
+  const { runtime, phone } = await startTestRuntime();
+  await runtime.services.push.scheduleLocal(new Date(), {
+    id: 'a',
+    title: '',
+    body: '',
+    href: '/',
+  });
+
+  await runtime.auth.signOut();
+
+  expect(phone.getState().scheduledNotices).toEqual([]);
+});
+
+test("forgetting a member removes their stored values and no one else's", async () => {
+  const { runtime } = await startTestRuntime();
+  await writeStoredValue(getMemberKey(MEMBER_ID, 'draft'), {});
+  await writeStoredValue(getMemberKey('other-member', 'draft'), {});
+
+  await runtime.auth.forgetMember(MEMBER_ID);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([getMemberKey('other-member', 'draft')]);
+});
+
+describe('query cache', () => {
+  async function startWithFailedRefetch() {
+    const environment = await startTestRuntime();
+    await environment.runtime.queryClient.fetchQuery(meQuery);
+    environment.phone.setState({ isOffline: true });
+    await environment.runtime.queryClient.refetchQueries(meQuery);
+    await saveCache();
+    return environment;
+  }
+
+  test('restores data whose last refetch failed', async () => {
+    const { server, startRuntime } = await startWithFailedRefetch();
+
+    const restarted = await startRuntime();
+
+    expect(restarted.queryClient.getQueryData(meQuery.queryKey)).toEqual(server.data.member);
+  });
+
+  test('does not store the token of a failed request', async () => {
+    await startWithFailedRefetch();
+
+    expect(await readAllStoredValues()).not.toContain('fake-token');
+  });
+
+  test('is deleted at sign-out, including a save that was waiting', async () => {
+    const { runtime } = await startTestRuntime();
+    await runtime.queryClient.fetchQuery(meQuery);
+
+    await runtime.auth.signOut();
+    await saveCache();
+
+    expect(await readAllStoredValues()).not.toContain('sam@example.com');
+  });
+
+  test('holds nothing of the previous member after another signs in', async () => {
+    const { runtime } = await startTestRuntime();
+    runtime.queryClient.setQueryData(['apps'], ['private']);
+
+    await runtime.auth.signIn({
+      token: 'other-token',
+      member: buildMember({ id: 'other-member' }),
+    });
+
+    expect(runtime.queryClient.getQueryData(['apps'])).toBeUndefined();
+  });
+
+  test('leaves out the oldest queries when it is too large to store', async () => {
+    const { runtime, startRuntime } = await startTestRuntime();
+    const largeText = 'x'.repeat(400_000);
+    runtime.queryClient.setQueryData(['older'], largeText, { updatedAt: Date.now() - 1 });
+    runtime.queryClient.setQueryData(['newer'], largeText);
+    await saveCache();
+
+    const restoredQueries = (await startRuntime()).queryClient.getQueryCache().getAll();
+
+    expect(restoredQueries.map((query) => query.queryKey)).toEqual([['newer']]);
+  });
+});
