@@ -81,7 +81,11 @@ func (s *Service) RecordSession(ctx context.Context, phone Phone, report Session
 			// A reinstatement counts the Session.
 			return tx.GetSession(ctx, key)
 		default:
-			return session, applyInstalledSession(ctx, tx, now, assignment, session, location)
+			if err := applyInstalledSession(ctx, tx, now, assignment, session, location); err != nil {
+				return db.Session{}, err
+			}
+			_, err := RequestRetests(ctx, tx, now, assignment.TesterID, assignment.AppID)
+			return session, err
 		}
 	})
 }
