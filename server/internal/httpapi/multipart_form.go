@@ -131,14 +131,6 @@ func (f *multipartForm) getError() error {
 // getText returns an empty string for an absent field.
 func (f *multipartForm) getText(field string) string { return f.values[field] }
 
-// getOptionalText returns nil for an absent field, and an empty string for a blank one.
-func (f *multipartForm) getOptionalText(field string) *string {
-	if value, ok := f.values[field]; ok {
-		return &value
-	}
-	return nil
-}
-
 func (f *multipartForm) getUUID(field string) uuid.UUID {
 	return parseRequiredField(f, field, uuid.Parse)
 }
