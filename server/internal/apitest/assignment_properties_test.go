@@ -58,10 +58,21 @@ type propertyTB struct {
 	property *rapid.T
 }
 
-func (t propertyTB) Cleanup(cleanup func())                 { t.property.Cleanup(cleanup) }
-func (t propertyTB) Errorf(format string, arguments ...any) { t.property.Errorf(format, arguments...) }
-func (t propertyTB) Fatalf(format string, arguments ...any) { t.property.Fatalf(format, arguments...) }
-func (t propertyTB) Fatal(arguments ...any)                 { t.property.Fatal(arguments...) }
+func (t propertyTB) Cleanup(cleanup func()) {
+	t.property.Cleanup(cleanup)
+}
+
+func (t propertyTB) Errorf(format string, arguments ...any) {
+	t.property.Errorf(format, arguments...)
+}
+
+func (t propertyTB) Fatalf(format string, arguments ...any) {
+	t.property.Fatalf(format, arguments...)
+}
+
+func (t propertyTB) Fatal(arguments ...any) {
+	t.property.Fatal(arguments...)
+}
 
 // exchangeModel is a rapid state machine: each exported method but Check is an action.
 type exchangeModel struct {
