@@ -5,7 +5,7 @@ import type { SignInResult } from '@/shared/api/generated/client';
 export interface TestLogin {
   email: string;
   displayName: string;
-  description: string;
+  isModerator: boolean;
 }
 
 export interface SentEmail {

@@ -29,7 +29,8 @@ export function TestLoginsSection({ onSignedIn }: { onSignedIn: () => void }) {
           <ListRow
             key={login.email}
             title={login.displayName}
-            description={login.description}
+            description={login.email}
+            value={login.isModerator ? 'Moderator' : undefined}
             onPress={() => signInAs.mutate(login.email)}
           />
         ))}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Member } from '@/shared/api';
@@ -46,9 +46,9 @@ export function useServerConfig() {
 export function useApiImageSource(path: string | undefined) {
   const { apiUrl } = useRuntime().services;
   const session = useAuthSession();
-  if (!path) return undefined;
-  return {
-    uri: apiUrl + path,
-    headers: session ? { Authorization: formatAuthorization(session.token) } : undefined,
-  };
+  return useMemo(() => {
+    if (!path) return undefined;
+    const headers = session ? { Authorization: formatAuthorization(session.token) } : undefined;
+    return { uri: apiUrl + path, headers };
+  }, [apiUrl, path, session]);
 }
