@@ -1,0 +1,32 @@
+import { captureScreen, test } from '../support';
+
+test('sign-in and profile setup', async ({ server, openApp }) => {
+  const { page } = await openApp(null);
+  await page.getByRole('button', { name: 'Continue with Google' }).waitFor();
+  await captureScreen(page, 'auth-sign-in');
+
+  await page.getByRole('textbox', { name: 'Email' }).fill('sam@example.com');
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill('0123');
+  await captureScreen(page, 'auth-code');
+
+  const code = await server.readEmailCode('sam@example.com');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Sam Rivera');
+  await captureScreen(page, 'auth-profile-setup');
+
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await page.getByRole('searchbox').fill('un');
+  await captureScreen(page, 'auth-country-picker');
+});
+
+test('consent and an unknown link', async ({ server, openApp }) => {
+  const member = await server.signUp('Sam Rivera', { installCheckConsent: false });
+  const { page, restart } = await openApp(member, { route: '/consent' });
+  await page.getByRole('button', { name: 'Allow' }).waitFor();
+  await captureScreen(page, 'auth-consent');
+
+  await restart('/no/such/screen');
+  await page.getByText('There’s nothing here').waitFor();
+  await captureScreen(page, 'auth-not-found');
+});

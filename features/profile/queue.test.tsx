@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+
+import { advanceTime, buildAssignment, renderApp } from '@/dev/testing';
+
+async function openApp(route: string) {
+  const assignment = buildAssignment();
+  const app = await renderApp(route, { data: { assignments: [assignment] } });
+  await screen.findByRole('heading', { name: /^(Profile|Unsent items)$/ });
+
+  async function enqueueSession() {
+    await act(() =>
+      app.getRuntime().queue.enqueue({
+        kind: 'session',
+        appName: 'Tide Notes',
+        body: {
+          id: randomUUID(),
+          assignmentId: assignment.id,
+          openedAt: new Date().toISOString(),
+          timeZone: 'UTC',
+          installed: true,
+        },
+      }),
+    );
+    await advanceTime(0);
+  }
+  const pressButton = async (name: string) =>
+    app.user.press(await screen.findByRole('button', { name }));
+  return { ...app, enqueueSession, pressButton };
+}
+
+describe('the offline bar', () => {
+  it('says only "Offline" while nothing is queued', async () => {
+    const { setOffline } = await openApp('/profile');
+
+    await setOffline(true);
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('counts the pending items and opens the queue', async () => {
+    const { setOffline, enqueueSession, pressButton } = await openApp('/profile');
+    await setOffline(true);
+    await enqueueSession();
+    await enqueueSession();
+
+    await pressButton('Offline · 2 items will send when you reconnect');
+
+    expect(await screen.findAllByText('Waiting')).toHaveLength(2);
+  });
+
+  it('points to a refused item while online', async () => {
+    const { server, enqueueSession } = await openApp('/profile');
+    server.refuse('POST /sessions', 404, 'not_found');
+
+    await enqueueSession();
+
+    expect(await screen.findByText('1 item could not be sent · Review')).toBeOnTheScreen();
+  });
+});
+
+describe('the queue screen', () => {
+  async function openWithRefusedItem() {
+    const app = await openApp('/queue');
+    const stopRefusing = app.server.refuse('POST /sessions', 404, 'not_found');
+    await app.enqueueSession();
+    return { ...app, stopRefusing };
+  }
+
+  it('says why an item was refused', async () => {
+    await openWithRefusedItem();
+
+    expect(await screen.findByText(/This no longer exists/)).toBeOnTheScreen();
+  });
+
+  it('sends a refused item again', async () => {
+    const { server, stopRefusing, pressButton } = await openWithRefusedItem();
+    stopRefusing();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+    expect(server.getRequests('POST /sessions')).toHaveLength(2);
+  });
+
+  it('discards a refused item after confirmation', async () => {
+    const { pressButton } = await openWithRefusedItem();
+
+    await pressButton('Discard');
+    await pressButton('Discard item');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  it('says when sending now left items pending', async () => {
+    const { setOffline, enqueueSession, pressButton } = await openApp('/queue');
+    await setOffline(true);
+    await enqueueSession();
+
+    await pressButton('Send now');
+
+    expect(await screen.findByText(/Not everything could be sent yet/)).toBeOnTheScreen();
+  });
+});
+
+it('warns about unsent items before signing out', async () => {
+  const { setOffline, enqueueSession, pressButton } = await openApp('/profile');
+  await setOffline(true);
+  await enqueueSession();
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 item has not been sent yet/)).toBeOnTheScreen();
+});
