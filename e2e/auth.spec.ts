@@ -112,8 +112,8 @@ test('accepting a handshake asks for consent first, then continues', async ({
   const { page } = await openApp(recipient, { route: '/handshakes' });
 
   await page.getByRole('button', { name: /^Accept/ }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /Accept/ }).click();
   await page.getByRole('button', { name: 'Allow' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /Accept/ }).click();
 
   await expect
     .poll(async () => (await recipient.api.listAssignments({ scope: 'open' })).items)
