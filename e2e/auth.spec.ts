@@ -113,7 +113,10 @@ test('accepting a handshake asks for consent first, then continues', async ({
 
   await page.getByRole('button', { name: /^Accept/ }).click();
   await page.getByRole('button', { name: 'Allow' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /Accept/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Accept/ })
+    .click();
 
   await expect
     .poll(async () => (await recipient.api.listAssignments({ scope: 'open' })).items)

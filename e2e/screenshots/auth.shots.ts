@@ -30,3 +30,20 @@ test('consent and an unknown link', async ({ server, openApp }) => {
   await page.getByText('There’s nothing here').waitFor();
   await captureScreen(page, 'auth-not-found');
 });
+
+test('suspended notice', async ({ server, openApp }) => {
+  const member = await server.signUp('Sam Rivera');
+  const suspendedMember = {
+    ...(await member.api.getMe()),
+    status: 'suspended',
+    suspensionReason: 'Repeatedly uninstalled apps after accepting handshakes.',
+  };
+  const { page, restart } = await openApp(member);
+  await page.route(`${server.url}/me`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: suspendedMember }),
+  );
+
+  await restart();
+  await page.getByRole('button', { name: 'Email support' }).waitFor();
+  await captureScreen(page, 'auth-suspended');
+});

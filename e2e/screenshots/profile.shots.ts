@@ -28,3 +28,21 @@ test('profile and its settings', async ({ server, openApp }) => {
   await pressButton('Back');
   await captureScreen(page, 'profile-discard-changes');
 });
+
+test('unsent items', async ({ server, openApp }) => {
+  const member = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const { id } = await startTesting(server, member, await signUpOwner(server, 'Mara', 'Trail Log'));
+  const { page, setOffline, restart } = await openApp(member, { route: '/queue' });
+  await page.getByText('Everything is sent').waitFor();
+  await captureScreen(page, 'queue-empty');
+
+  await restart(`/assignments/${id}/report`);
+  await page.getByRole('textbox', { name: 'Title' }).fill('The map freezes after a long walk');
+  await page.getByRole('textbox', { name: /Steps/ }).fill('Record for an hour, then open the map.');
+  await setOffline(true);
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await page.getByText('Report saved.').waitFor();
+  await restart('/queue');
+  await page.getByText('Waiting').waitFor();
+  await captureScreen(page, 'queue-pending');
+});

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
 export interface PendingSignIn {
   email: string;
@@ -7,6 +7,6 @@ export interface PendingSignIn {
 }
 
 /** The sign-in that awaits its emailed code. It holds a token, so it is not a route parameter. */
-export const usePendingSignIn = create<{ pending: PendingSignIn | null }>(() => ({
+export const pendingSignInStore = createStore<{ pending: PendingSignIn | null }>(() => ({
   pending: null,
 }));

@@ -11,11 +11,11 @@ import {
 import { useSetMe, useSignIn } from '@/shared/runtime';
 import type { GoogleSignIn } from '@/shared/services';
 
-import { usePendingSignIn, type PendingSignIn } from './pending-sign-in';
+import { pendingSignInStore, type PendingSignIn } from './pending-sign-in';
 
 async function sendCode(pending: PendingSignIn) {
   await requestEmailCode({ email: pending.email });
-  usePendingSignIn.setState({ pending });
+  pendingSignInStore.setState({ pending });
 }
 
 export function useSendCode() {
@@ -27,7 +27,7 @@ export function useVerifyCode(pending: PendingSignIn) {
   return useMutation({
     async mutationFn(code: string) {
       await signIn(await verifyEmailCode({ ...pending, code }));
-      usePendingSignIn.setState({ pending: null });
+      pendingSignInStore.setState({ pending: null });
     },
   });
 }

@@ -26,7 +26,7 @@ async function openApp(route: string) {
   }
   const pressButton = async (name: string) =>
     app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, enqueueSession, pressButton };
+  return { ...app, assignment, enqueueSession, pressButton };
 }
 
 describe('the offline bar', () => {
@@ -90,6 +90,26 @@ describe('the queue screen', () => {
     await pressButton('Discard item');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  it('opens a refused report in the form', async () => {
+    const { server, assignment, getRuntime, pressButton } = await openApp('/queue');
+    server.refuse('POST /bugs', 400, 'invalid_request');
+    const body = {
+      id: randomUUID(),
+      assignmentId: assignment.id,
+      type: 'bug',
+      title: 'Crash on save',
+      steps: 'Tap Save.',
+      createdAt: new Date().toISOString(),
+    } as const;
+    await act(() =>
+      getRuntime().queue.enqueue({ kind: 'bugReport', appName: 'Tide Notes', body, images: [] }),
+    );
+
+    await pressButton('Edit report');
+
+    expect(await screen.findByDisplayValue('Crash on save')).toBeOnTheScreen();
   });
 
   it('says when sending now left items pending', async () => {

@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
 
-import { createThemedStyles, radius, sizes, spacing, typography, useTheme } from '@/shared/theme';
+import { createThemedStyles, radius, sizes, typography, useTheme } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -21,47 +22,45 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
   const { colors } = useTheme();
   return (
     <View style={styles.field}>
-      <Icon icon={Search} />
       <TextInput
+        mode="outlined"
+        dense
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
+        outlineStyle={styles.outline}
+        contentStyle={styles.content}
       />
+      <View style={styles.searchIcon}>
+        <Icon icon={Search} />
+      </View>
       {value !== '' && (
-        <IconButton icon={X} label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
+        <View style={styles.clearButton}>
+          <IconButton icon={X} label={t('actions.clearSearch')} onPress={() => onChangeText('')} />
+        </View>
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 14,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
+  field: { justifyContent: 'center' },
+  input: { fontSize: typography.body.fontSize, backgroundColor: colors.surface },
+  outline: { borderRadius: radius.control },
+  content: {
+    height: 'auto',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
+    paddingLeft: 44,
+    paddingRight: sizes.touchTarget,
     includeFontPadding: false,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
+  searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
 }));

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
+import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -38,11 +39,33 @@ export function TabBar({ leftTabs, centerTab, rightTabs, dueTodayCount }: TabBar
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.md }]}>
-      <View style={styles.capsule} />
-      <SideTabs tabs={leftTabs} />
-      <CenterTab tab={centerTab} dueTodayCount={dueTodayCount} />
-      <SideTabs tabs={rightTabs} />
+    <>
+      <BottomFade height={insets.bottom + sizes.tabBarClearance} />
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + spacing.md }]}>
+        <View style={styles.capsule} />
+        <SideTabs tabs={leftTabs} />
+        <CenterTab tab={centerTab} dueTodayCount={dueTodayCount} />
+        <SideTabs tabs={rightTabs} />
+      </View>
+    </>
+  );
+}
+
+/** Fades out the content that scrolls behind the capsule and the system's navigation bar. */
+function BottomFade({ height }: { height: number }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="tabBarFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
+            <Stop offset="0.6" stopColor={colors.background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#tabBarFade)" />
+      </Svg>
     </View>
   );
 }
@@ -114,6 +137,7 @@ function CenterTab({ tab, dueTodayCount }: { tab: TabBarItem; dueTodayCount: num
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   // The raised button lies inside the bar's bounds, so that screen readers can reach all of it.
   bar: {
     position: 'absolute',

@@ -6,7 +6,7 @@ export interface Country {
   name: string;
 }
 
-/** Lowercases and strips accents, so that "reunion" finds "Réunion". */
+/** Lowercases and strips accents, so that "Réunion" and "reunion" match. */
 function toSearchText(text: string): string {
   return text
     .normalize('NFD')
@@ -24,10 +24,11 @@ export function getCountryName(code: string): string {
   return countries.find((country) => country.code === code)?.name ?? code;
 }
 
-/** The country whose code is `query`, then those whose name contains it, alphabetically. */
+/** The country whose code is `query`, then names that start with it, then names that contain it. */
 export function searchCountries(query: string): Country[] {
   const searchText = toSearchText(query);
   const codeMatches = countries.filter(({ code }) => code.toLowerCase() === searchText);
   const nameMatches = countries.filter((country) => country.searchText.includes(searchText));
-  return [...new Set([...codeMatches, ...nameMatches])];
+  const prefixMatches = nameMatches.filter((country) => country.searchText.startsWith(searchText));
+  return [...new Set([...codeMatches, ...prefixMatches, ...nameMatches])];
 }

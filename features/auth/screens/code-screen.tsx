@@ -8,7 +8,7 @@ import { useProblemMessages } from '@/shared/i18n';
 
 import { Intro } from '../components/intro';
 import { useCooldown } from '../hooks/use-cooldown';
-import { usePendingSignIn, type PendingSignIn } from '../pending-sign-in';
+import { pendingSignInStore, type PendingSignIn } from '../pending-sign-in';
 import { useSendCode, useVerifyCode } from '../queries';
 import { CODE_LENGTH, extractDigits } from '../schemas';
 
@@ -16,7 +16,7 @@ import { CODE_LENGTH, extractDigits } from '../schemas';
 const RESEND_COOLDOWN_SECONDS = 30;
 
 export function CodeScreen() {
-  const [pending] = useState(() => usePendingSignIn.getState().pending);
+  const [pending] = useState(() => pendingSignInStore.getState().pending);
   return pending ? <CodeForm pending={pending} /> : <Redirect href="/sign-in" />;
 }
 

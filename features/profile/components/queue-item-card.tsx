@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import Bug from 'lucide-react-native/icons/bug';
-import Copy from 'lucide-react-native/icons/copy';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
+import { useEditRefusedReport } from '@/features/reports';
 import {
   Button,
   Card,
@@ -15,7 +16,6 @@ import {
   Row,
   StatusChip,
   Text,
-  useCopyText,
   useShowError,
 } from '@/shared/components';
 import { useFormatters, useProblemMessages } from '@/shared/i18n';
@@ -70,7 +70,7 @@ function RefusalPanel({
   const { t } = useTranslation(['profile', 'common']);
   const { getProblemMessage } = useProblemMessages();
   const queue = useOfflineQueue();
-  const copyText = useCopyText();
+  const editRefusedReport = useEditRefusedReport();
   const showError = useShowError();
   const retry = useMutation({ mutationFn: () => queue.retry(item.id), onError: showError });
   const discard = useMutation({ mutationFn: () => queue.discard(item.id), onError: showError });
@@ -106,9 +106,9 @@ function RefusalPanel({
       {item.kind === 'bugReport' && (
         <Button
           variant="text"
-          icon={Copy}
-          label={t('queue.copyReport')}
-          onPress={() => copyText(`${item.body.title}\n\n${item.body.steps}`)}
+          icon={Pencil}
+          label={t('queue.editReport')}
+          onPress={() => editRefusedReport(item).catch(showError)}
         />
       )}
     </>
