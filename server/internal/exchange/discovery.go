@@ -4,7 +4,6 @@ import (
 	"context"
 	"math"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,8 +16,6 @@ import (
 )
 
 const maxSearchTermLength = 200
-
-var likePatternEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // DiscoveryFilter narrows Discovery. Its zero value lists every discoverable app.
 type DiscoveryFilter struct {
@@ -93,7 +90,7 @@ func (s *Service) queryDiscovery(
 		AfterTesterCount:    params.AfterTesterCount,
 		AfterCreatedAt:      params.AfterCreatedAt,
 		AfterID:             params.AfterID,
-		Pattern:             "%" + likePatternEscaper.Replace(extractPackageID(term)) + "%",
+		Term:                extractPackageID(term),
 		NeedsTesters:        params.NeedsTesters,
 		RequiredTesterCount: params.RequiredTesterCount,
 		ViewerID:            params.ViewerID,

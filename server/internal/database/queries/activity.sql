@@ -42,8 +42,11 @@ WITH seen AS (
     RETURNING members.id
 )
 UPDATE apps SET owner_last_active_at = @now
-FROM seen
-WHERE apps.owner_id = seen.id AND apps.status <> 'archived';
+WHERE apps.id IN (
+    SELECT own.id FROM apps AS own JOIN seen ON seen.id = own.owner_id
+    WHERE own.status <> 'archived'
+    ORDER BY own.id FOR NO KEY UPDATE OF own
+);
 
 -- name: RefreshScoreRanks :exec
 WITH score_counts AS (

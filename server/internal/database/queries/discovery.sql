@@ -32,7 +32,7 @@ FROM (
 ) AS next_apps
 JOIN apps ON apps.id = next_apps.id
 JOIN member_summaries ON member_summaries.id = apps.owner_id
-WHERE get_app_search_text(next_apps.name, next_apps.package_id) LIKE lower(sqlc.arg(pattern)::text)
+WHERE strpos(get_app_search_text(next_apps.name, next_apps.package_id), lower(sqlc.arg(term)::text)) > 0
     AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
     AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
 ORDER BY next_apps.is_unboosted, next_apps.negated_score, next_apps.tester_count, next_apps.created_at, next_apps.id
@@ -51,7 +51,15 @@ WHERE apps.id = ANY(ARRAY(
             sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
             sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
         )
-        AND matched.id = ANY(ARRAY(SELECT app_id FROM app_search_texts WHERE search_text LIKE lower(sqlc.arg(pattern)::text)))
+        AND matched.id = ANY(ARRAY(
+            SELECT app_id FROM app_search_texts
+            WHERE sqlc.arg(term)::text ~ '[[:alnum:]]{3}'
+                AND search_text LIKE '%' || regexp_replace(lower(sqlc.arg(term)::text), '[\\%_]', '\\\&', 'g') || '%'
+            UNION ALL
+            -- Without a trigram, reading the table is ten times faster than reading the whole index.
+            SELECT app_id FROM app_search_texts
+            WHERE sqlc.arg(term)::text !~ '[[:alnum:]]{3}' AND strpos(search_text, lower(sqlc.arg(term)::text)) > 0
+        ))
         AND (NOT sqlc.arg(needs_testers)::boolean OR matched.tester_count < sqlc.arg(required_tester_count)::integer)
         AND matched.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
     ORDER BY matched.boosted_until IS NULL, -matched.owner_activity_score, matched.tester_count, matched.created_at, matched.id

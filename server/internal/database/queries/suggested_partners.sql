@@ -12,19 +12,26 @@ JOIN members ON members.id = apps.owner_id
 WHERE apps.id = sqlc.arg(app_id) AND apps.owner_id = sqlc.arg(owner_id);
 
 -- name: ListPartnerApps :many
--- Orders only the 100 possible partners who were seen last, so that the cost does not grow with
--- the exchange. That number is a literal so that the generic plan is costed with it.
+-- Reads at most 1,000 apps of apps_owner_seen_idx and orders the first 50 possible partners among
+-- them, so that the cost does not grow with the exchange. Those numbers are literals so that the
+-- generic plan is costed with them.
 SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
 FROM (
     SELECT DISTINCT ON (recent.owner_id) recent.id
     FROM (
         SELECT other.id, other.owner_id, other.open_assignment_count
-        FROM apps AS other
+        FROM (
+            SELECT lacking.id, lacking.owner_id, lacking.open_assignment_count, lacking.owner_last_active_at,
+                lacking.countries, lacking.min_api_level
+            FROM apps AS lacking
+            WHERE lacking.status IN ('recruiting', 'testing') AND NOT lacking.is_owner_suspended AND NOT lacking.is_at_capacity
+                AND lacking.open_assignment_count < sqlc.arg(target_tester_count)::integer
+            ORDER BY lacking.owner_last_active_at DESC
+            LIMIT 1000
+        ) AS other
         JOIN members AS partner ON partner.id = other.owner_id
-        WHERE other.status IN ('recruiting', 'testing') AND NOT other.is_owner_suspended AND NOT other.is_at_capacity
-            AND other.owner_last_active_at > sqlc.arg(seen_after)
-            AND other.open_assignment_count < sqlc.arg(target_tester_count)
-            AND other.owner_id <> sqlc.arg(owner_id)
+        WHERE other.owner_last_active_at > sqlc.arg(seen_after)::timestamptz
+            AND other.owner_id <> sqlc.arg(owner_id)::uuid
             AND is_compatible(sqlc.narg(owner_country)::text, sqlc.narg(owner_api_level)::integer, other.countries, other.min_api_level)
             AND is_compatible(partner.country, partner.android_api_level, sqlc.arg(app_countries)::text[], sqlc.narg(app_min_api_level)::integer)
             AND other.owner_id NOT IN (
@@ -46,15 +53,14 @@ FROM (
                     AND declined.answered_at > sqlc.arg(declined_after)::timestamptz
             )
         ORDER BY other.owner_last_active_at DESC
-        LIMIT 100
+        LIMIT 50
     ) AS recent
     ORDER BY recent.owner_id, recent.open_assignment_count, recent.id
 ) AS candidates
 JOIN apps ON apps.id = candidates.id
 JOIN member_summaries ON member_summaries.id = apps.owner_id
-WHERE (
-    SELECT count(*) FROM assignments WHERE assignments.tester_id = apps.owner_id AND (assignments.ended_at IS NULL) = true
-) < sqlc.arg(max_open_assignments)::integer
+WHERE (SELECT count(*) FROM assignments WHERE assignments.tester_id = apps.owner_id AND assignments.ended_at IS NULL)
+    < sqlc.arg(max_open_assignments)::integer
 ORDER BY
     apps.owner_last_active_at > sqlc.arg(responsive_after)::timestamptz DESC,
     coalesce(

@@ -1,0 +1,107 @@
+package apitest_test
+
+import (
+	"bytes"
+	"image"
+	"image/png"
+	"net/http"
+	"os"
+	"testing"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apitest"
+	"dozen/server/internal/httpapi/contract"
+)
+
+func newIconFile(t *testing.T) apitest.File {
+	t.Helper()
+	var content bytes.Buffer
+	if err := png.Encode(&content, image.NewRGBA(image.Rect(0, 0, 64, 64))); err != nil {
+		t.Fatal(err)
+	}
+	return apitest.File{Field: "icon", Name: "icon.png", Content: content.Bytes()}
+}
+
+func countStoredIcons(t *testing.T, server *apitest.Server) int {
+	t.Helper()
+	entries, err := os.ReadDir(server.ImageDirectory)
+	if err != nil {
+		t.Fatal(err)
+	}
+	return len(entries)
+}
+
+func sendIcon(t *testing.T, member *apitest.Member, appID uuid.UUID, files ...apitest.File) *apitest.Response {
+	t.Helper()
+	return member.SendMultipart(t, http.MethodPut, apitest.GetAppPath(appID)+"/icon", nil, files...)
+}
+
+func TestRegisteredIconIsPublic(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	app := apitest.Decode[contract.App](t, sendRegistration(t, server.SignUp(t, "Mara"), nil, newIconFile(t)))
+
+	apitest.ExpectEqual(t, "content type", "image/png", server.Anonymous().Get(t, *app.IconURL).Header.Get("Content-Type"))
+}
+
+func TestIconThatIsNoImageIsRefused(t *testing.T) {
+	t.Parallel()
+	mara := apitest.NewServer(t).SignUp(t, "Mara")
+
+	response := sendRegistration(t, mara, nil, apitest.File{Field: "icon", Name: "icon.png", Content: []byte("plain text")})
+
+	response.ExpectFieldError(t, "icon", "image_unsupported_type")
+}
+
+func TestRefusedRegistrationStoresNoIcon(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	sendRegistration(t, server.SignUp(t, "Mara"), map[string]string{"name": ""}, newIconFile(t)).ExpectFieldError(t, "name", "required")
+
+	apitest.ExpectEqual(t, "stored icons", 0, countStoredIcons(t, server))
+}
+
+func TestReplayedRegistrationKeepsOnlyTheFirstIcon(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mara, fields := server.SignUp(t, "Mara"), map[string]string{"id": uuid.NewString()}
+	sendRegistration(t, mara, fields, newIconFile(t)).ExpectSuccess(t)
+
+	replayed := apitest.Decode[contract.App](t, sendRegistration(t, mara, fields, newIconFile(t)))
+
+	server.Anonymous().Get(t, *replayed.IconURL).ExpectSuccess(t)
+	apitest.ExpectEqual(t, "stored icons", 1, countStoredIcons(t, server))
+}
+
+func TestReplacingIconEnqueuesDeletionOfThePreviousOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mara := server.SignUp(t, "Mara")
+	registered := apitest.Decode[contract.App](t, sendRegistration(t, mara, nil, newIconFile(t)))
+
+	replaced := apitest.Decode[contract.App](t, sendIcon(t, mara, registered.ID, newIconFile(t)))
+
+	server.Anonymous().Get(t, *replaced.IconURL).ExpectSuccess(t)
+	deletedKey := apitest.QueryValue[string](t, server, "SELECT args->'keys'->>0 FROM river_job WHERE kind = 'delete_images'")
+	apitest.ExpectEqual(t, "deleted icon", *registered.IconURL, "/icons/"+deletedKey)
+}
+
+func TestIconCanBeRemoved(t *testing.T) {
+	t.Parallel()
+	mara := apitest.NewServer(t).SignUp(t, "Mara")
+	app := apitest.Decode[contract.App](t, sendRegistration(t, mara, nil, newIconFile(t)))
+
+	app = apitest.Decode[contract.App](t, mara.Delete(t, apitest.GetAppPath(app.ID)+"/icon"))
+
+	apitest.ExpectEqual(t, "iconUrl", nil, app.IconURL)
+}
+
+func TestReplacingIconNeedsAFile(t *testing.T) {
+	t.Parallel()
+	mara := apitest.NewServer(t).SignUpDeveloper(t, "Mara", "Tide")
+
+	sendIcon(t, mara.Member, mara.App.ID).ExpectFieldError(t, "icon", "required")
+}
