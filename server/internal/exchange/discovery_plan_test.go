@@ -17,18 +17,18 @@ import (
 )
 
 // insertAppsSQL makes the tables large enough for the planner's choice to matter.
-// A lower app number has a higher score.
+// A lower app number has a higher score, and every fourth app is full.
 const insertAppsSQL = `
 INSERT INTO members (id, email, activity_score, last_active_at, created_at)
 SELECT md5('member' || number)::uuid, number || '@example.com', (20000 - number) / 100, now(), now()
 FROM generate_series(1, 20000) AS number;
 
 INSERT INTO apps (
-    id, owner_id, name, package_id, group_confirmed, status, tester_count,
+    id, owner_id, name, package_id, group_confirmed, status, tester_count, is_at_capacity,
     owner_activity_score, owner_last_active_at, created_at
 )
 SELECT gen_random_uuid(), md5('member' || number)::uuid, 'App ' || number, 'com.example.app' || number, true,
-    'recruiting', number % 16, (20000 - number) / 100, now(), now() - number * interval '1 minute'
+    'recruiting', number % 16, number % 4 = 0, (20000 - number) / 100, now(), now() - number * interval '1 minute'
 FROM generate_series(1, 4000) AS number;
 
 ANALYZE members, apps, app_search_texts`
