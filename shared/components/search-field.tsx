@@ -57,8 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     height: 'auto',
     minHeight: sizes.touchTarget,
-    paddingLeft: 44,
-    paddingRight: sizes.touchTarget,
+    paddingHorizontal: 44,
     includeFontPadding: false,
   },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },

@@ -3,8 +3,16 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showSnackbar, StackScreen, TextField, useShowError } from '@/shared/components';
+import {
+  Button,
+  showSnackbar,
+  StackScreen,
+  Text,
+  TextField,
+  useShowError,
+} from '@/shared/components';
 import { useProblemMessages } from '@/shared/i18n';
+import { spacing } from '@/shared/theme';
 
 import { Intro } from '../components/intro';
 import { useCooldown } from '../hooks/use-cooldown';
@@ -90,17 +98,18 @@ function CodeForm({ pending }: { pending: PendingSignIn }) {
         autoComplete="one-time-code"
         autoFocus
       />
-      <Button
-        variant="text"
-        label={
-          cooldown.isRunning
-            ? t('code.resendIn', { seconds: cooldown.remainingSeconds })
-            : t('code.resend')
-        }
-        disabled={cooldown.isRunning}
-        loading={sendCode.isPending}
-        onPress={resendCode}
-      />
+      {cooldown.isRunning ? (
+        <Text color="textSecondary" align="center" style={{ paddingVertical: spacing.md }}>
+          {t('code.resendIn', { seconds: cooldown.remainingSeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('code.resend')}
+          loading={sendCode.isPending}
+          onPress={resendCode}
+        />
+      )}
     </StackScreen>
   );
 }
