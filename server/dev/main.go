@@ -17,6 +17,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"dozen/server/dev/seed"
 	"dozen/server/internal/config"
 	"dozen/server/internal/email/emailtest"
 	"dozen/server/internal/googleid/googleidtest"
@@ -31,6 +32,7 @@ type devConfig struct {
 	HTTPAddress    string     `env:"HTTP_ADDRESS"    envDefault:"127.0.0.1:8080"`
 	PublicURL      string     `env:"PUBLIC_URL"`
 	ImageDirectory string     `env:"IMAGE_DIRECTORY" envDefault:"data/images"`
+	SeedDatabase   bool       `env:"SEED_DATABASE"   envDefault:"true"`
 	LogLevel       slog.Level `env:"LOG_LEVEL"       envDefault:"warn"`
 }
 
@@ -86,13 +88,31 @@ func runServer(ctx context.Context, environment []string, output io.Writer) erro
 	if err != nil {
 		return err
 	}
-	routes := &devRoutes{application: application, pool: pool, clock: serverClock, outbox: outbox, playStore: playStore}
+	seeder := seed.NewSeeder(application.Services, pool, serverClock.Clock)
+	if configuration.SeedDatabase {
+		if err := seedEmptyDatabase(ctx, seeder, output); err != nil {
+			return err
+		}
+	}
+	routes := &devRoutes{
+		application: application, pool: pool, clock: serverClock, outbox: outbox, playStore: playStore, seeder: seeder,
+	}
 
 	if !address.IP.IsLoopback() {
 		fmt.Fprintln(output, "Warning: anyone who can reach this address can sign in as any member.")
 	}
 	fmt.Fprintln(output, "Dozen dev server:", getServerURL(address))
 	return application.Serve(ctx, wiring.Endpoint{Listener: listener, Handler: routes.newRouter()})
+}
+
+func seedEmptyDatabase(ctx context.Context, seeder *seed.Seeder, output io.Writer) error {
+	isEmpty, err := seeder.IsDatabaseEmpty(ctx)
+	if err != nil || !isEmpty {
+		return err
+	}
+	fmt.Fprintln(output, "Seeding the empty database…")
+	// The first Ctrl-C waits for the seed, because a partly seeded database would not be seeded again.
+	return seeder.SeedDatabase(context.WithoutCancel(ctx))
 }
 
 func buildSettings(publicURL string) config.Settings {

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"context"
 	"encoding/json"
 	"log/slog"
 	"net/http"
@@ -10,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"dozen/server/dev/seed"
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/email"
 	"dozen/server/internal/email/emailtest"
@@ -31,6 +33,7 @@ type devRoutes struct {
 	clock       *storedClock
 	outbox      *emailtest.Outbox
 	playStore   *playstoretest.Fake
+	seeder      *seed.Seeder
 }
 
 type itemList[Item any] struct {
@@ -108,7 +111,8 @@ func (d *devRoutes) getClock(*http.Request) (any, error) {
 
 func (d *devRoutes) advanceClock(r *http.Request) (any, error) {
 	var body struct {
-		Seconds *float64 `json:"seconds"`
+		Seconds     *float64 `json:"seconds"`
+		KeepTesting bool     `json:"keepTesting"`
 	}
 	if err := decodeBody(r, &body); err != nil {
 		return nil, err
@@ -120,7 +124,15 @@ func (d *devRoutes) advanceClock(r *http.Request) (any, error) {
 		return nil, apperror.InvalidField("seconds", apperror.FieldOutOfRange)
 	}
 	duration := time.Duration(*body.Seconds * float64(time.Second))
-	if err := d.clock.advanceAndStore(r.Context(), duration, d.application.ProcessDeadlines); err != nil {
+	err := d.clock.advanceAndStore(r.Context(), duration, func(ctx context.Context) error {
+		if body.KeepTesting {
+			if err := d.seeder.KeepTesting(ctx); err != nil {
+				return err
+			}
+		}
+		return d.application.ProcessDeadlines(ctx)
+	})
+	if err != nil {
 		return nil, err
 	}
 	return d.getClock(r)
