@@ -67,18 +67,6 @@ func NewAssignmentViews(rows []db.AssignmentDetail, viewerID uuid.UUID, now time
 	return views, nil
 }
 
-// LoadAssignmentViews loads the assignments with the given ids in one
-// statement, in id order. The caller has checked that viewerID may see them.
-func LoadAssignmentViews(
-	ctx context.Context, queries *db.Queries, now time.Time, viewerID uuid.UUID, ids []uuid.UUID,
-) ([]AssignmentView, error) {
-	rows, err := queries.ListAssignmentDetails(ctx, ids)
-	if err != nil {
-		return nil, err
-	}
-	return NewAssignmentViews(rows, viewerID, now)
-}
-
 // LoadAssignmentView returns NotFound unless viewerID is the tester or the app's owner.
 func LoadAssignmentView(
 	ctx context.Context, queries *db.Queries, now time.Time, viewerID, id uuid.UUID,
