@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { captureScreen, expect, signUpOwner, startTesting, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  findAssignment,
+  logSession,
+  signUpOwner,
+  startTesting,
+  test,
+} from '../support';
 import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from '../support/long-names';
 
 test('empty Discovery', async ({ server, openApp }) => {
@@ -21,6 +29,14 @@ test('empty Discovery', async ({ server, openApp }) => {
   await captureScreen(page, 'app-detail-offline');
 });
 
+test('loading Discovery', async ({ server, openApp }) => {
+  const { page, restart } = await openApp(await server.signUp('Sam'), { route: '/register' });
+  await page.route(`${server.url}/apps*`, () => {});
+  await restart();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await captureScreen(page, 'discovery-loading', { isLoading: true });
+});
+
 test('Discovery, App Detail and a member', async ({ server, openApp }) => {
   const member = await signUpOwner(server, 'Sam', 'Fern Budget');
   const owner = await signUpOwner(server, 'Mara', 'Trail Log', {
@@ -32,9 +48,22 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
     ['Idris', 'Pantry Pal'],
     ['Wen', 'Chord Drill'],
     ['Sofia', 'Plant Clock'],
+    ['Tom', 'Split Bill'],
+    ['Lena', 'Bird Count'],
+    ['Omar', 'Star Chart'],
+    ['Yuki', 'Kanji Cards'],
+    ['Ana', 'Run Pace'],
+    ['Noor', 'Quiet Hours'],
+    ['Finn', 'Knot Guide'],
   ] as const) {
-    await startTesting(server, await signUpOwner(server, name, appName), owner);
+    const partner = await signUpOwner(server, name, appName);
+    await startTesting(server, partner, owner);
+    // Testing ten apps in return earns the credits for the boost.
+    const { id } = await findAssignment(owner, partner.app);
+    await owner.api.confirmOptIn(id);
+    await logSession(server, owner, id);
   }
+  await owner.api.boostApp(owner.app.id, { id: randomUUID() });
   await paidOwner.api.replaceAppRequirements(paidOwner.app.id, {
     countries: ['US', 'DE', 'FR'],
     minApiLevel: 29,
@@ -63,8 +92,8 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
     ['app-detail-long-names', `/apps/${paidOwner.app.id}`, 'You already test this app.'],
     ['app-detail-own', `/apps/${member.app.id}`, 'This is your own app.'],
     ['app-detail-unavailable', `/apps/${randomUUID()}`, 'This app is no longer available'],
-    ['member', `/members/${owner.id}`, 'Completion rate'],
-    ['member-long-names', `/members/${paidOwner.id}`, 'Completion rate'],
+    ['member', `/members/${owner.id}`, 'Completion'],
+    ['member-long-names', `/members/${paidOwner.id}`, 'Completion'],
   ] as const) {
     await restart(route);
     await expect(page.getByText(text)).toBeVisible();

@@ -23,6 +23,7 @@ export { PagedList } from './paged-list';
 export { QueryPlaceholder, QueryView } from './query-view';
 export { useRefreshControl, useScreenContentStyle } from './screen-body';
 export { SearchField } from './search-field';
+export { Section } from './section';
 export { SectionHeader } from './section-header';
 export { SegmentedControl } from './segmented-control';
 export { SelectField } from './select-field';

@@ -23,12 +23,18 @@ import { AppMarkChips } from './app-chips';
 
 const ICON_SIZE = 44;
 
+/** Highlights `value`, which occurs once in `text`. */
 function Figure({ icon, text, value }: { icon: LucideIcon; text: string; value: string }) {
+  const [prefix, suffix] = text.split(value);
   return (
     <Row gap="xs">
       <Icon icon={icon} size={sizes.iconSmall} />
-      <Text variant="caption" color="textSecondary" emphasis={value}>
-        {text}
+      <Text variant="caption" color="textSecondary">
+        {prefix}
+        <Text variant="caption" weight="semibold">
+          {value}
+        </Text>
+        {suffix}
       </Text>
     </Row>
   );

@@ -19,6 +19,8 @@ import { AppMarkChips, AppStatusChip } from './app-chips';
 
 const RING_SIZE = 104;
 const ICON_SIZE = 68;
+/** A longer name is set smaller, so that it stays about as tall as the ring. */
+const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The top of App Detail: what the app is, and how far its test has come. */
 export function AppHeader({ app }: { app: App }) {
@@ -32,10 +34,13 @@ export function AppHeader({ app }: { app: App }) {
           </TesterProgressRing>
           <Column fill gap="sm">
             <Column gap="none">
-              <Text role="heading" variant="section">
+              <Text
+                role="heading"
+                variant={app.name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'section'}
+              >
                 {app.name}
               </Text>
-              <Text variant="caption" color="textSecondary" selectable>
+              <Text variant="caption" color="textSecondary" numberOfLines={2} selectable>
                 {app.packageId}
               </Text>
             </Column>

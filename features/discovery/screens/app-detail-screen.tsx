@@ -1,28 +1,36 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Play from 'lucide-react-native/icons/play';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFoundError, type App, type MemberSummary } from '@/shared/api';
 import {
-  Card,
+  Avatar,
   ListGroup,
   ListRow,
-  MemberLine,
   QueryView,
+  Section,
   StackScreen,
-  Text,
+  useMemberLabels,
 } from '@/shared/components';
 import { useApp } from '@/shared/queries';
 
 import { AppHeader } from '../components/app-header';
 import { AppRequirements } from '../components/app-requirements';
 import { OfferAction } from '../components/offer-action';
-import { Section } from '../components/section';
 import { UnavailableState } from '../components/unavailable-state';
 
 function MemberLink({ member }: { member: MemberSummary }) {
-  return <MemberLine member={member} onPress={() => router.push(`/members/${member.id}`)} />;
+  const { formatName, formatStanding } = useMemberLabels();
+  return (
+    <ListRow
+      leading={<Avatar name={member.displayName} />}
+      title={formatName(member)}
+      description={formatStanding(member)}
+      onPress={() => router.push(`/members/${member.id}`)}
+    />
+  );
 }
 
 function AppDetail({ app }: { app: App }) {
@@ -51,20 +59,22 @@ function AppDetail({ app }: { app: App }) {
         </ListGroup>
       )}
       <Section title={t('detail.developer')}>
-        <Card>
+        <ListGroup>
           <MemberLink member={app.owner} />
-        </Card>
+        </ListGroup>
       </Section>
       <Section title={t('requirements.title')}>
         <AppRequirements app={app} />
       </Section>
       <Section title={t('detail.testerList')}>
-        <Card>
+        <ListGroup>
           {testers.map((tester) => (
             <MemberLink key={tester.id} member={tester} />
           ))}
-          {testers.length === 0 && <Text color="textSecondary">{t('detail.noTesters')}</Text>}
-        </Card>
+          {testers.length === 0 && (
+            <ListRow icon={Users} tone="neutral" title={t('detail.noTesters')} />
+          )}
+        </ListGroup>
       </Section>
     </>
   );

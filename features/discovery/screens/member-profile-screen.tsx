@@ -12,6 +12,7 @@ import {
   Column,
   QueryView,
   Row,
+  Section,
   StackScreen,
   StatTile,
   Text,
@@ -20,7 +21,6 @@ import {
 import { useFormatters } from '@/shared/i18n';
 
 import { AppCard } from '../components/app-card';
-import { Section } from '../components/section';
 import { UnavailableState } from '../components/unavailable-state';
 import { useMemberProfile } from '../queries';
 

@@ -8,6 +8,8 @@ import { AppIcon, Card, Column, Icon, Row, Text, useMemberLabels } from '@/share
 import { useFormatAppName } from '../hooks/use-format-app-name';
 
 const ICON_SIZE = 44;
+/** A longer name would push the verb out of its caption. */
+const MAX_CAPTION_NAME_LENGTH = 16;
 
 function ExchangeSide({ app, caption }: { app: AppSummary; caption: string }) {
   const formatAppName = useFormatAppName();
@@ -36,14 +38,20 @@ interface AppExchangeProps {
 export function AppExchange({ partner, partnerApp, ownApp }: AppExchangeProps) {
   const { t } = useTranslation('handshakes');
   const name = useMemberLabels().formatName(partner);
+  const { price } = partnerApp;
+  const ownCaption = price ? t('exchange.youTestPaid', { price }) : t('exchange.youTest');
+  const partnerCaption =
+    name.length > MAX_CAPTION_NAME_LENGTH
+      ? t('exchange.theyTest')
+      : t('exchange.partnerTests', { name });
   return (
     <Card variant="inset">
       <Row align="flex-start" gap="sm">
-        <ExchangeSide app={partnerApp} caption={t('exchange.youTest')} />
+        <ExchangeSide app={partnerApp} caption={ownCaption} />
         <View style={styles.symbol}>
           <Icon icon={ArrowLeftRight} color="primary" />
         </View>
-        <ExchangeSide app={ownApp} caption={t('exchange.partnerTests', { name })} />
+        <ExchangeSide app={ownApp} caption={partnerCaption} />
       </Row>
     </Card>
   );

@@ -12,6 +12,14 @@ export function Commitment({ app }: { app: AppSummary }) {
   const { t } = useTranslation('handshakes');
   return (
     <Column gap="none">
+      {app.price ? (
+        <Notice
+          tone="warning"
+          icon={Tag}
+          message={t('commitment.price', { price: app.price })}
+          emphasis={app.price}
+        />
+      ) : null}
       <ListRow
         icon={CalendarCheck}
         title={t('commitment.daily.title')}
@@ -27,14 +35,6 @@ export function Commitment({ app }: { app: AppSummary }) {
         title={t('commitment.credits.title')}
         description={t('commitment.credits.message')}
       />
-      {app.price ? (
-        <Notice
-          tone="warning"
-          icon={Tag}
-          message={t('commitment.price', { price: app.price })}
-          emphasis={app.price}
-        />
-      ) : null}
     </Column>
   );
 }

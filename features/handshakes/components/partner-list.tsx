@@ -1,11 +1,12 @@
+import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 
 import type { App, SuggestedPartners } from '@/shared/api';
 import {
   AppIcon,
-  Card,
   CheckboxRow,
   ListGroup,
+  ListRow,
   REQUIRED_TESTER_COUNT,
   SectionHeader,
   useMemberLabels,
@@ -41,12 +42,13 @@ export function PartnerList({ suggestions, selection, disabled }: PartnerListPro
   };
   return (
     <>
-      <Card>
-        <SectionHeader
+      <ListGroup>
+        <ListRow
+          icon={Target}
           title={t('partners.missing', { count: suggestions.missingTesterCount })}
           description={t('partners.aim')}
         />
-      </Card>
+      </ListGroup>
       <SectionHeader
         title={t('partners.listTitle')}
         action={

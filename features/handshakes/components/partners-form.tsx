@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,11 @@ function RefusalSheet({ outcome, onClose }: { outcome: BatchOutcome; onClose: ()
       footer={<Button size="large" label={t('common:actions.done')} onPress={onClose} />}
     >
       {outcome.sentCount > 0 && (
-        <Notice tone="success" message={t('partners.sent', { count: outcome.sentCount })} />
+        <Notice
+          tone="success"
+          icon={CircleCheck}
+          message={t('partners.sent', { count: outcome.sentCount })}
+        />
       )}
       {outcome.refusals.map(({ app, code }) => (
         <Notice key={app.id} tone="error" title={app.name} message={getCodeMessage(code)} />

@@ -13,10 +13,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenLegalPage } from '@/features/auth';
 import type { Member } from '@/shared/api';
-import { Icon, ListGroup, ListRow } from '@/shared/components';
+import { Icon, ListGroup, ListRow, Section } from '@/shared/components';
 import { useQueueItems } from '@/shared/runtime';
-
-import { Section } from './section';
 
 export function ActivityLinks({ member }: { member: Member }) {
   const { t } = useTranslation('profile');

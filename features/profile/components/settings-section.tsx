@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useEnsureConsent, useUpdateMe } from '@/features/auth';
 import type { Member } from '@/shared/api';
-import { confirm, ListGroup, ListRow, SwitchRow, useShowError } from '@/shared/components';
+import { confirm, ListGroup, ListRow, Section, SwitchRow, useShowError } from '@/shared/components';
 
-import { Section } from './section';
 import { ThemeRow } from './theme-row';
 
 export function SettingsSection({ member }: { member: Member }) {

@@ -10,6 +10,7 @@ import {
   Card,
   Icon,
   ListGroup,
+  Section,
   SectionHeader,
   StackScreen,
   Text,
@@ -18,8 +19,6 @@ import {
 } from '@/shared/components';
 import { useMe, useServerConfig } from '@/shared/runtime';
 import { sizes, spacing } from '@/shared/theme';
-
-import { Section } from '../components/section';
 
 const topics = {
   testing: ['dayCounts', 'notAvailable', 'missedDay', 'duration', 'offline'],

@@ -138,7 +138,7 @@ test('leaves a later step by the header’s back button', async () => {
   const form = await renderForm();
   await form.completeBasics();
 
-  await form.pressButton('Back');
+  await form.user.press(screen.getByLabelText('Back'));
 
   expect(await screen.findByText('Step 2 of 3 · saved')).toBeOnTheScreen();
 });

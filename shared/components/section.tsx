@@ -1,12 +1,14 @@
 import type { PropsWithChildren } from 'react';
 
-import { Column, SectionHeader } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
-/** A heading above its cards. */
+import { Column } from './layout';
+import { SectionHeader } from './section-header';
+
+/** A heading above its cards, set apart from the content before it. */
 export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <Column gap="sm" style={{ marginTop: spacing.sm }}>
+    <Column style={{ marginTop: spacing.md }}>
       <SectionHeader title={title} />
       {children}
     </Column>
