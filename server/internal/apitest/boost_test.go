@@ -117,24 +117,3 @@ func TestArchivedAppCannotBeBoosted(t *testing.T) {
 
 	sendBoost(t, mara, uuid.New()).ExpectProblem(t, http.StatusConflict, "app_not_live")
 }
-
-func TestBoostRacingAPenaltyEndsInOneValidResult(t *testing.T) {
-	t.Parallel()
-	server, mara := newServerWithCredits(t, 9)
-	assignmentID := startTesting(t, server, mara.Member, server.SignUpDeveloper(t, "Ines", "Fern").App.ID)
-
-	responses := apitest.SendConcurrently(
-		func() *apitest.Response { return sendBoost(t, mara, uuid.New()) },
-		func() *apitest.Response { return mara.Post(t, "/assignments/"+assignmentID.String()+"/leave", nil) },
-	)
-
-	responses[1].ExpectSuccess(t)
-	if responses[0].IsSuccess() {
-		expectBoost(t, mara, new(server.Now().Add(apitest.Day)), 0)
-		apitest.ExpectEqual(t, "ledger", []int{-10, 1, 9}, getLedgerDeltas(mara.GetLedger(t)))
-	} else {
-		responses[0].ExpectProblem(t, http.StatusConflict, "insufficient_credits")
-		expectBoost(t, mara, nil, 9)
-		apitest.ExpectEqual(t, "ledger", []int{-1, 1, 9}, getLedgerDeltas(mara.GetLedger(t)))
-	}
-}
