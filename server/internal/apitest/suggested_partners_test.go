@@ -44,26 +44,33 @@ func TestPairIsNotSuggestedToEitherSide(t *testing.T) {
 	t.Parallel()
 	for reason, arrange := range map[string]func(t *testing.T, scenario handshakeScenario){
 		"country mismatch": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			scenario.recipient.SetRequirements(t, contract.AppRequirements{Countries: []string{"US"}})
 			scenario.proposer.UpdateProfile(t, contract.MemberUpdate{Country: new("FR")})
 		},
 		"Android version mismatch": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			scenario.recipient.SetRequirements(t, contract.AppRequirements{MinAPILevel: new(29)})
 			scenario.proposer.UpdateProfile(t, contract.MemberUpdate{AndroidAPILevel: new(28)})
 		},
 		"unanswered proposal": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			scenario.propose(t).ExpectSuccess(t)
 		},
 		"accepted handshake": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			apitest.CompleteHandshake(t, scenario.proposer, scenario.recipient)
 		},
 		"penalized drop": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			scenario.proposer.LeaveAssignment(t, startTesting(t, scenario.server, scenario.proposer.Member, scenario.recipient.App.ID))
 		},
 		"16 open assignments": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			addPendingTesters(t, scenario.server, scenario.recipient.App.ID, db.AssignmentOriginInvite, 16)
 		},
 		"archived app": func(t *testing.T, scenario handshakeScenario) {
+			t.Helper()
 			scenario.recipient.ArchiveApp(t, scenario.recipient.App.ID)
 		},
 	} {

@@ -70,6 +70,7 @@ func TestDiscoveryWithManyApps(t *testing.T) {
 	service := exchange.NewService(pool, clock.System{})
 	// search returns the first page, and the plan of the last statement that it needed.
 	search := func(t *testing.T, term string) ([]exchange.AppListing, string) {
+		t.Helper()
 		page, err := service.ListApps(t.Context(), uuid.New(), exchange.DiscoveryFilter{Query: term}, pagination.Request{})
 		if err != nil {
 			t.Fatal(err)

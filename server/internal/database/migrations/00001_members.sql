@@ -20,7 +20,7 @@ CREATE TABLE members (
     replacement_offers_enabled boolean NOT NULL DEFAULT true,
     credits integer NOT NULL DEFAULT 0 CHECK (credits >= 0),
     activity_score integer NOT NULL DEFAULT 0,
-    -- When the oldest day of activity leaves the score's window. Null while the score is 0.
+    -- The member's next midnight, when the score's window moves. Null while the score is 0.
     score_decays_at timestamptz,
     completed_test_count integer NOT NULL DEFAULT 0,
     -- Completed assignments plus those that count against the completion rate.
