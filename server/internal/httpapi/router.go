@@ -80,6 +80,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	router.Get(livenessPath, serveLiveness)
 	router.Get(readinessPath, serveReadiness(options.CheckReadiness))
 	router.Get(livePath, h.serveLive(options.WebSocketOriginPatterns))
+	h.registerPages(router)
 
 	strictHandler := contract.NewStrictHandlerWithOptions(h, nil, contract.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
