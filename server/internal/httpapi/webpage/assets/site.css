@@ -41,14 +41,14 @@
   font-family: Poppins;
   font-weight: 400;
   font-display: swap;
-  src: url('poppins-400.woff2') format('woff2');
+  src: url('poppins-400.ttf') format('truetype');
 }
 
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url('poppins-600.woff2') format('woff2');
+  src: url('poppins-600.ttf') format('truetype');
 }
 
 * { box-sizing: border-box; margin: 0; }
