@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useDeviceSync } from '@/features/auth';
+import { useLiveUpdates } from '@/features/notifications';
 
 /** A link into any screen has the tabs below it, so that Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,6 +9,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 /** Mounted while a member is signed in, so hooks that run beside every screen are called here. */
 export default function MemberLayout() {
   useDeviceSync();
+  useLiveUpdates();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 
 import type { LiveSocket, Services } from '@/shared/services';
 
+import { CLOSE_CODE_ABNORMAL } from '../http-fake/fake-socket';
 import type { PhoneStore } from './phone-state';
 
 export type Transport = Pick<Services, 'apiUrl' | 'httpAdapter' | 'createWebSocket'>;
@@ -14,7 +15,7 @@ function createRefusedSocket(): LiveSocket {
     send() {},
     close() {},
   };
-  setTimeout(() => socket.onclose?.());
+  setTimeout(() => socket.onclose?.({ code: CLOSE_CODE_ABNORMAL }));
   return socket;
 }
 

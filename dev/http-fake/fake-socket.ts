@@ -1,9 +1,13 @@
 import type { LiveSocket } from '@/shared/services';
 
+/** The WebSocket close code of a connection that was lost or never opened. */
+export const CLOSE_CODE_ABNORMAL = 1006;
+
 export interface FakeSocket extends LiveSocket {
   url: string;
   isOpen: boolean;
   sentMessages: string[];
+  close(code?: number): void;
 }
 
 /** Opens in a microtask, after the caller has set its handlers. */
@@ -17,11 +21,11 @@ export function createFakeSocket(url: string): FakeSocket {
     onmessage: null,
     onclose: null,
     send: (message) => void socket.sentMessages.push(message),
-    close() {
+    close(code = CLOSE_CODE_ABNORMAL) {
       if (isClosed) return;
       isClosed = true;
       socket.isOpen = false;
-      socket.onclose?.();
+      socket.onclose?.({ code });
     },
   };
 

@@ -40,7 +40,7 @@ export interface LiveSocket {
   onopen: (() => void) | null;
   onmessage: ((event: { data: string }) => void) | null;
   /** Also called after an error and when the connection never opened. */
-  onclose: (() => void) | null;
+  onclose: ((event: { code: number }) => void) | null;
   send(data: string): void;
   close(): void;
 }

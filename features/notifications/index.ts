@@ -1,0 +1,1 @@
+export { useLiveUpdates } from './live/use-live-updates';

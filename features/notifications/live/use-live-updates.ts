@@ -1,0 +1,44 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LiveTopic } from '@/shared/api';
+import { meQuery, useAuthSession, useRuntime } from '@/shared/runtime';
+
+import { openLiveConnection } from './live-connection';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function invalidateTopics(queryClient: QueryClient, topics: ReadonlySet<LiveTopic>) {
+  if (topics.has('resync')) return queryClient.invalidateQueries();
+  const prefixes = new Set<unknown>(topics);
+  // The member holds the unread count.
+  if (topics.has('notifications')) prefixes.add('me');
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => prefixes.has(queryKey[0]) });
+}
+
+/** Refetches what the server reports as changed, while signed in and in the foreground. */
+export function useLiveUpdates(): void {
+  const runtime = useRuntime();
+  const token = useAuthSession()?.token;
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  // Not `useIsOffline`: one failing route would then reopen the socket and refetch in a loop.
+  const isConnected = useStore(runtime.connectivity.store, (state) => state.isConnected);
+
+  useEffect(() => {
+    if (!token || appState !== 'active' || !isConnected) return;
+    return openLiveConnection({
+      services: runtime.services,
+      token,
+      onTopics(topics) {
+        void invalidateTopics(runtime.queryClient, topics);
+      },
+      // The response leads to sign-in or to the suspension notice.
+      onRefusal: () => void runtime.queryClient.invalidateQueries(meQuery),
+    });
+  }, [runtime, token, appState, isConnected]);
+}
