@@ -25,8 +25,8 @@ func (s *Service) ArchiveOwnApp(ctx context.Context, ownerID, appID uuid.UUID) (
 	})
 }
 
-// ArchiveApp cancels the app's proposals, ends its open assignments for reason
-// without penalty, and frees its package id. An archived app is left unchanged.
+// ArchiveApp cancels the app's proposals and invite, ends its open assignments for
+// reason without penalty, and frees its package id. An archived app is left unchanged.
 func ArchiveApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID, reason db.DropReason) error {
 	app, err := LockAppWithTesters(ctx, tx, appID)
 	if err != nil || app.Status == db.AppStatusArchived {
@@ -36,6 +36,9 @@ func ArchiveApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 		return err
 	}
 	if err := CancelAppProposals(ctx, tx, now, appID); err != nil {
+		return err
+	}
+	if err := tx.DeleteAppInvite(ctx, appID); err != nil {
 		return err
 	}
 	if err := closeAppRequests(ctx, tx, now, appID); err != nil {

@@ -118,6 +118,15 @@ func (s *Service) editApp(
 	})
 }
 
+// lockOwnApp locks the owner and the app. Another member's app is NotFound.
+func lockOwnApp(ctx context.Context, tx *database.Tx, ownerID, appID uuid.UUID) (db.App, error) {
+	locked, err := Lock(ctx, tx, LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
+	if err == nil && locked.Apps[appID].OwnerID != ownerID {
+		return db.App{}, apperror.NotFound()
+	}
+	return locked.Apps[appID], err
+}
+
 // changeOwnApp locks the owner and the app, calls change, and returns the
 // changed app. Another member's app is NotFound.
 func (s *Service) changeOwnApp(
@@ -125,13 +134,9 @@ func (s *Service) changeOwnApp(
 ) (AppView, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AppView, error) {
-		locked, err := Lock(ctx, tx, LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
+		app, err := lockOwnApp(ctx, tx, ownerID, appID)
 		if err != nil {
 			return AppView{}, err
-		}
-		app := locked.Apps[appID]
-		if app.OwnerID != ownerID {
-			return AppView{}, apperror.NotFound()
 		}
 		if err := change(tx, now, app); err != nil {
 			return AppView{}, err

@@ -21,6 +21,8 @@ type AppOverview struct {
 	PendingProposalCount int
 	ReportCount          int
 	UnreadReportCount    int
+	// Invite is nil unless the app has a valid one.
+	Invite *db.LiveInvite
 	// Assignments are the open ones and this round's completed ones, flagged ones first.
 	Assignments         []AssignmentView
 	ReplacementRequests []db.ReplacementRequestDetail
@@ -71,6 +73,7 @@ func (s *Service) ListOwnApps(
 			PendingProposalCount: int(row.PendingProposalCount),
 			ReportCount:          int(row.ReportCount),
 			UnreadReportCount:    int(row.UnreadReportCount),
+			Invite:               getOverviewInvite(row),
 		}
 	})
 	if err := s.loadOverviewLists(ctx, now, ownerID, overviews); err != nil {

@@ -21,15 +21,20 @@ func (h *handler) ListOwnApps(
 		return nil, err
 	}
 	return contract.ListOwnApps200JSONResponse{
-		Items: pagination.MapItems(page.Items, newAppOverview), NextCursor: page.NextCursor,
+		Items: pagination.MapItems(page.Items, h.newAppOverview), NextCursor: page.NextCursor,
 	}, nil
 }
 
-func newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
+func (h *handler) newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
 	app := newListedApp(overview.AppListing)
 	app.Settings = newAppSettings(overview.AppListing, overview.IsPackageIDLocked)
 	firstAssignments := overview.Assignments[:min(len(overview.Assignments), maxOverviewTesters)]
+	var invite *contract.Invite
+	if overview.Invite != nil {
+		invite = new(h.newInvite(*overview.Invite))
+	}
 	return contract.AppOverview{
+		Invite:               invite,
 		App:                  app,
 		OpenAssignmentCount:  int(overview.App.OpenAssignmentCount),
 		PendingOptInCount:    overview.CountAssignments(db.AssignmentStatePendingOptin),

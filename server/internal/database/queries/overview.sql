@@ -2,15 +2,19 @@
 SELECT
     sqlc.embed(apps),
     sqlc.embed(member_summaries),
+    live_invites.token AS invite_token,
+    live_invites.expires_at AS invite_expires_at,
+    live_invites.use_count AS invite_use_count,
     EXISTS (SELECT FROM assignments WHERE assignments.app_id = apps.id) AS has_assignment,
     (
         SELECT count(*) FROM handshakes
-        WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND state = 'proposed' AND expires_at > @now
+        WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND state = 'proposed' AND handshakes.expires_at > @now
     ) AS pending_proposal_count,
     (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id) AS report_count,
     (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id AND NOT is_read_by_owner) AS unread_report_count
 FROM apps
 JOIN member_summaries ON member_summaries.id = apps.owner_id
+LEFT JOIN live_invites ON live_invites.app_id = apps.id AND live_invites.expires_at > @now
 WHERE apps.owner_id = @owner_id AND apps.status <> 'archived'
     AND (apps.created_at, apps.id) < (@created_at::timestamptz, @id::uuid)
 ORDER BY apps.created_at DESC, apps.id DESC

@@ -4,6 +4,7 @@ export * from './assignments';
 export * from './credits';
 export * from './handshakes';
 export * from './icons';
+export * from './invites';
 export * from './messages';
 export * from './notifications';
 export * from './overview';

@@ -1,0 +1,92 @@
+package exchange
+
+import (
+	"context"
+	"crypto/rand"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/notification"
+)
+
+const inviteLifetime = 30 * dayDuration
+
+// InvitePreview is what anyone who holds a valid token may see.
+type InvitePreview = db.GetInvitePreviewRow
+
+// CreateInvite returns the valid invite of the owner's app, and creates one if
+// there is none. It returns NotFound for another member's app, and CodeAppNotLive.
+func (s *Service) CreateInvite(ctx context.Context, ownerID, appID uuid.UUID) (db.LiveInvite, error) {
+	now := s.clock.Now()
+	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (db.LiveInvite, error) {
+		app, err := lockOwnApp(ctx, tx, ownerID, appID)
+		if err != nil {
+			return db.LiveInvite{}, err
+		}
+		if !IsLive(app) {
+			return db.LiveInvite{}, apperror.Conflict(CodeAppNotLive)
+		}
+		invite, err := tx.GetAppInvite(ctx, db.GetAppInviteParams{AppID: appID, Now: now})
+		if database.IsNoRows(err) {
+			return replaceInvite(ctx, tx, now, app)
+		}
+		return invite, err
+	})
+}
+
+// RevokeInvite ends the invite of the owner's app, if any. Testers who joined
+// stay. It returns NotFound for another member's app.
+func (s *Service) RevokeInvite(ctx context.Context, ownerID, appID uuid.UUID) error {
+	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
+		if _, err := lockOwnApp(ctx, tx, ownerID, appID); err != nil {
+			return err
+		}
+		if err := tx.DeleteAppInvite(ctx, appID); err != nil {
+			return err
+		}
+		return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+	})
+}
+
+// GetInvitePreview needs no member. It returns NotFound if token is unknown,
+// revoked or expired, if the app is not live, or if its owner is suspended.
+func (s *Service) GetInvitePreview(ctx context.Context, token string) (InvitePreview, error) {
+	return loadInvitePreview(ctx, s.queries, s.clock.Now(), token)
+}
+
+func loadInvitePreview(ctx context.Context, queries *db.Queries, now time.Time, token string) (InvitePreview, error) {
+	preview, err := queries.GetInvitePreview(ctx, db.GetInvitePreviewParams{Token: token, Now: now})
+	return preview, database.NotFoundIfNoRows(err)
+}
+
+// replaceInvite gives the locked app a new invite, in place of an expired one if any.
+func replaceInvite(ctx context.Context, tx *database.Tx, now time.Time, app db.App) (db.LiveInvite, error) {
+	if err := tx.DeleteAppInvite(ctx, app.ID); err != nil {
+		return db.LiveInvite{}, err
+	}
+	// rand.Text has at least 128 random bits, and no character that a chat app would cut from a link.
+	err := tx.InsertInvite(ctx, db.InsertInviteParams{
+		Token: rand.Text(), AppID: app.ID, ExpiresAt: now.Add(inviteLifetime),
+	})
+	if err != nil {
+		return db.LiveInvite{}, err
+	}
+	if err := notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID); err != nil {
+		return db.LiveInvite{}, err
+	}
+	return tx.GetAppInvite(ctx, db.GetAppInviteParams{AppID: app.ID, Now: now})
+}
+
+// getOverviewInvite returns nil unless the app has a valid invite.
+func getOverviewInvite(row db.ListOwnAppPageRow) *db.LiveInvite {
+	if row.InviteToken == nil {
+		return nil
+	}
+	return &db.LiveInvite{
+		Token: *row.InviteToken, AppID: row.App.ID, ExpiresAt: *row.InviteExpiresAt, UseCount: *row.InviteUseCount,
+	}
+}
