@@ -30,9 +30,9 @@ test('empty Discovery', async ({ server, openApp }) => {
 });
 
 test('loading Discovery', async ({ server, openApp }) => {
-  const { page, restart } = await openApp(await server.signUp('Sam'), { route: '/register' });
+  const { page } = await openApp(await server.signUp('Sam'), { route: '/handshakes' });
   await page.route(`${server.url}/apps*`, () => {});
-  await restart();
+  await page.getByRole('tab', { name: 'Discovery' }).click();
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen(page, 'discovery-loading', { isLoading: true });
 });
