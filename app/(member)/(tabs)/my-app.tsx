@@ -1,0 +1,1 @@
+export { MyAppScreen as default } from '@/features/my-app';

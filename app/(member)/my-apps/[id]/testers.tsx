@@ -1,0 +1,1 @@
+export { TestersScreen as default } from '@/features/my-app';

@@ -1,0 +1,102 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import type { App, AppOverview, DayState } from '@/shared/api';
+import {
+  Card,
+  Column,
+  DailyProgressBar,
+  Notice,
+  REQUIRED_DAY_COUNT,
+  REQUIRED_TESTER_COUNT,
+  Row,
+  StatusChip,
+  TesterProgressRing,
+  Text,
+} from '@/shared/components';
+
+import { TARGET_TESTER_COUNT } from '../tester-target';
+
+const RING_SIZE = 104;
+/** The text inside the ring cannot grow past it. */
+const RING_MAX_FONT_SCALE = 1.3;
+
+function listDayStates({ status, dayNumber }: App): DayState[] {
+  return Array.from({ length: dayNumber }, (_, index) =>
+    status === 'testing' && index === dayNumber - 1 ? 'today' : 'counted',
+  );
+}
+
+function StatusNotice({ app: { status, testerCount } }: { app: App }) {
+  const { t } = useTranslation('my-app');
+  const counts = { required: REQUIRED_TESTER_COUNT, target: TARGET_TESTER_COUNT };
+
+  if (status === 'completed') return <Notice message={t('progress.completed')} />;
+  if (status === 'recruiting') return <Notice message={t('progress.recruiting', counts)} />;
+  if (testerCount < REQUIRED_TESTER_COUNT) {
+    return (
+      <Notice
+        tone="error"
+        icon={TriangleAlert}
+        title={t('progress.belowRequired.title', counts)}
+        message={t('progress.belowRequired.message', counts)}
+      />
+    );
+  }
+  if (testerCount === REQUIRED_TESTER_COUNT) {
+    return <Notice tone="warning" message={t('progress.noSpare', counts)} />;
+  }
+  return null;
+}
+
+export function ProgressCard({ overview }: { overview: AppOverview }) {
+  const { t } = useTranslation('my-app');
+  const { app, pendingOptInCount } = overview;
+  const spareCount = app.testerCount - REQUIRED_TESTER_COUNT;
+  const day = t('progress.day', { day: app.dayNumber, total: REQUIRED_DAY_COUNT });
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <TesterProgressRing testerCount={app.testerCount} size={RING_SIZE}>
+          <Text variant="title" maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
+            {app.testerCount}
+          </Text>
+          <Text
+            variant="label"
+            weight="regular"
+            color="textSecondary"
+            maxFontSizeMultiplier={RING_MAX_FONT_SCALE}
+          >
+            {t('progress.testers', { count: app.testerCount })}
+          </Text>
+        </TesterProgressRing>
+        <Column fill gap="xs">
+          <StatusChip
+            tone={app.status === 'recruiting' ? 'primary' : 'success'}
+            label={t(`status.${app.status}`)}
+          />
+          <Text role="heading" variant="section">
+            {day}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t(spareCount < 0 ? 'progress.missing' : 'progress.spare', {
+              required: REQUIRED_TESTER_COUNT,
+              count: Math.abs(spareCount),
+            })}
+          </Text>
+        </Column>
+      </Row>
+      <DailyProgressBar days={listDayStates(app)} size="large" accessibilityLabel={day} />
+      {pendingOptInCount > 0 && (
+        <StatusChip
+          tone="warning"
+          icon={Hourglass}
+          label={t('progress.waiting', { count: pendingOptInCount })}
+        />
+      )}
+      <StatusNotice app={app} />
+    </Card>
+  );
+}

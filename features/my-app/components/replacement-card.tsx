@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useTranslation } from 'react-i18next';
+
+import type { ReplacementRequest } from '@/shared/api';
+import {
+  Button,
+  confirm,
+  Row,
+  showSnackbar,
+  useMemberLabels,
+  useShowError,
+} from '@/shared/components';
+import { useFormatters } from '@/shared/i18n';
+
+import { useCancelReplacementRequest } from '../queries';
+import { SectionCard } from './section-card';
+
+function useProgressText(request: ReplacementRequest): string {
+  const { t } = useTranslation('my-app');
+  const { formatTimeUntil } = useFormatters();
+  const { progress, askedNames, askedCount, nextOfferAt } = request;
+
+  if (progress === 'allowance_reached') return t('replacement.allowanceReached');
+  if (progress === 'asking') {
+    const names = askedNames.join(t('replacement.nameSeparator'));
+    const otherCount = askedCount - askedNames.length;
+    return otherCount > 0
+      ? t('replacement.askingMore', { names, count: otherCount })
+      : t('replacement.asking', { names });
+  }
+  return nextOfferAt
+    ? t('replacement.nobodyUntil', { duration: formatTimeUntil(nextOfferAt) })
+    : t('replacement.nobody');
+}
+
+export function ReplacementCard({ request }: { request: ReplacementRequest }) {
+  const { t } = useTranslation('my-app');
+  const { formatName } = useMemberLabels();
+  const showError = useShowError();
+  const progressText = useProgressText(request);
+  const cancelRequest = useCancelReplacementRequest(request.id);
+  const name = formatName({ displayName: request.replacedTesterName });
+
+  async function confirmAndCancel() {
+    const isConfirmed = await confirm({
+      title: t('replacement.cancel.title'),
+      message: t('replacement.cancel.message', { name }),
+      confirmLabel: t('replacement.cancel.label'),
+      cancelLabel: t('replacement.cancel.keep'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await cancelRequest.mutateAsync();
+    showSnackbar(t('replacement.cancel.done'));
+  }
+
+  if (request.state === 'filled') {
+    const acceptedBy = formatName({ displayName: request.acceptedByName ?? '' });
+    return (
+      <SectionCard
+        icon={UserCheck}
+        tone="success"
+        title={t('replacement.filled.title', { name: acceptedBy })}
+        description={t('replacement.filled.message', { name })}
+      />
+    );
+  }
+
+  return (
+    <SectionCard
+      icon={UserSearch}
+      tone="warning"
+      title={t('replacement.title', { name })}
+      description={progressText}
+    >
+      <Row gap="sm" align="stretch">
+        <Button
+          fill
+          variant="secondary"
+          label={t('replacement.cancel.label')}
+          loading={cancelRequest.isPending}
+          onPress={() => void confirmAndCancel().catch(showError)}
+        />
+        {request.progress === 'allowance_reached' && (
+          <Button fill label={t('replacement.browse')} onPress={() => router.navigate('/')} />
+        )}
+      </Row>
+    </SectionCard>
+  );
+}

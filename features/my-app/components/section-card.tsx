@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
+
+import { Card, Column, IconTile, Row, SectionHeader } from '@/shared/components';
+import type { Tone } from '@/shared/theme';
+
+interface SectionCardProps extends PropsWithChildren {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  description: string;
+}
+
+/** A card that explains one thing beside an icon, above its actions. */
+export function SectionCard({ icon, tone, title, description, children }: SectionCardProps) {
+  return (
+    <Card>
+      <Row align="flex-start">
+        <IconTile icon={icon} tone={tone} />
+        <Column fill>
+          <SectionHeader title={title} description={description} />
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import Bug from 'lucide-react-native/icons/bug';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+
+import type { AppOverview } from '@/shared/api';
+import { Row, StatTile } from '@/shared/components';
+
+export function StatTiles({ overview }: { overview: AppOverview }) {
+  const { t } = useTranslation('my-app');
+  const { app, openedTodayCount, activeCount, reportCount = 0, unreadReportCount = 0 } = overview;
+  const hasUnread = unreadReportCount > 0;
+  return (
+    <Row wrap align="stretch">
+      <StatTile
+        icon={CircleCheck}
+        value={`${openedTodayCount}/${activeCount}`}
+        label={t('stats.openedToday')}
+        onPress={() => router.push(`/my-apps/${app.id}/testers`)}
+      />
+      <StatTile
+        icon={Bug}
+        tone={hasUnread ? 'warning' : undefined}
+        value={reportCount}
+        label={
+          hasUnread
+            ? t('stats.reportsWithUnread', { count: reportCount, unreadCount: unreadReportCount })
+            : t('stats.reports', { count: reportCount })
+        }
+        onPress={() => router.push(`/my-apps/${app.id}/reports`)}
+      />
+    </Row>
+  );
+}

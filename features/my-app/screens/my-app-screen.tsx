@@ -1,0 +1,91 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { ContinueDraftBanner } from '@/features/registration';
+import type { AppOverview } from '@/shared/api';
+import { EmptyState, QueryView, TabScreen } from '@/shared/components';
+import { appKeys, useOwnApps } from '@/shared/queries';
+
+import { AppSwitcher } from '../components/app-switcher';
+import { BoostCard } from '../components/boost-card';
+import { CelebrationCard } from '../components/celebration-card';
+import { FindPartnersCard } from '../components/find-partners-card';
+import { ManageLinks } from '../components/manage-links';
+import { ProgressCard } from '../components/progress-card';
+import { ReplacementCard } from '../components/replacement-card';
+import { SetupChecklist } from '../components/setup-checklist';
+import { StatTiles } from '../components/stat-tiles';
+import { TestersCard } from '../components/testers-card';
+
+function AppSections({ overview }: { overview: AppOverview }) {
+  const { app, replacementRequests } = overview;
+  return (
+    <>
+      <CelebrationCard app={app} />
+      <ProgressCard overview={overview} />
+      <SetupChecklist app={app} />
+      <StatTiles overview={overview} />
+      {replacementRequests.map((request) => (
+        <ReplacementCard key={request.id} request={request} />
+      ))}
+      <FindPartnersCard overview={overview} />
+      <TestersCard overview={overview} />
+      <BoostCard app={app} />
+      <ManageLinks app={app} />
+    </>
+  );
+}
+
+function NoAppState() {
+  const { t } = useTranslation('my-app');
+  return (
+    <>
+      <ContinueDraftBanner />
+      <EmptyState
+        icon={PackagePlus}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('empty.action'), icon: Plus, onPress: () => router.push('/register') }}
+      />
+    </>
+  );
+}
+
+/** Shows the app that `?appId=` names, or else the newest. */
+export function MyAppScreen() {
+  const { t } = useTranslation('my-app');
+  const { appId } = useLocalSearchParams<{ appId?: string }>();
+  const query = useOwnApps();
+  const queryClient = useQueryClient();
+  const overview = query.data?.find(({ app }) => app.id === appId) ?? query.data?.[0];
+
+  return (
+    <TabScreen
+      title={t('title')}
+      subtitle={
+        overview
+          ? t('appSubtitle', { name: overview.app.name, packageId: overview.app.packageId })
+          : t('subtitle')
+      }
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: appKeys.all })}
+    >
+      <QueryView query={query}>
+        {(overviews) =>
+          overview ? (
+            <>
+              {overviews.length > 1 && (
+                <AppSwitcher apps={overviews.map(({ app }) => app)} selectedId={overview.app.id} />
+              )}
+              <AppSections key={overview.app.id} overview={overview} />
+            </>
+          ) : (
+            <NoAppState />
+          )
+        }
+      </QueryView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssignmentScope } from '@/shared/api';
+import { Card, EmptyState, PagedList, SegmentedControl, StackScreen } from '@/shared/components';
+import { isLiveApp, useOwnApps } from '@/shared/queries';
+
+import { TesterRow } from '../components/tester-row';
+import { useTesters } from '../queries';
+
+export function TestersScreen() {
+  const { t } = useTranslation('my-app');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [scope, setScope] = useState<AssignmentScope>('open');
+  const query = useTesters(id, scope);
+  const app = useOwnApps().data?.find((overview) => overview.app.id === id)?.app;
+  const findPartners = {
+    label: t('partners.action'),
+    onPress: () => router.push(`/my-apps/${id}/partners`),
+  };
+
+  return (
+    <StackScreen title={t('testers.title')} subtitle={app?.name} body="list">
+      <PagedList
+        query={query}
+        header={
+          <SegmentedControl
+            options={Object.values(AssignmentScope).map((value) => ({
+              value,
+              label: t(`testers.scope.${value}`),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
+        }
+        renderItem={(assignment) => (
+          <Card>
+            <TesterRow assignment={assignment} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t(`testers.empty.${scope}.title`)}
+            message={t(`testers.empty.${scope}.message`)}
+            action={scope === 'open' && app && isLiveApp(app) ? findPartners : undefined}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

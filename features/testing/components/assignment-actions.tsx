@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import Bug from 'lucide-react-native/icons/bug';
+import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, Row, useOpenUrl, type ButtonProps } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+
+import { useOpenAppButton } from '../hooks/use-open-app';
+import { useInstallStatus } from '../queries';
+import type { TodayItem } from '../today';
+
+interface AssignmentActionsProps {
+  item: TodayItem;
+}
+
+/** The next action as a button, above the rest of "Open app", "Opt-in link" and "Report bug". */
+export function AssignmentActions({ item }: AssignmentActionsProps) {
+  const { t } = useTranslation('testing');
+  const { id, flag } = item.assignment;
+
+  if (flag?.reason === 'uninstalled') return <ReinstallActions item={item} />;
+  if (item.status !== 'setup') return <ActionGroup item={item} />;
+  return (
+    <ActionGroup
+      item={item}
+      requiredStep={{
+        label: t('actions.setUp'),
+        icon: ListChecks,
+        onPress: () => router.push(`/assignments/${id}/setup`),
+      }}
+    />
+  );
+}
+
+function ReinstallActions({ item }: AssignmentActionsProps) {
+  const { t } = useTranslation('testing');
+  const openUrl = useOpenUrl();
+  const { app, storeUrl } = item.assignment;
+  const isInstalled = useInstallStatus(app.packageId) === 'installed';
+  const reinstall = {
+    label: t('actions.reinstall'),
+    icon: Download,
+    onPress: () => openUrl(storeUrl),
+  };
+  return <ActionGroup item={item} requiredStep={isInstalled ? undefined : reinstall} />;
+}
+
+interface ActionGroupProps extends AssignmentActionsProps {
+  /** Comes before opening the app, and so takes the button from "Open app". */
+  requiredStep?: ButtonProps;
+}
+
+function ActionGroup({ item, requiredStep }: ActionGroupProps) {
+  const { t } = useTranslation('testing');
+  const openUrl = useOpenUrl();
+  const openApp = useOpenAppButton(item);
+  const { id, app, optInUrl } = item.assignment;
+
+  const otherActions: ButtonProps[] = [
+    { label: t('actions.optInLink'), icon: ExternalLink, onPress: () => openUrl(optInUrl) },
+    {
+      label: t('actions.reportBug'),
+      icon: Bug,
+      onPress: () => router.push(`/assignments/${id}/report`),
+    },
+  ];
+  // Three links share one line only without their icons.
+  const links = requiredStep
+    ? [openApp, ...otherActions].map((action) => ({ ...action, icon: undefined }))
+    : otherActions;
+  const button = requiredStep ?? openApp;
+  const nameAction = (action: string) => t('actions.forApp', { action, name: app.name });
+
+  return (
+    <Column gap="none" style={styles.group}>
+      <Button
+        {...button}
+        variant={item.status === 'done' ? 'outline' : 'primary'}
+        accessibilityLabel={nameAction(button.label)}
+      />
+      <Row wrap gap="none" justify="space-around">
+        {links.map((link) => (
+          <Button
+            key={link.label}
+            {...link}
+            variant="text"
+            accessibilityLabel={nameAction(link.label)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+// The links' touch targets already leave room below their text.
+const styles = StyleSheet.create({ group: { marginBottom: -spacing.md } });

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+
+import type { Assignment } from '@/shared/api';
+import { useNow, useQueueItems } from '@/shared/runtime';
+
+import { useOpenAssignments } from '../queries';
+import { compareTodayItems, countToday, createTodayItem, isOutdated } from '../today';
+
+/** Returns the function that combines an assignment with the clock and the offline queue. */
+export function useCreateTodayItem() {
+  const queueItems = useQueueItems();
+  const now = useNow();
+  return (assignment: Assignment) => createTodayItem(assignment, queueItems, now);
+}
+
+/** The open assignments in the order of the Testing list. Refetches after the tester's midnight. */
+export function useToday() {
+  const query = useOpenAssignments();
+  const { data: assignments = [], refetch } = query;
+  const items = assignments.map(useCreateTodayItem()).sort(compareTodayItems);
+
+  const now = useNow();
+  const hasDayEnded = assignments.some((assignment) => isOutdated(assignment, now));
+  useEffect(() => {
+    if (hasDayEnded) void refetch({ cancelRefetch: false });
+  }, [hasDayEnded, refetch]);
+
+  return { query, items, ...countToday(items) };
+}
+
+export function useDueTodayCount(): number {
+  return useToday().dueCount;
+}

@@ -1,0 +1,10 @@
+export { AssignmentStateChip } from './components/assignment-chips';
+export { CountedDayToast } from './components/counted-day-toast';
+export { useForegroundInstallChecks } from './hooks/use-install-checks';
+export { useTesterNote } from './hooks/use-tester-note';
+export { useDueTodayCount } from './hooks/use-today';
+export { queueInstallChecks } from './install-checks';
+export { openAssignmentsQuery, useOpenAssignments } from './queries';
+export { AssignmentScreen } from './screens/assignment-screen';
+export { SetupScreen } from './screens/setup-screen';
+export { TestingScreen } from './screens/testing-screen';

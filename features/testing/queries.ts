@@ -1,0 +1,80 @@
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import {
+  ASSIGNMENT_LISTS_KEY,
+  confirmOptIn,
+  leaveAssignment,
+  listAssignments,
+  usePagedQuery,
+  type Assignment,
+  type AssignmentPage,
+} from '@/shared/api';
+import { listAssignmentsQueryLimitMax } from '@/shared/api/generated/limits/assignments';
+import { useMe } from '@/shared/runtime';
+import { useServices } from '@/shared/services';
+
+/** One page holds them all: a member has fewer open assignments than the maximum page size. */
+export const openAssignmentsQuery = infiniteQueryOptions({
+  queryKey: [...ASSIGNMENT_LISTS_KEY, 'open'],
+  queryFn: () => listAssignments({ scope: 'open', limit: listAssignmentsQueryLimitMax }),
+  initialPageParam: null,
+  getNextPageParam: () => null,
+});
+
+export function selectAssignments({ pages }: InfiniteData<AssignmentPage>): Assignment[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** The member's `pending_optin`, `active` and `flagged` assignments, as `data`. */
+export function useOpenAssignments() {
+  return useInfiniteQuery({ ...openAssignmentsQuery, select: selectAssignments });
+}
+
+export function useEndedAssignments() {
+  return usePagedQuery({
+    queryKey: [...ASSIGNMENT_LISTS_KEY, 'ended'],
+    fetchPage: (cursor) => listAssignments({ scope: 'ended', cursor }),
+  });
+}
+
+/** Asks the phone again on each return to the foreground. Undefined without consent. */
+export function useInstallStatus(packageId: string) {
+  const { installedCheck } = useServices();
+  const hasConsent = useMe().data?.installCheckConsent ?? false;
+  const { data } = useQuery({
+    queryKey: ['install-status', packageId],
+    queryFn: () => installedCheck.check(packageId),
+    enabled: hasConsent,
+    staleTime: 0,
+  });
+  return hasConsent ? data?.status : undefined;
+}
+
+/** Also refetches after a refusal, which means that the assignment has changed meanwhile. */
+function useAssignmentMutation(mutationFn: () => Promise<Assignment>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: () =>
+      Promise.all(
+        ['assignments', 'me', 'credits', 'apps'].map((topic) =>
+          queryClient.invalidateQueries({ queryKey: [topic] }),
+        ),
+      ),
+  });
+}
+
+export function useConfirmOptIn(assignmentId: string) {
+  return useAssignmentMutation(() => confirmOptIn(assignmentId));
+}
+
+export function useLeaveAssignment(assignmentId: string) {
+  return useAssignmentMutation(() => leaveAssignment(assignmentId));
+}

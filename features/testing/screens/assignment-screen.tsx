@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useAssignment } from '@/shared/api';
+import { QueryView, StackScreen } from '@/shared/components';
+import { useAuthSession } from '@/shared/runtime';
+
+import { OwnerDetails } from '../components/owner-details';
+import { TesterDetails } from '../components/tester-details';
+
+export function AssignmentScreen() {
+  const { t } = useTranslation('testing');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useAssignment(id);
+  const memberId = useAuthSession()?.memberId;
+  const isOwner = query.data !== undefined && query.data.testerId !== memberId;
+
+  return (
+    <StackScreen
+      title={isOwner ? t('owner.title') : t('detail.title')}
+      subtitle={isOwner ? query.data?.app.name : undefined}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(assignment) =>
+          isOwner ? (
+            <OwnerDetails assignment={assignment} />
+          ) : (
+            <TesterDetails assignment={assignment} />
+          )
+        }
+      </QueryView>
+    </StackScreen>
+  );
+}
