@@ -1,5 +1,6 @@
 import { syncDraft } from '@/features/registration';
+import { queueInstallChecks } from '@/features/testing';
 import type { BackgroundStep } from '@/shared/runtime';
 
 /** What the background task does, in this order, after it has sent the offline queue. */
-export const backgroundSteps: BackgroundStep[] = [syncDraft];
+export const backgroundSteps: BackgroundStep[] = [queueInstallChecks, syncDraft];

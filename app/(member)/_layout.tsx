@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { useDeviceSync } from '@/features/auth';
 import { useLiveUpdates } from '@/features/notifications';
+import { CountedDayToast, useForegroundInstallChecks } from '@/features/testing';
 
 /** A link into any screen has the tabs below it, so that Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,10 +11,14 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MemberLayout() {
   useDeviceSync();
   useLiveUpdates();
+  useForegroundInstallChecks();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <CountedDayToast />
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type { Assignment, InstallCheckResult } from '@/shared/api';
 import { meQuery, type Runtime } from '@/shared/runtime';
 import type { InstalledCheck } from '@/shared/services';
 
-import { openAssignmentsQuery, selectAssignments } from './queries';
+import { fetchOpenAssignments } from './queries';
 
 /** An `unknown` status yields no result. */
 async function checkAssignments(installedCheck: InstalledCheck, assignments: Assignment[]) {
@@ -22,9 +22,9 @@ export async function queueInstallChecks({ queryClient, queue, serverClock, serv
   const member = await queryClient.ensureQueryData(meQuery);
   if (!member.installCheckConsent) return;
 
-  const pages = await queryClient.ensureInfiniteQueryData(openAssignmentsQuery);
+  const assignments = await fetchOpenAssignments(queryClient);
   const checkedAt = serverClock.now().toISOString();
-  const results = await checkAssignments(services.installedCheck, selectAssignments(pages));
+  const results = await checkAssignments(services.installedCheck, assignments);
   if (results.length === 0) return;
 
   const { sequence } = await queue.enqueue({ kind: 'installCheck', body: { checkedAt, results } });

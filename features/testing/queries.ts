@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
 
 import {
@@ -21,20 +22,26 @@ import { useMe } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 
 /** One page holds them all: a member has fewer open assignments than the maximum page size. */
-export const openAssignmentsQuery = infiniteQueryOptions({
+const openAssignmentsQuery = infiniteQueryOptions({
   queryKey: [...ASSIGNMENT_LISTS_KEY, 'open'],
   queryFn: () => listAssignments({ scope: 'open', limit: listAssignmentsQueryLimitMax }),
   initialPageParam: null,
   getNextPageParam: () => null,
 });
 
-export function selectAssignments({ pages }: InfiniteData<AssignmentPage>): Assignment[] {
+function selectAssignments({ pages }: InfiniteData<AssignmentPage>): Assignment[] {
   return pages.flatMap((page) => page.items);
 }
 
 /** The member's `pending_optin`, `active` and `flagged` assignments, as `data`. */
 export function useOpenAssignments() {
   return useInfiniteQuery({ ...openAssignmentsQuery, select: selectAssignments });
+}
+
+/** For code outside screens. Falls back to the cache, and rejects only if that is empty too. */
+export async function fetchOpenAssignments(queryClient: QueryClient): Promise<Assignment[]> {
+  await queryClient.prefetchInfiniteQuery(openAssignmentsQuery);
+  return selectAssignments(await queryClient.ensureInfiniteQueryData(openAssignmentsQuery));
 }
 
 export function useEndedAssignments() {

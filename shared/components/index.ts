@@ -4,6 +4,7 @@ export { Avatar } from './avatar';
 export { BottomSheet } from './bottom-sheet';
 export { Button, type ButtonProps } from './button';
 export { Card } from './card';
+export { Celebration } from './celebration';
 export { confirm } from './confirm-dialog';
 export { CopyField, useCopyText } from './copy-field';
 export { CountryPicker, MultiCountryPicker } from './country-picker';

@@ -8,10 +8,12 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
 import { StartTabRedirect } from '@/features/auth';
+import { useDueTodayCount } from '@/features/testing';
 import { TabBar, type TabBarItem } from '@/shared/components';
 
 function MemberTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const dueTodayCount = useDueTodayCount();
 
   function createTab(routeName: string, label: string, icon: LucideIcon): TabBarItem {
     return {
@@ -33,7 +35,7 @@ function MemberTabBar({ state, navigation }: BottomTabBarProps) {
         createTab('my-app', t('tabs.myApp'), LayoutGrid),
         createTab('profile', t('tabs.profile'), User),
       ]}
-      dueTodayCount={0}
+      dueTodayCount={dueTodayCount}
     />
   );
 }

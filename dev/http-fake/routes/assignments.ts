@@ -1,4 +1,5 @@
 import type {
+  App,
   AppOverviewPage,
   Assignment,
   AssignmentPage,
@@ -7,6 +8,7 @@ import type {
   SessionReport,
 } from '@/shared/api';
 
+import { getTimeInHours } from '../builders';
 import { defineRoute, findById, paginate, type FakeRequest } from '../route';
 
 function getScope({ state }: Assignment): AssignmentScope {
@@ -36,6 +38,16 @@ export const assignmentRoutes = [
   defineRoute<Assignment>('GET /assignments/{id}', ({ data, params }) =>
     findById(data.assignments, params.id),
   ),
+  defineRoute<Assignment>('POST /assignments/{id}/opt-in', ({ data, params }) =>
+    Object.assign(findById(data.assignments, params.id), { optedIn: true }),
+  ),
+  defineRoute<Assignment>('POST /assignments/{id}/leave', ({ data, params }) =>
+    Object.assign(findById(data.assignments, params.id), {
+      state: 'dropped',
+      dropReason: 'left',
+      endedAt: getTimeInHours(0),
+    }),
+  ),
   defineRoute<Session, SessionReport>('POST /sessions', ({ data, body }) => {
     const assignment = data.assignments.find(({ id }) => id === body.assignmentId);
     if (assignment && body.installed) assignment.isTodayCounted = true;
@@ -45,4 +57,19 @@ export const assignmentRoutes = [
   defineRoute<AppOverviewPage>('GET /me/apps', ({ data, query }) =>
     paginate(data.overviews, query),
   ),
+  defineRoute<App>('POST /apps/{id}/boosts', ({ data, params }) => {
+    const app = findById(
+      data.overviews.map((overview) => overview.app),
+      params.id,
+    );
+    if (app.settings) app.settings.boostedUntil = getTimeInHours(24);
+    return Object.assign(app, { isBoosted: true });
+  }),
+  defineRoute<void>('POST /replacement-requests/{id}/cancel', ({ data, params }) => {
+    for (const overview of data.overviews) {
+      overview.replacementRequests = overview.replacementRequests.filter(
+        ({ id }) => id !== params.id,
+      );
+    }
+  }),
 ];

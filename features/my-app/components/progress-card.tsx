@@ -2,6 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { AppStatusChip } from '@/features/discovery';
 import type { App, AppOverview, DayState } from '@/shared/api';
 import {
   Card,
@@ -73,10 +74,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
           </Text>
         </TesterProgressRing>
         <Column fill gap="xs">
-          <StatusChip
-            tone={app.status === 'recruiting' ? 'primary' : 'success'}
-            label={t(`status.${app.status}`)}
-          />
+          <AppStatusChip status={app.status} />
           <Text role="heading" variant="section">
             {day}
           </Text>

@@ -34,5 +34,9 @@ export function useLeave(assignment: Assignment) {
     showSnackbar(t(`leave.${action}.done`, { name }));
   }
 
-  return { action, leave: () => void confirmAndLeave().catch(showError), isLeaving: isPending } as const;
+  return {
+    action,
+    leave: () => void confirmAndLeave().catch(showError),
+    isLeaving: isPending,
+  } as const;
 }

@@ -4,13 +4,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 
 import { useAssignment, type Assignment } from '@/shared/api';
-import {
-  EmptyState,
-  ListGroup,
-  ListRow,
-  QueryView,
-  StackScreen,
-} from '@/shared/components';
+import { EmptyState, ListGroup, ListRow, QueryView, StackScreen } from '@/shared/components';
 import { useAuthSession } from '@/shared/runtime';
 
 import { AccessNotes } from '../components/access-notes';
@@ -61,7 +55,9 @@ export function SetupScreen() {
   const query = useAssignment(id);
   return (
     <StackScreen title={t('setup.title')} subtitle={query.data?.app.name} onRefresh={query.refetch}>
-      <QueryView query={query}>{(assignment) => <SetupContent assignment={assignment} />}</QueryView>
+      <QueryView query={query}>
+        {(assignment) => <SetupContent assignment={assignment} />}
+      </QueryView>
     </StackScreen>
   );
 }
