@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { captureScreen, logSession, test, type TestServer } from '../support';
+import { createActiveTest, fileReport, getGalleryScreenshots } from '../support/report-scenarios';
+
+const CRASH_TITLE = 'Crash when saving a note with a photo';
+const CRASH_STEPS =
+  '1. Start a new note\n2. Attach a photo\n3. Tap Save\n\nThe app closes and the note is gone.';
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** One report of each type, of which one is fixed and one has a conversation. */
+async function createReports(server: TestServer) {
+  const { owner, tester, assignment } = await createActiveTest(server);
+  const assignmentId = assignment.id;
+  const startFailure = await fileReport(server, tester, {
+    assignmentId,
+    type: 'session_failed',
+    title: 'Play says “App not available”',
+  });
+  await owner.api.changeBugReportStatus(startFailure.id, { status: 'closed' });
+  const fixed = await fileReport(server, tester, {
+    assignmentId,
+    type: 'feedback',
+    title: 'Tide times are hard to read in sunlight',
+    steps: 'Light grey on white disappears outdoors. A darker colour would help.',
+  });
+  await owner.api.changeBugReportStatus(fixed.id, {
+    status: 'fixed',
+    fixedVersionCode: 12,
+    fixNote: 'Tide times now use the main text colour.',
+  });
+  await logSession(server, tester, assignmentId, { versionCode: 12 });
+  const crashFields = { assignmentId, title: CRASH_TITLE, steps: CRASH_STEPS, versionCode: 12 };
+  const crash = await fileReport(server, tester, crashFields, 3);
+
+  for (const [sender, text, reportId] of [
+    [owner, 'Thanks for testing! Tell me if anything is unclear.', undefined],
+    [tester, 'Will do. The charts look great.', undefined],
+    [owner, 'Does it also happen with a small photo?', crash.id],
+    [tester, 'No, only with photos straight from the camera.', crash.id],
+  ] as const) {
+    await sender.api.sendMessage(assignmentId, { id: randomUUID(), text, reportId });
+  }
+  return { owner, tester, assignmentId, crash, fixed };
+}
+
+test('filing a report', async ({ server, openApp }) => {
+  const { tester, assignment } = await createActiveTest(server);
+  const app = await openApp(tester, {
+    route: `/assignments/${assignment.id}/report`,
+    phone: { pickOutcome: 'denied' },
+  });
+  const { page } = app;
+  await page.getByLabel('Title').waitFor();
+  await captureScreen(page, 'report-form-empty');
+
+  await pressButton(page, 'Add screenshots');
+  await pressButton(page, 'Send report');
+  await captureScreen(page, 'report-form-errors');
+
+  await app.setPhone({ pickOutcome: 'picked', pickedImages: getGalleryScreenshots(2) });
+  await page.getByLabel('Title').fill(CRASH_TITLE);
+  await page.getByLabel('Steps').fill(CRASH_STEPS);
+  await pressButton(page, 'Add screenshots');
+  await captureScreen(page, 'report-form');
+
+  await app.restart(`/assignments/${assignment.id}/troubleshoot`);
+  await pressButton(page, 'Still not available');
+  await captureScreen(page, 'troubleshoot');
+
+  await app.restart('/reports');
+  await page.getByText('No reports yet').waitFor();
+  await captureScreen(page, 'own-reports-empty');
+});
+
+test('the tester’s reports', async ({ server, openApp }) => {
+  const { tester, assignmentId, fixed } = await createReports(server);
+  const formRoute = `/assignments/${assignmentId}/report`;
+  const damagedImage = { uri: 'data:image/png;base64,iVBORw0KGgo=', mimeType: 'image/png' };
+  const app = await openApp(tester, { route: formRoute, phone: { pickedImages: [damagedImage] } });
+  const { page } = app;
+  await page.getByLabel('Title').fill('Widget shows yesterday’s tide');
+  await pressButton(page, 'Add screenshots');
+  await pressButton(page, 'Send report');
+  await app.waitUntilStored('image_corrupt');
+
+  await app.restart('/reports');
+  await app.waitUntilStored(CRASH_TITLE);
+  await app.restart(formRoute);
+  await page.getByLabel('Title').fill('Search ignores accents');
+  await app.setOffline(true);
+  await pressButton(page, 'Send report');
+  await page.waitForURL('/testing');
+  await app.restart('/reports');
+  await page.getByText('Waiting to send').waitFor();
+  await captureScreen(page, 'own-reports');
+
+  await app.setOffline(false);
+  await app.restart(`/reports/${fixed.id}`);
+  await page.getByText('Fixed in version 12').waitFor();
+  await captureScreen(page, 'report-retest');
+});
+
+test('the owner’s reports', async ({ server, openApp }) => {
+  const { owner } = await createReports(server);
+  const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/reports` });
+  await page.getByText(CRASH_TITLE).waitFor();
+  await captureScreen(page, 'app-reports');
+
+  await page.getByText(CRASH_TITLE).click();
+  await page.getByRole('button', { name: 'View screenshot 1' }).locator('img').waitFor();
+  await captureScreen(page, 'report');
+
+  await pressButton(page, 'View screenshot 2');
+  await page.getByRole('dialog').locator('img').waitFor();
+  await captureScreen(page, 'report-image');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'report-image-zoomed');
+  await page.keyboard.press('Escape');
+
+  await pressButton(page, 'Mark fixed');
+  await page.getByLabel('Version code').fill('13');
+  await captureScreen(page, 'report-fix');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Message Idris' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'report-messages');
+
+  await pressButton(page, 'Message Idris');
+  await page.getByText('The charts look great.').waitFor();
+  await captureScreen(page, 'thread');
+});

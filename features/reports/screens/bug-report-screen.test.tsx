@@ -1,0 +1,213 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { advanceTime, buildAssignment, renderApp, type TestOptions } from '@/dev/testing';
+import type { BugReportSubmission } from '@/shared/api';
+
+const assignment = buildAssignment({ versionCode: 7 });
+const FORM_ROUTE = `/assignments/${assignment.id}/report`;
+
+async function openForm(options?: TestOptions, query = '') {
+  const app = await renderApp(FORM_ROUTE + query, {
+    data: { assignments: [assignment] },
+    ...options,
+  });
+  await screen.findByLabelText('Title');
+  return {
+    ...app,
+    press: (name: string) => app.user.press(screen.getByRole('button', { name })),
+    getSubmissions: () =>
+      app.server.getRequests<BugReportSubmission>('POST /bugs').map(({ body }) => body),
+  };
+}
+
+function enterTitle(title = 'Crash when saving') {
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+}
+
+function getScreenshots() {
+  return screen.queryAllByRole('button', { name: /View screenshot/ });
+}
+
+test('sends the report with its screenshots and device facts', async () => {
+  const { press, getSubmissions } = await openForm();
+  enterTitle(' Crash when saving ');
+  fireEvent.changeText(screen.getByLabelText('Steps'), 'Tap Save.');
+  await press('Add screenshots');
+
+  await press('Send report');
+
+  await waitFor(() => expect(getSubmissions()).toHaveLength(1));
+  expect(getSubmissions()[0]).toMatchObject({
+    assignmentId: assignment.id,
+    type: 'bug',
+    title: 'Crash when saving',
+    steps: 'Tap Save.',
+    timeZone: 'UTC',
+    deviceModel: 'Pixel 8',
+    androidVersion: '14',
+    versionCode: '1',
+    images: { length: 3 },
+  });
+});
+
+test('returns to Testing after submitting', async () => {
+  const { press, getPathname } = await openForm();
+  enterTitle();
+
+  await press('Send report');
+
+  await waitFor(() => expect(getPathname()).toBe('/testing'));
+});
+
+test('sends one report after a double tap', async () => {
+  const { getSubmissions } = await openForm();
+  enterTitle();
+  const button = screen.getByRole('button', { name: 'Send report' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(100);
+
+  expect(getSubmissions()).toHaveLength(1);
+});
+
+test('shows the version of the last Session without consent to installed checks', async () => {
+  await openForm({ member: { installCheckConsent: false } });
+
+  expect(screen.getByText('Pixel 8 · Android 14 · App version 7')).toBeOnTheScreen();
+});
+
+test('preselects the type that the link names', async () => {
+  await openForm(undefined, '?type=session_failed');
+
+  expect(screen.getByRole('radio', { name: 'Session won’t start' })).toBeChecked();
+});
+
+test.each([
+  ['   ', 'Give your report a short title.'],
+  ['🌊'.repeat(81), 'This is too long. Shorten it a little.'],
+])('refuses the title %j at its field', async (title, message) => {
+  const { press, getSubmissions } = await openForm();
+  enterTitle(title);
+
+  await press('Send report');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(getSubmissions()).toEqual([]);
+});
+
+test('offers no fourth screenshot', async () => {
+  const { press } = await openForm();
+
+  await press('Add screenshots');
+
+  expect(getScreenshots()).toHaveLength(3);
+  expect(screen.queryByRole('button', { name: 'Add screenshots' })).toBeNull();
+});
+
+test('deletes the copy of a removed screenshot', async () => {
+  const { press, phone } = await openForm();
+  await press('Add screenshots');
+
+  await press('Remove screenshot 2');
+
+  expect(getScreenshots()).toHaveLength(2);
+  expect(phone.getState().persistedUris).toHaveLength(2);
+});
+
+test('explains denied photo access, and still sends the text', async () => {
+  const { press, phone, getSubmissions } = await openForm({ phone: { pickOutcome: 'denied' } });
+  enterTitle();
+
+  await press('Add screenshots');
+  await press('Open Settings');
+  await press('Send report');
+
+  expect(phone.getState().settingsOpenCount).toBe(1);
+  await waitFor(() => expect(getSubmissions()).toHaveLength(1));
+});
+
+test('recovers screenshots that were picked while Android killed the app', async () => {
+  const images = [{ uri: 'data:image/png;base64,AA==', mimeType: 'image/png' }];
+
+  await openForm({ phone: { pendingPickResult: { status: 'picked', images } } });
+
+  await waitFor(() => expect(getScreenshots()).toHaveLength(1));
+});
+
+test('restores the unsent form after a restart', async () => {
+  const { press, user, restart } = await openForm();
+  await user.press(screen.getByRole('radio', { name: 'Feedback' }));
+  enterTitle('Half a thought ');
+  await press('Add screenshots');
+
+  await restart(FORM_ROUTE);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half a thought ');
+  expect(screen.getByRole('radio', { name: 'Feedback' })).toBeChecked();
+  expect(getScreenshots()).toHaveLength(3);
+});
+
+test('leaves neither draft nor files after the report is sent', async () => {
+  const { press, phone, restart } = await openForm();
+  enterTitle();
+  await press('Add screenshots');
+  await press('Send report');
+
+  await restart(FORM_ROUTE);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  expect(phone.getState().persistedUris).toEqual([]);
+});
+
+test('discards the draft after a confirmation', async () => {
+  const { press, user, restart } = await openForm();
+  enterTitle();
+
+  await press('Discard report');
+  await user.press(screen.getByText('Discard report'));
+
+  await restart(FORM_ROUTE);
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('lists a report that was filed offline as waiting, until it is sent', async () => {
+  const { press, setOffline } = await openForm();
+  await setOffline(true);
+  enterTitle();
+  await press('Send report');
+  await act(async () => router.push('/reports'));
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+
+  await setOffline(false);
+
+  expect(await screen.findByText('Open')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting to send')).toBeNull();
+});
+
+test('names a refused screenshot, and reopens the report with its text, images and time', async () => {
+  const { press, server, getSubmissions } = await openForm();
+  const stopRefusing = server.refuse('POST /bugs', 400, 'invalid_request', {
+    errors: [{ field: 'images[1]', code: 'image_corrupt' }],
+  });
+  enterTitle();
+  await press('Add screenshots');
+  await press('Send report');
+  await act(async () => router.push('/reports'));
+  expect(await screen.findByText(/Screenshot 2 is damaged/)).toBeOnTheScreen();
+  stopRefusing();
+
+  await press('Edit report');
+  await screen.findByLabelText('Title');
+  await press('Remove screenshot 2');
+  await press('Send report');
+
+  await waitFor(() => expect(getSubmissions()).toHaveLength(2));
+  const [refused, corrected] = getSubmissions();
+  expect(corrected).toMatchObject({
+    title: 'Crash when saving',
+    createdAt: refused?.createdAt,
+    images: { length: 2 },
+  });
+});

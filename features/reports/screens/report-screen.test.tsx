@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildAssignment,
+  buildBugReport,
+  buildMemberSummary,
+  buildMessage,
+  getTimeInHours,
+  MEMBER_ID,
+  renderApp,
+} from '@/dev/testing';
+import type { Assignment, BugReport, Message } from '@/shared/api';
+
+const asOwner = buildAssignment({
+  owner: buildMemberSummary({ id: MEMBER_ID }),
+  tester: buildMemberSummary({ displayName: 'Idris' }),
+});
+const asReporter = buildAssignment();
+
+async function openReport(assignment: Assignment, report: BugReport, messages: Message[] = []) {
+  const app = await renderApp(`/reports/${report.id}`, {
+    data: { assignments: [assignment], reports: [report], messages },
+  });
+  await screen.findByRole('heading', { name: report.title });
+  return {
+    ...app,
+    press: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
+    getStatusChanges: () => app.server.getRequests('PUT /bugs/{id}/status').map(({ body }) => body),
+  };
+}
+
+function buildOpenReport(overrides?: Partial<BugReport>) {
+  return buildBugReport(asOwner, { allowedStatuses: ['fixed', 'closed'], ...overrides });
+}
+
+function buildFixedReport(isInstalledByReporter: boolean) {
+  return buildBugReport(asReporter, {
+    status: 'fixed',
+    allowedStatuses: ['verified', 'open'],
+    fix: { versionCode: 12, fixedAt: getTimeInHours(-1), isInstalledByReporter },
+  });
+}
+
+test('marks an unread report as read', async () => {
+  const { server } = await openReport(asOwner, buildOpenReport({ isUnread: true }));
+
+  await waitFor(() => expect(server.getRequests('POST /bugs/{id}/read')).toHaveLength(1));
+});
+
+test('marks a report as fixed in a version, with a note', async () => {
+  const { press, getStatusChanges } = await openReport(asOwner, buildOpenReport());
+  await press('Mark fixed');
+  fireEvent.changeText(screen.getByLabelText('Version code'), ' 12 ');
+  fireEvent.changeText(screen.getByLabelText('What changed'), 'Handles empty notes.');
+
+  await press('Save fix');
+
+  expect(await screen.findByText('Fixed in version 12')).toBeOnTheScreen();
+  expect(getStatusChanges()).toEqual([
+    { status: 'fixed', fixedVersionCode: 12, fixNote: 'Handles empty notes.' },
+  ]);
+});
+
+test('explains that a version name is not a version code', async () => {
+  const { press, getStatusChanges } = await openReport(asOwner, buildOpenReport());
+  await press('Mark fixed');
+  fireEvent.changeText(screen.getByLabelText('Version code'), '1.2.0');
+
+  await press('Save fix');
+
+  expect(await screen.findByText(/a whole number such as 12/)).toBeOnTheScreen();
+  expect(getStatusChanges()).toEqual([]);
+});
+
+test('explains a refused status change', async () => {
+  const { press, server } = await openReport(asOwner, buildOpenReport());
+  server.refuse('PUT /bugs/{id}/status', 409, 'report_status_not_allowed');
+
+  await press('Close');
+
+  expect(await screen.findByText(/has changed in the meantime/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['It’s fixed', 'verified'],
+  ['Still happens', 'open'],
+])('answers a retest with "%s"', async (label, status) => {
+  const { press, getStatusChanges } = await openReport(asReporter, buildFixedReport(true));
+
+  await press(label);
+
+  expect(getStatusChanges()).toEqual([{ status }]);
+});
+
+test('leads a reporter without the fixed version to Play', async () => {
+  const { press, phone } = await openReport(asReporter, buildFixedReport(false));
+
+  await press('Update on Play');
+
+  expect(phone.getState().openedUrls).toEqual([asReporter.storeUrl]);
+});
+
+test('steps through the screenshots in the viewer', async () => {
+  const image = { url: '/image', thumbnailUrl: '/thumbnail', width: 1080, height: 2400 };
+  const { press } = await openReport(asOwner, buildOpenReport({ images: [image, image] }));
+
+  await press('View screenshot 1');
+  await press('Next screenshot');
+
+  expect(screen.getByRole('heading', { name: 'Screenshot 2 of 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next screenshot' })).toBeDisabled();
+});
+
+test('shows only the messages that refer to the report', async () => {
+  const report = buildOpenReport();
+
+  await openReport(asOwner, report, [
+    buildMessage(asOwner, { text: 'It happens every time.', report }),
+    buildMessage(asOwner, { text: 'Unrelated' }),
+  ]);
+
+  expect(await screen.findByText('It happens every time.')).toBeOnTheScreen();
+  expect(screen.queryByText('Unrelated')).toBeNull();
+});
+
+test('sends a reply that refers to the report', async () => {
+  const report = buildOpenReport();
+  const { press, server } = await openReport(asOwner, report);
+  await press('Message Idris');
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Thanks!');
+
+  await press('Send');
+
+  expect(server.getRequests('POST /assignments/{id}/messages')[0]?.body).toMatchObject({
+    text: 'Thanks!',
+    reportId: report.id,
+  });
+});

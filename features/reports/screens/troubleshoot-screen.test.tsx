@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAssignment, renderApp } from '@/dev/testing';
+
+const assignment = buildAssignment({ state: 'pending_optin' });
+
+function openChecks() {
+  return renderApp(`/assignments/${assignment.id}/troubleshoot`, {
+    data: { assignments: [assignment] },
+  });
+}
+
+test('starts with the tester email and the opt-in link', async () => {
+  const { user, phone } = await openChecks();
+
+  await user.press(await screen.findByRole('button', { name: 'Try the opt-in link' }));
+
+  expect(screen.getByText('sam.tests@gmail.com')).toBeOnTheScreen();
+  expect(phone.getState().openedUrls).toEqual([assignment.optInUrl]);
+});
+
+test('ends in a session_failed report that lists only the checks that were tried', async () => {
+  const { user } = await openChecks();
+  await user.press(await screen.findByRole('button', { name: 'Still not available' }));
+  await user.press(screen.getByRole('button', { name: 'Leave any internal test' }));
+
+  await user.press(screen.getByRole('button', { name: 'Tell the developer' }));
+
+  expect(await screen.findByRole('radio', { name: 'Session won’t start' })).toBeChecked();
+  expect(screen.getByLabelText('Steps').props.value.split('\n')).toEqual([
+    'The opt-in page says “App not available”.',
+    '• I use my tester account',
+    '• I’m not in the internal test',
+    'My country: United States',
+  ]);
+});
