@@ -54,7 +54,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
-  target: { flexGrow: 1, minWidth: '25%', minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -50,7 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   option: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
