@@ -1,15 +1,15 @@
-import { useMutation, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
   changeBugReportStatus,
+  findListedItem,
   getBugReport,
   listAppBugReports,
   listOwnBugReports,
   markBugReportRead,
   usePagedQuery,
   type BugReport,
-  type BugReportPage,
   type BugReportStatusChange,
   type ListAppBugReportsParams,
   type ListOwnBugReportsParams,
@@ -40,12 +40,7 @@ export function useReport(id: string) {
   return useQuery({
     queryKey: getReportKey(id),
     queryFn: () => getBugReport(id),
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<BugReportPage>>({ queryKey: REPORT_LISTS_KEY })
-        .flatMap(([, list]) => list?.pages ?? [])
-        .flatMap((page) => page.items)
-        .find((report) => report.id === id),
+    initialData: () => findListedItem<BugReport>(queryClient, REPORT_LISTS_KEY, id),
     initialDataUpdatedAt: 0,
   });
 }

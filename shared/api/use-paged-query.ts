@@ -1,4 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 export interface Page<Item> {
@@ -41,4 +47,17 @@ export function usePagedQuery<Item extends { id: string }>(options: PagedQueryOp
   }
 
   return { ...query, items, loadMore };
+}
+
+/** Finds an item in the cached pages of every paged query whose key starts with `listsKey`. */
+export function findListedItem<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listsKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: listsKey })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
 }

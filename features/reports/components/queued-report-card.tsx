@@ -11,7 +11,6 @@ import {
   ActionMenu,
   Button,
   Card,
-  confirm,
   Notice,
   Row,
   StatusChip,
@@ -20,6 +19,7 @@ import {
 import { useFormatters, useProblemMessages } from '@/shared/i18n';
 import { useOfflineQueue } from '@/shared/runtime';
 
+import { confirmDiscard } from '../confirm-discard';
 import { useEditRefusedReport, type QueuedReport } from '../hooks/use-edit-refused-report';
 import { ReportHeading } from './report-heading';
 
@@ -52,13 +52,7 @@ export function QueuedReportCard({ item }: { item: QueuedReport }) {
   }
 
   async function discardReport() {
-    const isConfirmed = await confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      destructive: true,
-    });
-    if (isConfirmed) await queue.discard(item.id);
+    if (await confirmDiscard(t)) await queue.discard(item.id);
   }
 
   return (

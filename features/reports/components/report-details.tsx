@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
+import { ReportConversation } from '@/features/messages';
 import type { BugReport } from '@/shared/api';
 import { Card, Column, MemberLine, Notice, Row, StatusChip, Text } from '@/shared/components';
-import { ReportConversation } from '@/features/messages';
 import { useFormatters } from '@/shared/i18n';
 import { useAuthSession } from '@/shared/runtime';
 

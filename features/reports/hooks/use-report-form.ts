@@ -6,11 +6,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '@/shared/api';
-import { confirm, navigateBack, showSnackbar } from '@/shared/components';
+import { navigateBack, showSnackbar } from '@/shared/components';
 import { useDraftStorage } from '@/shared/forms';
 import { useIsOffline, useOfflineQueue, useServerClock } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 
+import { confirmDiscard } from '../confirm-discard';
 import {
   getDraftName,
   isDraftEmpty,
@@ -81,13 +82,7 @@ export function useReportForm(assignment: Assignment, initialValues: ReportDraft
   }
 
   async function discardDraft() {
-    const isConfirmed = await confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard(t))) return;
     await deleteDraft();
     navigateBack();
   }

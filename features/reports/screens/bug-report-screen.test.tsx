@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { advanceTime, buildAssignment, renderApp, type TestOptions } from '@/dev/testing';
-import type { BugReportSubmission } from '@/shared/api';
+import { ASSIGNMENT_LISTS_KEY, type BugReportSubmission } from '@/shared/api';
 
 const assignment = buildAssignment({ versionCode: 7 });
 const FORM_ROUTE = `/assignments/${assignment.id}/report`;
@@ -170,6 +170,17 @@ test('discards the draft after a confirmation', async () => {
 
   await restart(FORM_ROUTE);
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('opens offline from a cached list of assignments', async () => {
+  const { getRuntime, setOffline } = await renderApp('/reports');
+  const list = { pages: [{ items: [assignment], nextCursor: null }], pageParams: [null] };
+  getRuntime().queryClient.setQueryData([...ASSIGNMENT_LISTS_KEY, 'open'], list);
+  await setOffline(true);
+
+  await act(async () => router.push(FORM_ROUTE));
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
 
 test('lists a report that was filed offline as waiting, until it is sent', async () => {

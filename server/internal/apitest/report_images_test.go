@@ -110,8 +110,10 @@ func TestRefusedScreenshotIsNamedAndLeavesNothingStored(t *testing.T) {
 		{"truncated file", [][]byte{valid, valid[:len(valid)/2]}, 400, contract.FieldError{Field: "images[1]", Code: "image_corrupt"}},
 		{"too many pixels", [][]byte{encodeScreenshot(t, 4001, 4000)}, 400, contract.FieldError{Field: "images[0]", Code: "image_too_many_pixels"}},
 		{
-			"oversized file", [][]byte{valid, slices.Concat(valid, make([]byte, imagestore.MaxFileBytes))},
-			413, contract.FieldError{Field: "images[1]", Code: "image_too_large"},
+			"oversized file",
+			[][]byte{valid, slices.Concat(valid, make([]byte, imagestore.MaxFileBytes))},
+			413,
+			contract.FieldError{Field: "images[1]", Code: "image_too_large"},
 		},
 	} {
 		t.Run(refusal.name, func(t *testing.T) {

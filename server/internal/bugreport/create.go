@@ -69,6 +69,9 @@ func (s *Service) CreateReport(
 		if err != nil {
 			return Report{}, err
 		}
+		if reporter.Status == db.MemberStatusDeleted { // The account was deleted during the upload.
+			return Report{}, apperror.Unauthenticated()
+		}
 		storedID, err := tx.FindBugReportID(ctx, db.FindBugReportIDParams{ReporterID: reporterID, ClientID: submission.ClientID})
 		if err == nil {
 			return loadReport(ctx, tx.Queries, reporterID, storedID)
@@ -171,20 +174,18 @@ func checkCanReport(ctx context.Context, tx *database.Tx, assignment *exchange.A
 }
 
 func insertImages(ctx context.Context, tx *database.Tx, reportID uuid.UUID, screenshots []imagestore.Screenshot) error {
-	var imageIndex int32
-	for _, screenshot := range screenshots {
+	for imageIndex, screenshot := range screenshots {
 		err := tx.InsertBugReportImage(ctx, db.InsertBugReportImageParams{
 			ReportID:     reportID,
-			ImageIndex:   imageIndex,
+			ImageIndex:   int32(imageIndex),
 			ImageKey:     screenshot.Key,
 			ThumbnailKey: screenshot.ThumbnailKey,
-			Width:        int32(screenshot.Width),  //nolint:gosec // At most imagestore.MaxSideLength.
-			Height:       int32(screenshot.Height), //nolint:gosec // At most imagestore.MaxSideLength.
+			Width:        int32(screenshot.Width),
+			Height:       int32(screenshot.Height),
 		})
 		if err != nil {
 			return fmt.Errorf("insert image %d: %w", imageIndex, err)
 		}
-		imageIndex++
 	}
 	return nil
 }

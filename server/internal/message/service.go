@@ -13,6 +13,7 @@ import (
 	"dozen/server/internal/clock"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/pagination"
 	"dozen/server/internal/textinput"
@@ -91,8 +92,12 @@ func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, submissio
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Message, error) {
 		// The lock makes a concurrent replay wait, and then find the stored message.
-		if _, err := tx.LockMembers(ctx, []uuid.UUID{senderID}); err != nil {
-			return Message{}, fmt.Errorf("lock sender: %w", err)
+		sender, err := exchange.LockMember(ctx, tx, senderID)
+		if err != nil {
+			return Message{}, err
+		}
+		if sender.Status == db.MemberStatusDeleted { // The account was deleted after authentication.
+			return Message{}, apperror.Unauthenticated()
 		}
 		key := db.FindMessageParams{SenderID: senderID, ClientID: submission.ClientID}
 		if stored, err := tx.FindMessage(ctx, key); !database.IsNoRows(err) {
