@@ -33,6 +33,8 @@ async function renderPrompt(appId: string, reports: BugReport[]) {
       </DesignProvider>
     </RuntimeProvider>,
   );
+  // The providers mount the prompt in the first step, and its query settles in the second.
+  await advanceTime(0);
   await advanceTime(100);
 }
 
