@@ -2153,7 +2153,7 @@ components:
           format: date-time
     InvitePreview:
       type: object
-      required: [app, ownerName, countries, expiresAt]
+      required: [app, ownerName, expiresAt]
       properties:
         app:
           $ref: '#/components/schemas/AppSummary'
@@ -2161,13 +2161,6 @@ components:
           type: string
         ownerName:
           type: string
-        countries:
-          type: array
-          items:
-            $ref: '#/components/schemas/CountryCode'
-          description: Empty means every country.
-        minApiLevel:
-          type: integer
         expiresAt:
           type: string
           format: date-time

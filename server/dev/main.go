@@ -117,12 +117,13 @@ func seedEmptyDatabase(ctx context.Context, seeder *seed.Seeder, output io.Write
 
 func buildSettings(publicURL string) config.Settings {
 	return config.Settings{
-		PublicURL:    strings.TrimRight(publicURL, "/"),
-		TokenSecret:  "token secret of the development server",
-		HashSecret:   "hash secret of the development server",
-		GroupAddress: "dozen-testers@googlegroups.com",
-		GroupURL:     "https://groups.google.com/g/dozen-testers",
-		SupportEmail: "support@dozen.example",
+		PublicURL:          strings.TrimRight(publicURL, "/"),
+		TokenSecret:        "token secret of the development server",
+		HashSecret:         "hash secret of the development server",
+		GroupAddress:       "dozen-testers@googlegroups.com",
+		GroupURL:           "https://groups.google.com/g/dozen-testers",
+		SupportEmail:       "support@dozen.example",
+		AndroidPackageName: "app.dozen.android",
 	}
 }
 

@@ -98,16 +98,11 @@ components:
         expiresAt: { type: string, format: date-time }
     InvitePreview:
       type: object
-      required: [app, ownerName, countries, expiresAt]
+      required: [app, ownerName, expiresAt]
       properties:
         app: { $ref: '#/components/schemas/AppSummary' }
         description: { type: string }
         ownerName: { type: string }
-        countries:
-          type: array
-          items: { $ref: '#/components/schemas/CountryCode' }
-          description: Empty means every country.
-        minApiLevel: { type: integer }
         expiresAt: { type: string, format: date-time }
     InviteMismatch:
       type: string

@@ -37,12 +37,14 @@ var developers = []developer{
 	{"Yara", "Bird Ear", "com.example.birdear", "A quiz that teaches you the birds of your street by their song."},
 	{"Kenji", "Pixel Pond", "com.example.pixelpond", "A calm fishing game for the commute."},
 	{name: newcomer},
+	{name: externalTester},
 	{name: moderator},
 }
 
 const (
-	newcomer  = "Nina"
-	moderator = "Morgan"
+	newcomer       = "Nina"
+	externalTester = "Rosa"
+	moderator      = "Morgan"
 )
 
 // partnership is a set of accepted handshakes between one member and each of several.

@@ -25,6 +25,7 @@ var eventsByDay = map[int][]event{
 		fileReport(mainMember, "Wen", db.BugReportTypeBug, "No sound with Bluetooth headphones",
 			"Connect headphones, then start a drill. The chord plays on the speaker only."),
 	},
+	11: {createInvite(mainMember), joinByInvite(externalTester, "Mara")},
 	12: {publishUpdate(mainMember, 2), declineProposal(mainMember, "Kenji")},
 	13: {stopTesting("Freya", mainMember)},
 	15: {

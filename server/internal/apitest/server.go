@@ -31,12 +31,13 @@ var StartTime = time.Date(2027, time.March, 1, 12, 0, 0, 0, time.UTC)
 
 // Settings are those of a Server without options.
 var Settings = config.Settings{
-	PublicURL:    "https://dozen.example",
-	TokenSecret:  "token secret of the test harness",
-	HashSecret:   "hash secret of the test harness.",
-	GroupAddress: "dozen-testers@googlegroups.com",
-	GroupURL:     "https://groups.google.com/g/dozen-testers",
-	SupportEmail: "support@dozen.example",
+	PublicURL:          "https://dozen.example",
+	TokenSecret:        "token secret of the test harness",
+	HashSecret:         "hash secret of the test harness.",
+	GroupAddress:       "dozen-testers@googlegroups.com",
+	GroupURL:           "https://groups.google.com/g/dozen-testers",
+	SupportEmail:       "support@dozen.example",
+	AndroidPackageName: "app.dozen.android",
 }
 
 // Server is one application with its own database and clock.

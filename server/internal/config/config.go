@@ -9,6 +9,7 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"regexp"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -19,6 +20,8 @@ const (
 	googleGroupsDomain = "@googlegroups.com"
 	googleGroupsURL    = "https://groups.google.com/g/"
 )
+
+var fingerprintPattern = regexp.MustCompile(`^[0-9A-F]{2}(:[0-9A-F]{2}){31}$`)
 
 // Settings are the values that the services and the router use.
 type Settings struct {
@@ -33,7 +36,9 @@ type Settings struct {
 	SupportEmail   string         `env:"SUPPORT_EMAIL,notEmpty"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	// AndroidPackageName is the package id of Dozen itself on Google Play.
-	AndroidPackageName string `env:"ANDROID_PACKAGE_NAME"`
+	AndroidPackageName string `env:"ANDROID_PACKAGE_NAME" envDefault:"app.dozen.android"`
+	// AndroidCertificateFingerprints identify the signing certificates of the builds that may open invite links.
+	AndroidCertificateFingerprints []string `env:"ANDROID_CERTIFICATE_FINGERPRINTS"`
 }
 
 // Database is all that the commands other than serve need.
@@ -97,7 +102,7 @@ func Load(environment []string) (Config, error) {
 		checkURL("TESTER_GROUP_URL", settings.GroupURL),
 		checkAddress("SUPPORT_EMAIL", settings.SupportEmail),
 		checkS3(config.S3),
-		checkPlay(config),
+		checkFingerprints(settings.AndroidCertificateFingerprints),
 	)
 }
 
@@ -128,9 +133,12 @@ func checkAddress(name, value string) error {
 	return nil
 }
 
-func checkPlay(config Config) error {
-	if config.PlayCredentialsFile != "" && config.Settings.AndroidPackageName == "" {
-		return errors.New("PLAY_CREDENTIALS_FILE requires ANDROID_PACKAGE_NAME")
+func checkFingerprints(fingerprints []string) error {
+	for _, fingerprint := range fingerprints {
+		if !fingerprintPattern.MatchString(fingerprint) {
+			return fmt.Errorf(
+				"ANDROID_CERTIFICATE_FINGERPRINTS must list SHA-256 values as 32 uppercase hex pairs with colons, but has %q", fingerprint)
+		}
 	}
 	return nil
 }

@@ -54,7 +54,7 @@ func TestLoadNamesInvalidVariable(t *testing.T) {
 		"SUPPORT_EMAIL=support":                    "SUPPORT_EMAIL",
 		"TESTER_GROUP_ADDRESS=testers@own.example": "TESTER_GROUP_URL",
 		"S3_BUCKET=images":                         "S3_ACCESS_KEY_ID",
-		"PLAY_CREDENTIALS_FILE=key.json":           "ANDROID_PACKAGE_NAME",
+		"ANDROID_CERTIFICATE_FINGERPRINTS=14:6D":   "ANDROID_CERTIFICATE_FINGERPRINTS",
 		"TRUSTED_PROXIES=192.0.2.1":                "TrustedProxies",
 	} {
 		if _, err := loadWith(override); err == nil || !strings.Contains(err.Error(), expectedText) {

@@ -42,8 +42,6 @@ func (h *handler) GetInvite(
 		App:         newAppSummary(preview.App),
 		Description: database.NullIfZero(preview.App.Description),
 		OwnerName:   preview.OwnerName,
-		Countries:   preview.App.Countries,
-		MinAPILevel: convertOptionalInteger[int](preview.App.MinApiLevel),
 		ExpiresAt:   preview.ExpiresAt,
 	}, nil
 }

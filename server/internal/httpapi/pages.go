@@ -11,6 +11,8 @@ import (
 // registerPages adds the public HTML pages, which are not part of the contract.
 func (h *handler) registerPages(router chi.Router) {
 	router.Get(webpage.AssetRoute, webpage.ServeAsset)
+	router.Get(invitePageRoute, h.serveInvitePage)
+	router.Get(assetLinksPath, h.serveAssetLinks)
 	router.Get("/terms", h.serveLegalPage("terms"))
 	router.Get("/privacy", h.serveLegalPage("privacy"))
 }

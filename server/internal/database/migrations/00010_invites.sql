@@ -14,6 +14,8 @@ CREATE TABLE invite_uses (
     PRIMARY KEY (token, member_id)
 );
 
+CREATE INDEX invite_uses_member_idx ON invite_uses (member_id);
+
 -- The invites of apps that take testers. A query adds the condition on expires_at.
 CREATE VIEW live_invites AS
 SELECT
