@@ -7,6 +7,7 @@ import type {
   Assignment,
   BugReport,
   DayState,
+  Flag,
   Handshake,
   Member,
   MemberSummary,
@@ -186,6 +187,19 @@ export function buildAssignment(overrides?: Partial<Assignment>): Assignment {
     isPenalized: false,
     leaveOutcome: 'penalty',
     createdAt: getTimeInHours(-52),
+    ...overrides,
+  };
+}
+
+/** An unresolved `uninstalled` flag with 21 whole hours left. */
+export function buildFlag(overrides?: Partial<Flag>): Flag {
+  return {
+    id: randomUUID(),
+    assignmentId: randomUUID(),
+    reason: 'uninstalled',
+    resolved: false,
+    dropAt: getTimeInHours(21.5),
+    createdAt: getTimeInHours(-2.5),
     ...overrides,
   };
 }

@@ -61,8 +61,8 @@ export function useOpenAppButton({ assignment, isOpenedToday }: TodayItem): Butt
       await queueSession(openedAt, { installed: false });
       explainFailure('missing', () => openUrl(storeUrl));
     } else if (await installedCheck.launch(app.packageId)) {
-      await queueSession(openedAt, { installed: true, ...packageInfo });
       recordLaunch({ assignmentId, isFirstToday: !isOpenedToday });
+      await queueSession(openedAt, { installed: true, ...packageInfo });
     } else {
       explainFailure('failed', () => router.push(`/assignments/${assignmentId}/troubleshoot`));
     }

@@ -1,0 +1,67 @@
+import { captureScreen, completeHandshake, logSession, signUpOwner, test } from '../support';
+import { addActiveTesters, reportMissingApp } from '../support/testing-scenarios';
+
+const LONG_APP_NAME = 'Neighbourhood Tool Library and Repair Cafe Planner';
+const DAY_COUNT = 5;
+
+test('a first and a second app', async ({ server, openApp }) => {
+  const member = await server.signUp('Sam Rivera');
+  const { page, restart } = await openApp(member, { route: '/my-app' });
+  await page.getByText('Get 12 testers for your app').waitFor();
+  await captureScreen(page, 'my-app-empty');
+
+  const registration = { name: 'Tide Notes', packageId: 'com.example.tide', groupConfirmed: true };
+  await member.api.createApp(registration);
+  const app = await member.api.createApp({
+    ...registration,
+    name: LONG_APP_NAME,
+    packageId: 'org.example.neighbourhood.tool_library',
+  });
+  await completeHandshake(await signUpOwner(server, 'Mara', 'Trail Log'), { ...member, app });
+  await restart('/my-app');
+  await page.getByText('1 waiting to install').waitFor();
+  await captureScreen(page, 'my-app-recruiting');
+
+  await page.getByText('Register another app').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-app-recruiting-end');
+});
+
+test('a test from its first day to a dropout', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  await owner.api.updateApp(owner.app.id, {
+    completedSetupSteps: ['release_published', 'opt_in_link_checked', 'countries_set'],
+  });
+  const testers = await addActiveTesters(server, owner, 16);
+  const { page, restart } = await openApp(owner, { route: '/my-app' });
+  await page.getByText('That’s a dozen!').waitFor();
+  await captureScreen(page, 'my-app-celebration');
+
+  for (let day = 2; day <= DAY_COUNT; day++) {
+    await server.advanceClock({ days: 1 });
+    const openers = testers.filter((_, index) => (index + day) % DAY_COUNT !== 0);
+    await Promise.all(openers.map((tester) => logSession(server, tester, tester.assignmentId)));
+  }
+  for (const tester of testers.slice(0, 1)) {
+    await reportMissingApp(server, tester, tester.assignmentId);
+  }
+  await restart('/my-app');
+  await page.getByText('Flagged').waitFor();
+  await captureScreen(page, 'my-app');
+
+  await page.getByRole('button', { name: 'See all' }).click();
+  await page.getByRole('tab', { name: 'Current' }).waitFor();
+  await captureScreen(page, 'my-app-testers');
+
+  await page.getByRole('button', { name: /Idris/ }).click();
+  await page.getByText('Joined by').waitFor();
+  await captureScreen(page, 'my-app-tester');
+
+  await signUpOwner(server, 'Priya', 'Plant Clock');
+  for (const tester of testers.slice(1, 5)) await tester.api.leaveAssignment(tester.assignmentId);
+  await restart('/my-app');
+  await page.getByText('Below 12 testers').waitFor();
+  await captureScreen(page, 'my-app-below-twelve');
+
+  await page.getByText('Find partners').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-app-replacements');
+});

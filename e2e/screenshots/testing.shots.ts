@@ -1,0 +1,99 @@
+import {
+  captureScreen,
+  completeHandshake,
+  findAssignment,
+  logSession,
+  signUpOwner,
+  startTesting,
+  test,
+  type TestServer,
+} from '../support';
+import { reportMissingApp } from '../support/testing-scenarios';
+
+const LONG_APP_NAME = 'Neighbourhood Tool Library and Repair Cafe Planner';
+const MISSED_DAY = 4;
+const LAST_DAY = 9;
+
+/** A tester on day 9 of four tests: one flagged, one due, one done and one stopped. */
+async function setUpNinthDay(server: TestServer) {
+  const tester = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const startTest = async (ownerName: string, appName: string) =>
+    startTesting(server, tester, await signUpOwner(server, ownerName, appName));
+  const flagged = await startTest('Idris', 'Pantry Pal');
+  const due = await startTest('Mara', 'Trail Log');
+  const done = await startTest('Wen', 'Chord Drill');
+  const stopped = await startTest('Tom', 'Split Bill');
+  await tester.api.leaveAssignment(stopped.id);
+
+  for (let day = 2; day < LAST_DAY; day++) {
+    await server.advanceClock({ days: 1 });
+    const assignments = day === MISSED_DAY ? [flagged, done] : [flagged, due, done];
+    for (const { id } of assignments) await logSession(server, tester, id);
+  }
+  await server.advanceClock({ days: 1 });
+  await logSession(server, tester, done.id);
+  await reportMissingApp(server, tester, flagged.id);
+  await server.advanceClock({ hours: 2 });
+  return { tester, flagged, due, stopped };
+}
+
+test('a day of testing', async ({ server, openApp }) => {
+  const { tester, flagged, due, stopped } = await setUpNinthDay(server);
+  const phone = { packages: { [flagged.app.packageId]: { status: 'missing' as const } } };
+  const app = await openApp(tester, { route: '/testing', phone });
+  const { page } = app;
+  await page.getByText('Due today').waitFor();
+  await captureScreen(page, 'testing');
+
+  await page.getByRole('button', { name: /Chord Drill/ }).click();
+  await page.getByText('Past tests').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'testing-done-expanded');
+
+  await app.setOffline(true);
+  await page.getByRole('button', { name: 'Open app: Trail Log' }).click();
+  await page.getByText(/not sent yet/).waitFor();
+  await app.returnToForeground();
+  await captureScreen(page, 'testing-offline-return');
+  await app.setOffline(false);
+
+  await app.restart(`/assignments/${due.id}`);
+  await page.getByText('Days counted').waitFor();
+  await captureScreen(page, 'assignment');
+  await page.getByRole('button', { name: 'Stop testing' }).click();
+  await captureScreen(page, 'assignment-stop');
+
+  await app.restart(`/assignments/${stopped.id}`);
+  await page.getByText(/Ended on/).waitFor();
+  await captureScreen(page, 'assignment-ended');
+});
+
+test('from nothing to a first test', async ({ server, openApp }) => {
+  const tester = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const app = await openApp(tester, {
+    route: '/testing',
+    phone: { defaultInstallStatus: { status: 'missing' } },
+  });
+  const { page } = app;
+  await page.getByText('Nothing to test yet').waitFor();
+  await captureScreen(page, 'testing-empty');
+
+  const owner = await signUpOwner(server, 'Mara', LONG_APP_NAME);
+  await completeHandshake(tester, owner);
+  await page.getByText('To set up').waitFor();
+  await captureScreen(page, 'testing-long-name');
+
+  await page.getByRole('button', { name: /Set up this test/ }).click();
+  await page.getByText('I joined the group').waitFor();
+  await captureScreen(page, 'setup');
+
+  const { id } = await findAssignment(tester, owner.app);
+  await tester.api.confirmOptIn(id);
+  await logSession(server, tester, id, { installerPackageName: 'org.fdroid.fdroid' });
+  await app.installApp(owner.app.packageId);
+  await page.getByText('Go to Testing').waitFor();
+  await captureScreen(page, 'setup-finished');
+
+  await page.getByText('Go to Testing').click();
+  await page.getByText('All done for today').waitFor();
+  await captureScreen(page, 'testing-all-done');
+});

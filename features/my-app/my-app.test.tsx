@@ -1,0 +1,254 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  buildAppOverview,
+  buildAssignment,
+  buildFlag,
+  buildMemberSummary,
+  buildOwnApp,
+  renderApp,
+} from '@/dev/testing';
+import type { App, AppOverview, BoostRequest, ReplacementRequest } from '@/shared/api';
+
+async function renderMyApp(appFields?: Partial<App>, overviewFields?: Partial<AppOverview>) {
+  const overview = buildAppOverview({ app: buildOwnApp(appFields), ...overviewFields });
+  const app = await renderApp('/my-app', { data: { overviews: [overview] } });
+  /** Presses the last match, which is the dialog's while one is open. */
+  async function press(name: string | RegExp) {
+    await app.user.press((await screen.findAllByRole('button', { name })).at(-1)!);
+    await advanceTime(0);
+  }
+  return { ...app, appId: overview.app.id, press };
+}
+
+test('leads a member without an app to Register App', async () => {
+  const { user, getPathname } = await renderApp('/my-app');
+
+  await user.press(await screen.findByRole('button', { name: 'Register App' }));
+
+  expect(getPathname()).toBe('/register');
+});
+
+test('opens the app that appId names, and switches to another', async () => {
+  const named = buildAppOverview({ app: buildOwnApp({ name: 'Moss', packageId: 'app.moss' }) });
+  const { user } = await renderApp(`/my-app?appId=${named.app.id}`, {
+    data: { overviews: [buildAppOverview(), named] },
+  });
+  await screen.findByText('Moss · app.moss');
+
+  await user.press(screen.getByRole('tab', { name: 'Fern Budget' }));
+
+  expect(screen.getByText('Fern Budget · com.example.fern')).toBeOnTheScreen();
+});
+
+describe('progress', () => {
+  test('counts spare testers and the day', async () => {
+    await renderMyApp({ status: 'testing', testerCount: 15, dayNumber: 9 });
+
+    expect(await screen.findByText('12 needed · 3 spare')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Day 9 of 14' })).toBeOnTheScreen();
+  });
+
+  test('keeps testers who have not installed out of the count', async () => {
+    await renderMyApp({ testerCount: 1 }, { pendingOptInCount: 11 });
+
+    expect(await screen.findByText('11 waiting to install')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 of 12 testers')).toBeOnTheScreen();
+  });
+
+  test('warns below 12 testers during the test', async () => {
+    await renderMyApp({ status: 'testing', testerCount: 11, dayNumber: 5 });
+
+    expect(await screen.findByText('Below 12 testers')).toBeOnTheScreen();
+  });
+
+  test('claims neither approval nor eligibility for a completed app', async () => {
+    await renderMyApp({ status: 'completed', testerCount: 12, dayNumber: 14 });
+
+    expect(await screen.findByText(/Play Console decides when you can apply/)).toBeOnTheScreen();
+    expect(screen.queryByText(/is approved|is eligible/i)).toBeNull();
+  });
+
+  test('celebrates the 12th tester until dismissed', async () => {
+    const { press, restart } = await renderMyApp({
+      status: 'testing',
+      testerCount: 12,
+      dayNumber: 1,
+    });
+    await screen.findByText('That’s a dozen!');
+
+    await press('Close');
+    await restart('/my-app');
+
+    await screen.findByText('Day 1 of 14');
+    expect(screen.queryByText('That’s a dozen!')).toBeNull();
+  });
+});
+
+describe('the setup checklist', () => {
+  test('saves each tick and disappears after the last', async () => {
+    const { user, server } = await renderMyApp();
+
+    for (const name of [/release is published/, /opt-in link works/, /Countries are set/]) {
+      await user.press(await screen.findByRole('checkbox', { name }));
+    }
+
+    await screen.findByText('Your track is ready for testers.');
+    expect(server.getRequests('PATCH /apps/{id}').at(-1)?.body).toEqual({
+      completedSetupSteps: ['release_published', 'opt_in_link_checked', 'countries_set'],
+    });
+    expect(screen.queryByText('Before testers arrive')).toBeNull();
+  });
+
+  test('removes a tick that could not be saved', async () => {
+    const { user, server } = await renderMyApp();
+    server.refuse('PATCH /apps/{id}', 409, 'app_archived');
+
+    await user.press(await screen.findByRole('checkbox', { name: /Countries are set/ }));
+
+    await screen.findByText('This app is archived.');
+    expect(screen.getByRole('checkbox', { name: /Countries are set/ })).not.toBeChecked();
+  });
+});
+
+test('opens the reports from the tile that counts unread ones', async () => {
+  const { press, getPathname, appId } = await renderMyApp(
+    {},
+    { reportCount: 7, unreadReportCount: 2 },
+  );
+
+  await press(/Reports · 2 new/);
+
+  expect(getPathname()).toBe(`/my-apps/${appId}/reports`);
+});
+
+test.each([
+  [15, 1],
+  [16, 0],
+])(
+  'with %i open assignments, shows "Find partners" %i times',
+  async (openAssignmentCount, expectedCount) => {
+    await renderMyApp({}, { openAssignmentCount });
+    await screen.findByText('Opened today');
+
+    expect(screen.queryAllByText('Find partners')).toHaveLength(expectedCount);
+  },
+);
+
+describe('Boost', () => {
+  async function renderBoost() {
+    const app = await renderMyApp();
+    return {
+      ...app,
+      getRequestIds: () =>
+        app.server.getRequests<BoostRequest>('POST /apps/{id}/boosts').map(({ body }) => body.id),
+      async boost() {
+        await app.press(/for 10 credits/);
+        await app.press('Spend 10 credits');
+      },
+    };
+  }
+
+  test('shows the time left after a confirmed boost', async () => {
+    const { boost } = await renderBoost();
+
+    await boost();
+
+    expect(await screen.findByText(/Boosted · 2[34] h left/)).toBeOnTheScreen();
+  });
+
+  test('retries a failed request with the same id', async () => {
+    const { boost, server, getRequestIds } = await renderBoost();
+    const restoreRoute = server.refuse('POST /apps/{id}/boosts', 504, 'unavailable');
+    await boost();
+
+    restoreRoute();
+    await boost();
+
+    const [firstId] = getRequestIds();
+    expect(getRequestIds()).toEqual([firstId, firstId]);
+  });
+
+  test('uses a new id for the next boost', async () => {
+    const { boost, getRequestIds } = await renderBoost();
+
+    await boost();
+    await boost();
+
+    expect(new Set(getRequestIds()).size).toBe(2);
+  });
+
+  test('leads to Credits when the balance is too low', async () => {
+    const { boost, server, getPathname } = await renderBoost();
+    server.refuse('POST /apps/{id}/boosts', 409, 'insufficient_credits');
+
+    await boost();
+
+    expect(getPathname()).toBe('/credits');
+  });
+});
+
+describe('a replacement request', () => {
+  function renderRequest(fields: Partial<ReplacementRequest>) {
+    const request: ReplacementRequest = {
+      id: 'request-id',
+      appId: 'app-id',
+      assignmentId: 'assignment-id',
+      state: 'open',
+      replacedTesterName: 'Idris',
+      askedCount: 0,
+      askedNames: [],
+      createdAt: '2027-01-10T09:00:00Z',
+      ...fields,
+    };
+    return renderMyApp({}, { replacementRequests: [request] });
+  }
+
+  test.each<[Partial<ReplacementRequest>, RegExp]>([
+    [{ progress: 'asking', askedNames: ['Mara', 'Wen'], askedCount: 5 }, /Mara, Wen and 3 others/],
+    [{ progress: 'nobody_available' }, /Nobody available yet/],
+    [{ progress: 'allowance_reached' }, /Testing another app releases one/],
+    [{ state: 'filled', acceptedByName: 'Mara' }, /Mara accepted/],
+  ])('describes %j', async (fields, expectedText) => {
+    await renderRequest(fields);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is cancelled after a confirmation', async () => {
+    const { press } = await renderRequest({ progress: 'nobody_available' });
+
+    await press('Stop looking');
+    await press('Stop looking');
+
+    await screen.findByText('We stopped looking.');
+    expect(screen.queryByText('Replacing Idris')).toBeNull();
+  });
+});
+
+describe('testers', () => {
+  test('shows the reason and the deadline of a flag', async () => {
+    const flag = buildFlag({ reason: 'inactive' });
+    const tester = buildAssignment({ tester: buildMemberSummary(), state: 'flagged', flag });
+    await renderMyApp({}, { testers: [tester] });
+
+    expect(await screen.findByText(/Missed two days\. Dropped in 21 h/)).toBeOnTheScreen();
+  });
+
+  test('lists past testers with the reason for their drop', async () => {
+    const dropped = buildAssignment({
+      tester: buildMemberSummary(),
+      state: 'dropped',
+      dropReason: 'opt_in_deadline',
+    });
+    const { user } = await renderApp(`/my-apps/${dropped.appId}/testers`, {
+      data: { assignments: [dropped] },
+    });
+    await screen.findByText('No testers right now');
+
+    await user.press(screen.getByRole('tab', { name: 'Past' }));
+
+    expect(await screen.findByText('Didn’t set up in time.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildAssignment,
+  buildFlag,
+  buildMemberSummary,
+  getTimeInHours,
+  renderApp,
+  type TestOptions,
+} from '@/dev/testing';
+import type { Assignment } from '@/shared/api';
+
+async function renderAssignment(
+  subpath: string,
+  overrides: Partial<Assignment>,
+  options?: TestOptions,
+) {
+  const assignment = buildAssignment(overrides);
+  const app = await renderApp(`/assignments/${assignment.id}${subpath}`, {
+    ...options,
+    data: { assignments: [assignment] },
+  });
+  /** Presses the last match, which is the dialog's while one is open. */
+  async function press(name: string | RegExp) {
+    await app.user.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  }
+  return { ...app, assignment, press };
+}
+
+describe('the detail screen', () => {
+  const renderDetail = (overrides: Partial<Assignment>) =>
+    renderAssignment('', overrides, { member: { credits: 20 } });
+
+  test('shows the access notes as typed', async () => {
+    await renderDetail({ accessNotes: 'Log in as <b>demo</b> {{count}}' });
+
+    expect(await screen.findByText('Log in as <b>demo</b> {{count}}')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['penalty', 'Stop testing', /You lose the 2 credits you earned/],
+    ['free', 'Stop testing', /Stopping is free/],
+    ['completion', 'Finish testing', /the test counts as completed/],
+  ] as const)('states the %s outcome before leaving', async (leaveOutcome, label, expectedText) => {
+    const { press } = await renderDetail({ leaveOutcome });
+
+    await press(label);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps the test when the dialog is cancelled', async () => {
+    const { press, server } = await renderDetail({});
+
+    await press('Stop testing');
+    await press('Keep testing');
+
+    expect(server.getRequests('POST /assignments/{id}/leave')).toEqual([]);
+  });
+
+  test('shows the ended test after leaving', async () => {
+    const { press } = await renderDetail({});
+
+    await press('Stop testing');
+    await press('Stop testing');
+
+    expect(await screen.findByText(/Ended on/)).toBeOnTheScreen();
+    expect(screen.queryByText('Open app')).toBeNull();
+  });
+
+  test('explains a refusal to leave', async () => {
+    const { press, server } = await renderDetail({});
+    server.refuse('POST /assignments/{id}/leave', 409, 'assignment_ended');
+
+    await press('Stop testing');
+    await press('Stop testing');
+
+    expect(await screen.findByText('This test has already ended.')).toBeOnTheScreen();
+  });
+
+  test('explains a drop and why a late Session did not reinstate it', async () => {
+    await renderDetail({
+      state: 'dropped',
+      dropReason: 'inactive',
+      isPenalized: true,
+      penaltyCredits: 2,
+      reinstatementRefusal: 'drop_not_prevented',
+    });
+
+    expect(await screen.findByText(/wasn’t opened .* You lost 2 credits/)).toBeOnTheScreen();
+    expect(screen.getByText(/too many days were missed/)).toBeOnTheScreen();
+  });
+
+  test('shows the owner the flag and no tester action', async () => {
+    await renderDetail({ tester: buildMemberSummary(), state: 'flagged', flag: buildFlag() });
+
+    expect(await screen.findByText(/Removed your app\. Dropped in 21 h/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Stop testing|Open app/)).toBeNull();
+  });
+});
+
+describe('the setup screen', () => {
+  const renderSetup = (options?: TestOptions) =>
+    renderAssignment(
+      '/setup',
+      { state: 'pending_optin', optedIn: false, optInDeadlineAt: getTimeInHours(60) },
+      options,
+    );
+
+  test('saves that the member joined the group', async () => {
+    const { press, server } = await renderSetup({ member: { groupJoined: false } });
+
+    await press('I joined the group');
+
+    expect(await screen.findByRole('button', { name: 'Opt-in link' })).toBeOnTheScreen();
+    expect(server.data.member.groupJoined).toBe(true);
+  });
+
+  test('starts at the opt-in for a member of the group', async () => {
+    const { press, phone, assignment } = await renderSetup();
+
+    await press('Opt-in link');
+
+    expect(phone.getState().openedUrls).toEqual([assignment.optInUrl]);
+  });
+
+  test.each([1, 2, 3])('shows the tester email in step %i', async (stepNumber) => {
+    const { press } = await renderSetup();
+
+    await press(new RegExp(`^Step ${stepNumber}`));
+
+    expect(screen.getByText(/Use your Google account sam\.tests@gmail\.com/)).toBeOnTheScreen();
+  });
+
+  test('finishes after "I opted in" and opening the app', async () => {
+    const { press } = await renderSetup();
+
+    await press('Opt-in link');
+    await press('I opted in');
+    await press('Open app');
+
+    expect(await screen.findByText('You’re testing Tide Notes')).toBeOnTheScreen();
+  });
+
+  test('leads to troubleshooting', async () => {
+    const { press, getPathname, assignment } = await renderSetup();
+
+    await press(/Can’t install or open it/);
+
+    expect(getPathname()).toBe(`/assignments/${assignment.id}/troubleshoot`);
+  });
+});
