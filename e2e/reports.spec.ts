@@ -38,14 +38,17 @@ test('acceptance 10: a bug filed offline reaches the owner with both screenshots
   server,
   openApp,
 }) => {
-  const { owner, tester, assignment } = await createActiveTest(server);
-  const testerApp = await openApp(tester, { route: `/assignments/${assignment.id}/report` });
+  const { owner, tester } = await createActiveTest(server);
+  await server.advanceClock({ days: 1 });
+  const testerApp = await openApp(tester, { route: '/testing' });
+  await getButton(testerApp.page, /^Report bug/).click();
   await fileBugOffline(testerApp);
   expect((await owner.api.listAppBugReports(owner.app.id)).items).toEqual([]);
-  const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/reports` });
+  const { page } = await openApp(owner, { route: '/my-app' });
 
   await testerApp.setOffline(false);
 
+  await getButton(page, /Report · 1 new/).click();
   await page.getByText(TITLE).click();
   await expectLoadedScreenshots(page, 2);
 });

@@ -9,7 +9,7 @@ import {
   test,
   type TestServer,
 } from './support';
-import { addActiveTesters, reportMissingApp } from './support/testing-scenarios';
+import { addActiveTesters, reportMissingApp, signUpPartners } from './support/testing-scenarios';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
@@ -118,6 +118,24 @@ test('a Session that is queued offline keeps its day', async ({ server, openApp 
   await expect(page.getByText('Due today')).toBeVisible();
   const { days } = await findAssignment(tester, owner.app);
   expect(days.slice(0, 3)).toEqual(['counted', 'counted', 'today']);
+});
+
+test('the next app due is in view on return from an app', async ({ server, openApp }) => {
+  const tester = await signUpOwner(server, 'Sam', 'Fern Budget');
+  for (const owner of await signUpPartners(server, 6)) await startTesting(server, tester, owner);
+  await server.advanceClock({ days: 1 });
+  const { page, returnToForeground } = await openApp(tester, { route: '/testing' });
+  const { items } = await tester.api.listAssignments({ scope: 'open' });
+  const getOpenButton = (index: number) =>
+    page.getByRole('button', { name: `Open app: ${items[index]?.app.name}` });
+  await getOpenButton(3).click();
+  await page.getByText('1 of 6 apps opened today').waitFor();
+  await page.mouse.wheel(0, 600);
+  await expect(getOpenButton(0)).not.toBeInViewport();
+
+  await returnToForeground();
+
+  await expect(getOpenButton(0)).toBeInViewport();
 });
 
 test('stopping a test takes the credits that the dialog names', async ({ server, openApp }) => {

@@ -7,7 +7,7 @@ const TESTER_NAMES =
   );
 
 /** Signs up `count` members, at most 16, who each own an app. */
-function signUpPartners(server: TestServer, count: number): Promise<TestOwner[]> {
+export function signUpPartners(server: TestServer, count: number): Promise<TestOwner[]> {
   const names = TESTER_NAMES.slice(0, count);
   return Promise.all(names.map((name) => signUpOwner(server, name, `${name} Journal`)));
 }

@@ -219,7 +219,7 @@ describe('a replacement request', () => {
   test('is cancelled after a confirmation', async () => {
     const { press } = await renderRequest({ progress: 'nobody_available' });
 
-    await press('Stop looking');
+    await press(/Stop looking .* Idris/);
     await press('Stop looking');
 
     await screen.findByText('We stopped looking.');

@@ -51,7 +51,10 @@ export function useEndedAssignments() {
   });
 }
 
-/** Asks the phone again on each return to the foreground. Undefined without consent. */
+/**
+ * Asks the phone again on each return to the foreground. Undefined until the first result, and
+ * `unknown` without consent.
+ */
 export function useInstallStatus(packageId: string) {
   const { installedCheck } = useServices();
   const hasConsent = useMe().data?.installCheckConsent ?? false;
@@ -61,7 +64,7 @@ export function useInstallStatus(packageId: string) {
     enabled: hasConsent,
     staleTime: 0,
   });
-  return hasConsent ? data?.status : undefined;
+  return hasConsent ? data?.status : 'unknown';
 }
 
 /** Also refetches after a refusal, which means that the assignment has changed meanwhile. */

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import type { ReplacementRequest } from '@/shared/api';
 import {
   Button,
   confirm,
-  Row,
+  IconButton,
   showSnackbar,
   useMemberLabels,
   useShowError,
@@ -74,19 +75,23 @@ export function ReplacementCard({ request }: { request: ReplacementRequest }) {
       tone="warning"
       title={t('replacement.title', { name })}
       description={progressText}
-    >
-      <Row gap="sm" align="stretch">
-        <Button
-          fill
-          variant="secondary"
-          label={t('replacement.cancel.label')}
+      trailing={
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('replacement.cancel.labelFor', { name })}
           loading={cancelRequest.isPending}
           onPress={() => void confirmAndCancel().catch(showError)}
         />
-        {request.progress === 'allowance_reached' && (
-          <Button fill label={t('replacement.browse')} onPress={() => router.navigate('/')} />
-        )}
-      </Row>
+      }
+    >
+      {request.progress === 'allowance_reached' && (
+        <Button
+          variant="outline"
+          label={t('replacement.browse')}
+          onPress={() => router.navigate('/')}
+        />
+      )}
     </SectionCard>
   );
 }

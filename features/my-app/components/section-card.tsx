@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Card, Column, IconTile, Row, SectionHeader } from '@/shared/components';
 import type { Tone } from '@/shared/theme';
@@ -9,10 +9,19 @@ interface SectionCardProps extends PropsWithChildren {
   tone?: Tone;
   title: string;
   description: string;
+  /** A minor action at the end of the heading. */
+  trailing?: ReactNode;
 }
 
 /** A card that explains one thing beside an icon, above its actions. */
-export function SectionCard({ icon, tone, title, description, children }: SectionCardProps) {
+export function SectionCard({
+  icon,
+  tone,
+  title,
+  description,
+  trailing,
+  children,
+}: SectionCardProps) {
   return (
     <Card>
       <Row align="flex-start">
@@ -20,6 +29,7 @@ export function SectionCard({ icon, tone, title, description, children }: Sectio
         <Column fill>
           <SectionHeader title={title} description={description} />
         </Column>
+        {trailing}
       </Row>
       {children}
     </Card>

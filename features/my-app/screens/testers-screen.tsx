@@ -2,10 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AssignmentScope } from '@/shared/api';
 import { Card, EmptyState, PagedList, SegmentedControl, StackScreen } from '@/shared/components';
 import { isLiveApp, useOwnApps } from '@/shared/queries';
+import { spacing } from '@/shared/theme';
 
 import { TesterRow } from '../components/tester-row';
 import { useTesters } from '../queries';
@@ -36,7 +38,7 @@ export function TestersScreen() {
           />
         }
         renderItem={(assignment) => (
-          <Card>
+          <Card style={styles.card}>
             <TesterRow assignment={assignment} />
           </Card>
         )}
@@ -52,3 +54,5 @@ export function TestersScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });

@@ -15,15 +15,17 @@ import type { TodayItem } from '../today';
 
 interface AssignmentActionsProps {
   item: TodayItem;
+  /** Shown beside "Open app" once the day is done. */
+  sideButton?: ButtonProps;
 }
 
 /** The next action as a button, above the rest of "Open app", "Opt-in link" and "Report bug". */
-export function AssignmentActions({ item }: AssignmentActionsProps) {
+export function AssignmentActions({ item, sideButton }: AssignmentActionsProps) {
   const { t } = useTranslation('testing');
   const { id, flag } = item.assignment;
 
   if (flag?.reason === 'uninstalled') return <ReinstallActions item={item} />;
-  if (item.status !== 'setup') return <ActionGroup item={item} />;
+  if (item.status !== 'setup') return <ActionGroup item={item} sideButton={sideButton} />;
   return (
     <ActionGroup
       item={item}
@@ -40,13 +42,18 @@ function ReinstallActions({ item }: AssignmentActionsProps) {
   const { t } = useTranslation('testing');
   const openUrl = useOpenUrl();
   const { app, storeUrl } = item.assignment;
-  const isInstalled = useInstallStatus(app.packageId) === 'installed';
+  const installStatus = useInstallStatus(app.packageId);
+  // Buttons shown before the result could change places during a press.
+  if (installStatus === undefined) return null;
+
   const reinstall = {
     label: t('actions.reinstall'),
     icon: Download,
     onPress: () => openUrl(storeUrl),
   };
-  return <ActionGroup item={item} requiredStep={isInstalled ? undefined : reinstall} />;
+  return (
+    <ActionGroup item={item} requiredStep={installStatus === 'installed' ? undefined : reinstall} />
+  );
 }
 
 interface ActionGroupProps extends AssignmentActionsProps {
@@ -54,7 +61,7 @@ interface ActionGroupProps extends AssignmentActionsProps {
   requiredStep?: ButtonProps;
 }
 
-function ActionGroup({ item, requiredStep }: ActionGroupProps) {
+function ActionGroup({ item, sideButton, requiredStep }: ActionGroupProps) {
   const { t } = useTranslation('testing');
   const openUrl = useOpenUrl();
   const openApp = useOpenAppButton(item);
@@ -77,11 +84,22 @@ function ActionGroup({ item, requiredStep }: ActionGroupProps) {
 
   return (
     <Column gap="none" style={styles.group}>
-      <Button
-        {...button}
-        variant={item.status === 'done' ? 'outline' : 'primary'}
-        accessibilityLabel={nameAction(button.label)}
-      />
+      <Row gap="sm" align="stretch">
+        {sideButton && (
+          <Button
+            {...sideButton}
+            fill
+            variant="secondary"
+            accessibilityLabel={nameAction(sideButton.label)}
+          />
+        )}
+        <Button
+          {...button}
+          fill
+          variant={item.status === 'done' ? 'outline' : 'primary'}
+          accessibilityLabel={nameAction(button.label)}
+        />
+      </Row>
       <Row wrap gap="none" justify="space-around">
         {links.map((link) => (
           <Button

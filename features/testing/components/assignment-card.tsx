@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Touchable } from '@/shared/components';
+import { Card, Touchable } from '@/shared/components';
 
 import type { TodayItem } from '../today';
 import { AssignmentActions } from './assignment-actions';
@@ -46,11 +46,14 @@ export const AssignmentCard = memo(function AssignmentCard({
       {hasProgress && !isCollapsed && <AssignmentProgress item={item} />}
       <AssignmentNotices item={item} />
       <UnreadMessagesNotice assignment={assignment} />
-      {isDone && isExpanded && (
-        <Button variant="secondary" label={t('actions.details')} onPress={openDetails} />
-      )}
       {/* The key keeps a recycled row from inheriting another app's pending launch. */}
-      {!isCollapsed && <AssignmentActions key={assignment.id} item={item} />}
+      {!isCollapsed && (
+        <AssignmentActions
+          key={assignment.id}
+          item={item}
+          sideButton={isDone ? { label: t('actions.details'), onPress: openDetails } : undefined}
+        />
+      )}
     </Card>
   );
 });

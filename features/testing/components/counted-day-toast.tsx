@@ -49,10 +49,10 @@ function Toast({ appName, dueCount }: { appName: string; dueCount: number }) {
         <IconTile icon={Check} tone="success" shape="circle" />
       </Celebration>
       <Column fill gap="none">
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" color="onInverseSurface" numberOfLines={2}>
           {t(isOffline ? 'toast.saved' : 'toast.counted', { name: appName })}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="onInverseSurface">
           {dueCount > 0 ? t('toast.remaining', { count: dueCount }) : t('allDone.title')}
         </Text>
       </Column>
@@ -71,9 +71,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.success,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
 }));

@@ -48,7 +48,7 @@ export function OwnerDetails({ assignment }: { assignment: Assignment }) {
         <StatTile
           icon={CalendarCheck}
           value={assignment.countedDayCount}
-          label={t('detail.countedDays')}
+          label={t('detail.countedDays', { count: assignment.countedDayCount })}
         />
       </Row>
       <ListGroup>

@@ -61,9 +61,17 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
       {isOpen && <HomeScreenHint />}
       {joinedAt && (
         <Row wrap align="stretch">
-          <StatTile icon={CalendarCheck} value={countedDayCount} label={t('detail.countedDays')} />
+          <StatTile
+            icon={CalendarCheck}
+            value={countedDayCount}
+            label={t('detail.countedDays', { count: countedDayCount })}
+          />
           {showsCredits && !assignment.isPenalized && (
-            <StatTile icon={Coins} value={earnedCredits} label={t('detail.earnedCredits')} />
+            <StatTile
+              icon={Coins}
+              value={earnedCredits}
+              label={t('detail.earnedCredits', { count: earnedCredits })}
+            />
           )}
         </Row>
       )}

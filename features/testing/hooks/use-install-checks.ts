@@ -1,7 +1,7 @@
+import { isAxiosError } from 'axios';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { isUnreachableError } from '@/shared/api';
 import { useOnForeground, useRuntime } from '@/shared/runtime';
 
 import { queueInstallChecks } from '../install-checks';
@@ -10,7 +10,8 @@ function useRunInstallChecks() {
   const runtime = useRuntime();
   return useCallback(() => {
     queueInstallChecks(runtime).catch((error: unknown) => {
-      if (!isUnreachableError(error)) console.warn('Installed check failed:', String(error));
+      // The Testing list already shows a failed request for the assignments.
+      if (!isAxiosError(error)) console.warn('Installed check failed:', String(error));
     });
   }, [runtime]);
 }
