@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useDeviceSync } from '@/features/auth';
+import { useResumePendingInvite } from '@/features/invites';
 import { useLiveUpdates } from '@/features/notifications';
 import { CountedDayToast, useForegroundInstallChecks } from '@/features/testing';
 
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MemberLayout() {
   useDeviceSync();
   useLiveUpdates();
+  useResumePendingInvite();
   useForegroundInstallChecks();
 
   return (

@@ -1,1 +1,8 @@
-export { SignInScreen as default } from '@/features/auth';
+import { SignInScreen } from '@/features/auth';
+import { useSignInInvite } from '@/features/invites';
+
+/** Joins the two features here, because invites already imports auth. */
+export default function SignInRoute() {
+  const invitedApp = useSignInInvite();
+  return <SignInScreen invitedAppName={invitedApp?.name} />;
+}

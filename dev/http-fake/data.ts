@@ -7,6 +7,8 @@ import type {
   CreditTx,
   Draft,
   Handshake,
+  InviteEligibility,
+  InvitePreview,
   Message,
   Notification,
   NotificationSettings,
@@ -32,6 +34,12 @@ export function createFakeData() {
     draft: undefined as Draft | undefined,
     handshakes: [] as Handshake[],
     replacementOffers: [] as ReplacementOffer[],
+    /** The valid invites to other members' apps. */
+    receivedInvites: [] as {
+      token: string;
+      preview: InvitePreview;
+      eligibility: InviteEligibility;
+    }[],
 
     /** The member's own, and those of the testers of the member's apps. */
     assignments: [] as Assignment[],

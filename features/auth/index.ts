@@ -1,3 +1,4 @@
+export { Intro } from './components/intro';
 export { ProfileFields } from './components/profile-fields';
 export { SignOutButton } from './components/sign-out-button';
 export { StartTabRedirect } from './components/start-tab-redirect';

@@ -4,6 +4,7 @@ import { appRoutes } from './apps';
 import { assignmentRoutes } from './assignments';
 import { creditRoutes } from './credits';
 import { handshakeRoutes } from './handshakes';
+import { inviteRoutes } from './invites';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
 import { reportRoutes } from './reports';
@@ -14,6 +15,7 @@ export const routes: Route[] = [
   ...assignmentRoutes,
   ...creditRoutes,
   ...handshakeRoutes,
+  ...inviteRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...reportRoutes,

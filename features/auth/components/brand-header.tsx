@@ -7,7 +7,7 @@ import { spacing } from '@/shared/theme';
 /** Below this window height, a smaller logo keeps the form in view. */
 const COMPACT_WINDOW_HEIGHT = 720;
 
-export function BrandHeader() {
+export function BrandHeader({ invitedAppName }: { invitedAppName?: string }) {
   const { t } = useTranslation(['auth', 'common']);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
@@ -27,8 +27,8 @@ export function BrandHeader() {
       <Text role="heading" variant="title" align="center">
         {t('signIn.tagline')}
       </Text>
-      <Text color="textSecondary" align="center">
-        {t('signIn.pitch')}
+      <Text color="textSecondary" align="center" emphasis={invitedAppName}>
+        {invitedAppName ? t('signIn.invitePitch', { appName: invitedAppName }) : t('signIn.pitch')}
       </Text>
     </Column>
   );

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +28,8 @@ import { signInSchema } from '../schemas';
 /** Room below the email field for its error and the submit button, above the keyboard. */
 const SUBMIT_AREA_HEIGHT = sizes.mainButton + spacing.md;
 
-export function SignInScreen() {
+/** `invitedAppName` is set while an invite waits for this sign-in. */
+export function SignInScreen({ invitedAppName }: { invitedAppName?: string }) {
   const { t } = useTranslation('auth');
   const { getErrorMessage } = useProblemMessages();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '' } });
@@ -50,7 +52,7 @@ export function SignInScreen() {
 
   return (
     <StackScreen onBack={null} keyboardClearance={SUBMIT_AREA_HEIGHT}>
-      <BrandHeader />
+      <BrandHeader invitedAppName={invitedAppName} />
       <Column style={styles.form}>
         <FormTextField
           control={form.control}
@@ -72,7 +74,15 @@ export function SignInScreen() {
           onPress={submit}
         />
         <GoogleButton />
-        <Row justify="center" gap="sm" style={styles.promise}>
+        {!invitedAppName && (
+          <Button
+            variant="text"
+            icon={Ticket}
+            label={t('signIn.joinWithInvite')}
+            onPress={() => router.push('/join')}
+          />
+        )}
+        <Row justify="center" gap="sm">
           <Icon icon={ShieldCheck} size={sizes.iconSmall} />
           <Text variant="caption" color="textSecondary">
             {t('signIn.noConsoleAccess')}
@@ -85,5 +95,4 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 0.5 },
-  promise: { marginTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { InviteRow } from '@/features/invites';
 import { ContinueDraftBanner } from '@/features/registration';
 import type { AppOverview } from '@/shared/api';
 import { EmptyState, QueryView, TabScreen } from '@/shared/components';
@@ -28,6 +29,7 @@ function AppSections({ overview }: { overview: AppOverview }) {
       <ProgressCard overview={overview} />
       <SetupChecklist app={app} />
       <StatTiles overview={overview} />
+      <InviteRow overview={overview} />
       {replacementRequests.map((request) => (
         <ReplacementCard key={request.id} request={request} />
       ))}

@@ -1,0 +1,190 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  buildAssignment,
+  buildReceivedInvite,
+  FAKE_INVITE_TOKEN,
+  renderApp,
+  type TestOptions,
+} from '@/dev/testing';
+
+const INVITE_ROUTE = `/invite/${FAKE_INVITE_TOKEN}`;
+const ACCEPT_ROUTE = 'POST /invites/{token}/accept';
+
+type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+function openInvite(options?: TestOptions, invite = buildReceivedInvite(), route = INVITE_ROUTE) {
+  return renderApp(route, { ...options, data: { receivedInvites: [invite], ...options?.data } });
+}
+
+async function pressButton({ user }: RenderedApp, name: string) {
+  await user.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function signIn(app: RenderedApp) {
+  await app.user.paste(await screen.findByLabelText('Email'), 'sam@example.com');
+  await pressButton(app, 'Email me a code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), '012345');
+  await advanceTime(0);
+}
+
+describe('a member', () => {
+  it('joins and reaches the steps, with Testing behind them', async () => {
+    const app = await openInvite();
+
+    await pressButton(app, 'Join the test');
+    expect(app.getPathname()).toBe(`/assignments/${app.server.data.assignments[0]?.id}/setup`);
+
+    await pressButton(app, 'Back');
+    expect(app.getPathname()).toBe('/testing');
+  });
+
+  it('does not join after declining the installed check', async () => {
+    const app = await openInvite({ member: { installCheckConsent: false } });
+    await pressButton(app, 'Join the test');
+
+    await pressButton(app, 'Not now');
+
+    expect(app.getPathname()).toBe(INVITE_ROUTE);
+    expect(app.server.getRequests(ACCEPT_ROUTE)).toEqual([]);
+  });
+
+  it('sees the price before joining', async () => {
+    const invite = buildReceivedInvite();
+    invite.preview.app.price = '2.99 USD';
+
+    await openInvite({}, invite);
+
+    expect(await screen.findByText(/This app costs 2.99 USD/)).toBeOnTheScreen();
+  });
+
+  it('is warned of a mismatch and can still join', async () => {
+    await openInvite({}, buildReceivedInvite({ mismatches: ['country_mismatch'] }));
+
+    expect(await screen.findByText(/isn’t open to your country/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join the test' })).toBeEnabled();
+  });
+
+  it('is told why joining is refused', async () => {
+    await openInvite({}, buildReceivedInvite({ refusalCode: 'external_tester_limit_reached' }));
+
+    expect(await screen.findByText(/all the invited testers it can take/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join the test' })).toBeDisabled();
+  });
+
+  it('who already joined is led to their test', async () => {
+    const assignment = buildAssignment();
+    const invite = buildReceivedInvite({ assignmentId: assignment.id });
+    const app = await openInvite({ data: { assignments: [assignment] } }, invite);
+
+    await pressButton(app, 'Open your test');
+
+    expect(app.getPathname()).toBe(`/assignments/${assignment.id}`);
+  });
+
+  it('who owns the app is led to My App', async () => {
+    const app = await openInvite({}, buildReceivedInvite({ refusalCode: 'own_app' }));
+
+    await pressButton(app, 'Go to My App');
+
+    expect(app.getPathname()).toBe('/my-app');
+  });
+
+  it('learns that the invite was revoked while it was open', async () => {
+    const app = await openInvite();
+    await screen.findByRole('button', { name: 'Join the test' });
+    app.server.data.receivedInvites = [];
+
+    await pressButton(app, 'Join the test');
+
+    expect(await screen.findByText('Invite no longer valid')).toBeOnTheScreen();
+  });
+
+  it('can try again after joining failed offline', async () => {
+    const app = await openInvite();
+    await screen.findByRole('button', { name: 'Join the test' });
+    await app.setOffline(true);
+
+    await pressButton(app, 'Join the test');
+
+    expect(await screen.findByText(/We can’t reach Dozen/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join the test' })).toBeEnabled();
+  });
+});
+
+describe('a signed-out visitor', () => {
+  it('returns to the invite after a restart and sign-in', async () => {
+    const app = await openInvite({ signedOut: true });
+    await pressButton(app, 'Sign in to join');
+    await app.restart();
+    await screen.findByText(/Sign in to test Trail Log/);
+
+    await signIn(app);
+
+    expect(await screen.findByRole('button', { name: 'Join the test' })).toBeOnTheScreen();
+  });
+
+  it('is not shown a pending invite again after leaving it as a member', async () => {
+    const app = await openInvite({ signedOut: true });
+    await pressButton(app, 'Sign in to join');
+    await signIn(app);
+    await screen.findByRole('button', { name: 'Join the test' });
+    await pressButton(app, 'Back');
+
+    await app.restart();
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('goes back to sign-in when the link started the app', async () => {
+    const app = await openInvite({ signedOut: true });
+
+    await pressButton(app, 'Back');
+
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  it('sees the invite once a connection returns', async () => {
+    const app = await openInvite({ signedOut: true, phone: { isOffline: true } });
+    await screen.findByRole('button', { name: 'Try again' });
+
+    await app.setOffline(false);
+
+    expect(await screen.findByRole('heading', { name: 'Trail Log' })).toBeOnTheScreen();
+  });
+
+  it('signs in without an invalid invite', async () => {
+    const app = await renderApp(INVITE_ROUTE, { signedOut: true });
+    await screen.findByText('Invite no longer valid');
+    await pressButton(app, 'Continue without one');
+
+    await signIn(app);
+
+    expect(app.getPathname()).toBe('/');
+  });
+});
+
+describe('the install referrer', () => {
+  function installFromPlay(installReferrer: string) {
+    return openInvite({ signedOut: true, phone: { installReferrer } }, buildReceivedInvite(), '/');
+  }
+
+  it('opens its invite at the first start only', async () => {
+    const app = await installFromPlay(FAKE_INVITE_TOKEN);
+    await screen.findByRole('button', { name: 'Sign in to join' });
+
+    await app.restart();
+
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  it('of an ordinary install opens nothing', async () => {
+    const app = await installFromPlay('utm_source=google-play&utm_medium=organic');
+
+    await screen.findByRole('button', { name: 'Join with an invite' });
+
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+});
