@@ -60,6 +60,9 @@ test('a used invite', async ({ server, openApp }) => {
   await captureScreen(ownerPage, 'invite-row-empty');
 });
 
+// The pages forbid scripts, and axe is one.
+test.use({ bypassCSP: true });
+
 test('the invite web page', async ({ server, page }) => {
   const { invite } = await createInvite(server);
   await page.goto(invite.url);

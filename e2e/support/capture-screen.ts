@@ -46,7 +46,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
  * A serious accessibility violation fails the scene after all its screenshots are written.
  */
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
-  if (!isLoading) await page.waitForFunction(() => !globalThis.dozenDev.hasPendingRequests());
+  // The server's own web pages have no dev handle.
+  if (!isLoading) await page.waitForFunction(() => !globalThis.dozenDev?.hasPendingRequests());
 
   for (const { suffix, colorScheme, viewport, runsAxe } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
