@@ -1,0 +1,111 @@
+// Package readiness prepares an app's application for production access: the
+// test plan, releases, the gaps of the current round, the drafts for Google's
+// form, Google's answer and new rounds.
+//
+// Every method for an owner returns NotFound for another member's app, and
+// those that change something conflict with exchange.CodeAppArchived.
+package readiness
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/clock"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
+	"dozen/server/internal/notification"
+)
+
+const dayDuration = 24 * time.Hour
+
+// Service is the entry point for requests. It is safe for concurrent use.
+type Service struct {
+	pool *pgxpool.Pool
+	// queries runs reads that need no transaction.
+	queries *db.Queries
+	clock   clock.Clock
+}
+
+// NewService returns a Service that stores its data in pool and takes business time from clock.
+func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
+	return &Service{pool: pool, queries: db.New(pool), clock: clock}
+}
+
+// changeOwnApp locks the owner and the app, calls change, and tells the open
+// apps of the owner and the testers to refetch.
+func (s *Service) changeOwnApp(
+	ctx context.Context, ownerID, appID uuid.UUID, change func(tx *database.Tx, now time.Time, app db.App) error,
+) error {
+	now := s.clock.Now()
+	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
+		locked, err := exchange.Lock(ctx, tx, exchange.LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
+		if err != nil {
+			return err
+		}
+		app := locked.Apps[appID]
+		switch {
+		case app.OwnerID != ownerID:
+			return apperror.NotFound()
+		case app.Status == db.AppStatusArchived:
+			return apperror.Conflict(exchange.CodeAppArchived)
+		}
+		if err := change(tx, now, app); err != nil {
+			return err
+		}
+		testerIDs, err := tx.ListOpenTesterIDs(ctx, appID)
+		if err != nil {
+			return err
+		}
+		if err := notification.Publish(ctx, tx, notification.TopicAssignments, testerIDs...); err != nil {
+			return err
+		}
+		return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+	})
+}
+
+// listRoundTesters returns each tester of the app's current round who has an
+// assignment in one of states, except those blocked by or blocking the owner.
+func listRoundTesters(ctx context.Context, tx *database.Tx, app db.App, states ...db.AssignmentState) ([]db.ListRoundTestersRow, error) {
+	stateNames := make([]string, len(states))
+	for index, state := range states {
+		stateNames[index] = string(state)
+	}
+	return tx.ListRoundTesters(ctx, db.ListRoundTestersParams{AppID: app.ID, States: stateNames})
+}
+
+// notifyTesters sends each tester a notification about their assignment on app.
+func notifyTesters(
+	ctx context.Context, tx *database.Tx, now time.Time, app db.App, testers []db.ListRoundTestersRow, messageType notification.Type,
+) error {
+	for _, tester := range testers {
+		err := notification.Send(ctx, tx, now, notification.Message{
+			MemberID: tester.TesterID, Type: messageType, ActorID: app.OwnerID, AppID: app.ID, TargetID: tester.ID,
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return refreshTesters(ctx, tx, testers)
+}
+
+// refreshTesters tells the testers' open apps to refetch their assignments.
+func refreshTesters(ctx context.Context, tx *database.Tx, testers []db.ListRoundTestersRow) error {
+	testerIDs := make([]uuid.UUID, len(testers))
+	for index, tester := range testers {
+		testerIDs[index] = tester.TesterID
+	}
+	return notification.Publish(ctx, tx, notification.TopicAssignments, testerIDs...)
+}
+
+// getRoundStart returns the time from which evidence counts for the app's current round.
+func getRoundStart(app db.App) time.Time {
+	if app.PreviousRoundEndedAt != nil {
+		return *app.PreviousRoundEndedAt
+	}
+	return app.CreatedAt
+}

@@ -1,0 +1,140 @@
+package readiness
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/apperror"
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
+	"dozen/server/internal/notification"
+	"dozen/server/internal/pagination"
+	"dozen/server/internal/textinput"
+)
+
+const (
+	maxFeatureCount       = 20
+	maxFeatureTitleLength = 80
+	maxTickNoteLength     = 500
+
+	codeTestPlanFull        = "test_plan_full"
+	codeAssignmentNotActive = "assignment_not_active"
+)
+
+// ListFeatures returns the app's test plan, in the order that the features were added.
+func (s *Service) ListFeatures(ctx context.Context, ownerID, appID uuid.UUID) ([]db.ListFeaturesRow, error) {
+	app, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID)
+	if err != nil {
+		return nil, err
+	}
+	return s.queries.ListFeatures(ctx, db.ListFeaturesParams{AppID: appID, StartedAt: getRoundStart(app)})
+}
+
+// SaveFeature adds the feature, or renames it if featureID exists. It conflicts with codeTestPlanFull.
+func (s *Service) SaveFeature(ctx context.Context, ownerID, appID, featureID uuid.UUID, title string) error {
+	title, err := textinput.ParseRequired("title", joinLines(title), maxFeatureTitleLength)
+	if err != nil {
+		return err
+	}
+	return s.changeOwnApp(ctx, ownerID, appID, func(tx *database.Tx, _ time.Time, _ db.App) error {
+		otherCount, err := tx.CountOtherFeatures(ctx, db.CountOtherFeaturesParams{AppID: appID, ID: featureID})
+		if err != nil {
+			return err
+		}
+		if otherCount >= maxFeatureCount {
+			return apperror.Conflict(codeTestPlanFull)
+		}
+		return tx.UpsertFeature(ctx, db.UpsertFeatureParams{AppID: appID, ID: featureID, Title: title})
+	})
+}
+
+// DeleteFeature removes a feature with its ticks and notes. An unknown featureID changes nothing.
+func (s *Service) DeleteFeature(ctx context.Context, ownerID, appID, featureID uuid.UUID) error {
+	return s.changeOwnApp(ctx, ownerID, appID, func(tx *database.Tx, _ time.Time, _ db.App) error {
+		return tx.DeleteFeature(ctx, db.DeleteFeatureParams{AppID: appID, ID: featureID})
+	})
+}
+
+// ListFeatureNotes returns the notes of all rounds, newest first, except those of blocked members.
+func (s *Service) ListFeatureNotes(
+	ctx context.Context, ownerID, appID uuid.UUID, request pagination.Request,
+) (pagination.Page[db.ListFeatureNotePageRow], error) {
+	var empty pagination.Page[db.ListFeatureNotePageRow]
+	after, err := pagination.DecodeCursor(request, pagination.NewestFirst())
+	if err != nil {
+		return empty, err
+	}
+	if _, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID); err != nil {
+		return empty, err
+	}
+	rows, err := s.queries.ListFeatureNotePage(ctx, db.ListFeatureNotePageParams{
+		AppID: appID, OwnerID: ownerID, CreatedAt: after.Time, ID: after.ID, RowLimit: request.FetchLimit(),
+	})
+	if err != nil {
+		return empty, err
+	}
+	return pagination.NewPage(request, rows, func(row db.ListFeatureNotePageRow) pagination.TimeKey {
+		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
+	})
+}
+
+// TickFeature records that the tester tried a feature on their current day, and
+// replaces that day's note. It earns nothing. It returns NotFound for an
+// unknown feature, and the errors of changeTick.
+func (s *Service) TickFeature(ctx context.Context, testerID, assignmentID, featureID uuid.UUID, note string) error {
+	note, err := textinput.ParseOptional("note", note, maxTickNoteLength)
+	if err != nil {
+		return err
+	}
+	now := s.clock.Now()
+	return s.changeTick(ctx, testerID, assignmentID, func(tx *database.Tx, assignment *exchange.Assignment) error {
+		rowCount, err := tx.UpsertFeatureTick(ctx, db.UpsertFeatureTickParams{
+			ID: uuid.Must(uuid.NewV7()), AppID: assignment.AppID, FeatureID: featureID, TesterID: testerID,
+			Day: assignment.GetTesterDay(now), Note: note, CreatedAt: now,
+		})
+		if err == nil && rowCount == 0 {
+			return apperror.NotFound()
+		}
+		return err
+	})
+}
+
+// UntickFeature removes the tick of the tester's current day, if any. It returns the errors of changeTick.
+func (s *Service) UntickFeature(ctx context.Context, testerID, assignmentID, featureID uuid.UUID) error {
+	now := s.clock.Now()
+	return s.changeTick(ctx, testerID, assignmentID, func(tx *database.Tx, assignment *exchange.Assignment) error {
+		return tx.DeleteFeatureTick(ctx, db.DeleteFeatureTickParams{
+			AppID: assignment.AppID, FeatureID: featureID, TesterID: testerID, Day: assignment.GetTesterDay(now),
+		})
+	})
+}
+
+// changeTick returns NotFound for another tester's assignment, and
+// codeAssignmentNotActive unless it is active or flagged.
+func (s *Service) changeTick(
+	ctx context.Context, testerID, assignmentID uuid.UUID, change func(*database.Tx, *exchange.Assignment) error,
+) error {
+	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
+		assignment, err := exchange.LockOwnAssignment(ctx, tx, testerID, assignmentID)
+		if err != nil {
+			return err
+		}
+		if !isUnderway(&assignment.AssignmentDetail) {
+			return apperror.Conflict(codeAssignmentNotActive)
+		}
+		if err := change(tx, assignment); err != nil {
+			return err
+		}
+		if err := notification.Publish(ctx, tx, notification.TopicAssignments, testerID); err != nil {
+			return err
+		}
+		return notification.Publish(ctx, tx, notification.TopicApps, assignment.OwnerID)
+	})
+}
+
+func isUnderway(assignment *db.AssignmentDetail) bool {
+	return assignment.State == db.AssignmentStateActive || assignment.State == db.AssignmentStateFlagged
+}
