@@ -32,8 +32,8 @@ linters:
     - wastedassign
   settings:
     depguard:
-      # Imports point down this list: wiring, httpapi, worker, account, moderation, message,
-      # bugreport, exchange, credit, notification, the adapters, database, the basic packages.
+      # Imports point down this list: wiring, httpapi, worker, account, moderation, readiness,
+      # message, bugreport, exchange, credit, notification, the adapters, database, the basic packages.
       rules:
         production:
           files: ['!$test', '!**/server/dev/**', '!**/internal/**test/*.go']
@@ -66,6 +66,14 @@ linters:
             - { pkg: dozen/server/internal/httpapi }
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
+        readiness:
+          files: ['**/internal/readiness/**', '!$test']
+          deny:
+            - { pkg: dozen/server/internal/wiring }
+            - { pkg: dozen/server/internal/httpapi }
+            - { pkg: dozen/server/internal/worker }
+            - { pkg: dozen/server/internal/account }
+            - { pkg: dozen/server/internal/moderation }
         message:
           files: ['**/internal/message/**', '!$test']
           deny:
@@ -74,6 +82,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
         bugreport:
           files: ['**/internal/bugreport/**', '!$test']
           deny:
@@ -82,6 +91,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
         exchange:
           files: ['**/internal/exchange/**', '!$test']
@@ -91,6 +101,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
         credit:
@@ -101,6 +112,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
             - { pkg: dozen/server/internal/exchange }
@@ -112,6 +124,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
             - { pkg: dozen/server/internal/exchange }
@@ -124,6 +137,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
             - { pkg: dozen/server/internal/exchange }
@@ -137,6 +151,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
             - { pkg: dozen/server/internal/exchange }
@@ -154,6 +169,7 @@ linters:
             - { pkg: dozen/server/internal/worker }
             - { pkg: dozen/server/internal/account }
             - { pkg: dozen/server/internal/moderation }
+            - { pkg: dozen/server/internal/readiness }
             - { pkg: dozen/server/internal/message }
             - { pkg: dozen/server/internal/bugreport }
             - { pkg: dozen/server/internal/exchange }

@@ -46,6 +46,8 @@ type AppView struct {
 	// OfferRefusalCode refuses a proposal whichever app the viewer offers. It is empty if none does.
 	OfferRefusalCode  string
 	IsPackageIDLocked bool
+	// Estimate is nil unless the viewer owns the app.
+	Estimate *Estimate
 }
 
 // GetApp returns an app in any status. It returns NotFound if the owner is
@@ -71,6 +73,13 @@ func LoadAppView(ctx context.Context, queries *db.Queries, now time.Time, viewer
 	})
 	if err != nil {
 		return AppView{}, err
+	}
+	if view.IsOwn {
+		assignments, err := LoadCurrentAssignments(ctx, queries, now, viewerID, appID)
+		if err != nil {
+			return AppView{}, err
+		}
+		view.Estimate = new(NewEstimate(row.App, assignments, now))
 	}
 	view.OfferRefusalCode, err = findOfferRefusalCode(ctx, queries, row.Member, row.App)
 	return view, err
@@ -100,7 +109,7 @@ func findOfferRefusalCode(ctx context.Context, queries *db.Queries, viewer db.Me
 	case !IsLive(app):
 		return CodeAppNotLive, nil
 	case app.IsAtCapacity:
-		return codeAppAtCapacity, nil
+		return CodeAppAtCapacity, nil
 	}
 	return "", nil
 }

@@ -14,6 +14,9 @@ import (
 
 const completionCredits = 5
 
+// StayOptedInDuration is how long after completion a tester is asked to stay opted in, at most.
+const StayOptedInDuration = 21 * dayDuration
+
 // Drop says why an assignment ends, and whether the tester loses the credits earned from it.
 type Drop struct {
 	Reason      db.DropReason
@@ -129,6 +132,12 @@ func completeAssignment(ctx context.Context, tx *database.Tx, now time.Time, ass
 	message := notification.Message{Type: notification.TypeAssignmentCompleted, Amount: completionCredits}
 	if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
 		return err
+	}
+	if assignment.AppOutcome == nil && assignment.AppStatus != db.AppStatusArchived {
+		message := notification.Message{Type: notification.TypeStayOptedIn, DeadlineAt: now.Add(StayOptedInDuration)}
+		if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+			return err
+		}
 	}
 	return saveAssignment(ctx, tx, now, assignment)
 }

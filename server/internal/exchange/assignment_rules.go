@@ -56,6 +56,11 @@ type testCounts struct {
 // IsOpen reports whether the assignment is pending_optin, active or flagged.
 func (a *Assignment) IsOpen() bool { return a.EndedAt == nil }
 
+// GetTesterDay returns the tester's calendar day at instant, as its date at midnight UTC.
+func (a *Assignment) GetTesterDay(instant time.Time) time.Time {
+	return getCalendarDay(instant, a.location)
+}
+
 func (a *Assignment) isPending() bool { return a.State == db.AssignmentStatePendingOptin }
 
 func (a *Assignment) isActive() bool { return a.State == db.AssignmentStateActive }

@@ -127,7 +127,7 @@ func (s *Service) changeOpenAssignment(
 	ctx context.Context, now time.Time, testerID, id uuid.UUID, change func(*database.Tx, *Assignment) error,
 ) (AssignmentView, error) {
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AssignmentView, error) {
-		assignment, err := lockOwnAssignment(ctx, tx, testerID, id)
+		assignment, err := LockOwnAssignment(ctx, tx, testerID, id)
 		if err != nil {
 			return AssignmentView{}, err
 		}

@@ -41,6 +41,7 @@ type AssignmentView struct {
 	DayNumber           int
 	Days                []DayState
 	MissedDays          int
+	Today               time.Time
 	IsTodayCounted      bool
 	TodayEndsAt         time.Time
 	OptInDeadlineAt     *time.Time
@@ -148,12 +149,13 @@ func (s *Service) listAssignmentPage(
 }
 
 func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {
-	today := getCalendarDay(now, a.location)
+	today := a.GetTesterDay(now)
 	view := AssignmentView{
 		Row:             a.AssignmentDetail,
 		DayNumber:       GetDayNumber(a.JoinedAt, *cmp.Or(a.EndedAt, &now)),
 		Days:            a.listDayStates(now),
 		MissedDays:      a.countMissedDays(now),
+		Today:           today,
 		IsTodayCounted:  a.isDayCounted(today),
 		TodayEndsAt:     getDayStart(addDays(today, 1), a.location),
 		OptInDeadlineAt: a.getOptInExpiryTime(),

@@ -20,7 +20,7 @@ const (
 
 // Conflict codes of handshakes, besides those of CheckCanTest.
 const (
-	codeAppAtCapacity        = "app_at_capacity"
+	CodeAppAtCapacity        = "app_at_capacity"
 	codeHandshakeExists      = "handshake_exists"
 	codeHandshakeExpired     = "handshake_expired"
 	codeHandshakeNotProposed = "handshake_not_proposed"
@@ -114,7 +114,7 @@ func checkAppTakesTester(ctx context.Context, tx *database.Tx, now time.Time, ap
 		AppID: app.ID, Now: now, ExcludedHandshakeID: handshakeID,
 	})
 	if err == nil && usedSlotCount >= AppCapacity {
-		return apperror.Conflict(codeAppAtCapacity)
+		return apperror.Conflict(CodeAppAtCapacity)
 	}
 	return err
 }

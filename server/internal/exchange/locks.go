@@ -96,8 +96,8 @@ func LockAppWithTesters(ctx context.Context, tx *database.Tx, appID uuid.UUID) (
 	return apps[0], nil
 }
 
-// lockOwnAssignment is LockAssignment that also returns NotFound for another tester's assignment.
-func lockOwnAssignment(ctx context.Context, tx *database.Tx, testerID, id uuid.UUID) (*Assignment, error) {
+// LockOwnAssignment is LockAssignment that also returns NotFound for another tester's assignment.
+func LockOwnAssignment(ctx context.Context, tx *database.Tx, testerID, id uuid.UUID) (*Assignment, error) {
 	assignment, err := LockAssignment(ctx, tx, id)
 	if err == nil && assignment.TesterID != testerID {
 		return nil, apperror.NotFound()

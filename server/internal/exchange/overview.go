@@ -26,6 +26,7 @@ type AppOverview struct {
 	// Assignments are the open ones and this round's completed ones, flagged ones first.
 	Assignments         []AssignmentView
 	ReplacementRequests []db.ReplacementRequestDetail
+	Estimate            Estimate
 }
 
 // CountAssignments returns the number of the overview's assignments in state.
@@ -91,17 +92,16 @@ func (s *Service) loadOverviewLists(ctx context.Context, now time.Time, ownerID 
 	for index, overview := range overviews {
 		overviewsByAppID[overview.App.ID], appIDs[index] = overview, overview.App.ID
 	}
-	rows, err := s.queries.ListCurrentAssignmentDetails(ctx, appIDs)
-	if err != nil {
-		return err
-	}
-	views, err := NewAssignmentViews(rows, ownerID, now)
+	views, err := LoadCurrentAssignments(ctx, s.queries, now, ownerID, appIDs...)
 	if err != nil {
 		return err
 	}
 	for _, view := range views {
 		overview := overviewsByAppID[view.Row.AppID]
 		overview.Assignments = append(overview.Assignments, view)
+	}
+	for _, overview := range overviews {
+		overview.Estimate = NewEstimate(overview.App, overview.Assignments, now)
 	}
 	requests, err := s.queries.ListCurrentReplacementRequests(ctx, db.ListCurrentReplacementRequestsParams{
 		AppIds: appIDs, FilledAfter: now.Add(-filledRequestDisplayPeriod),

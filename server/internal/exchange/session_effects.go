@@ -107,16 +107,34 @@ func (a *Assignment) addCountedDay(session db.Session) {
 }
 
 // recordInstalledCopy keeps the version and the installer of the latest Session
-// that knew them, and tells both sides when the copy turns out not to be Play's.
+// that knew them. It records the version of a copy from Play as a release, and
+// tells both sides when the copy turns out not to be Play's.
 func recordInstalledCopy(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, session db.Session) error {
-	wasReported := assignment.hasNonPlayInstaller()
+	wasReported, previousVersionCode := assignment.hasNonPlayInstaller(), assignment.VersionCode
 	assignment.VersionCode = cmp.Or(session.VersionCode, assignment.VersionCode)
 	assignment.InstallerPackageName = cmp.Or(session.InstallerPackageName, assignment.InstallerPackageName)
-	if wasReported || !assignment.hasNonPlayInstaller() {
+	if !assignment.hasNonPlayInstaller() {
+		if wasReported {
+			// The version of the copy from another store was not recorded.
+			previousVersionCode = nil
+		}
+		return recordRelease(ctx, tx, session, previousVersionCode)
+	}
+	if wasReported {
 		return nil
 	}
 	if err := notifyTester(ctx, tx, now, assignment, notification.Message{Type: notification.TypeInstallerNotPlay}); err != nil {
 		return err
 	}
 	return notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterInstallerNotPlay})
+}
+
+// recordRelease skips the write if the Session has no version or has recordedVersionCode, as most do.
+func recordRelease(ctx context.Context, tx *database.Tx, session db.Session, recordedVersionCode *int64) error {
+	if session.VersionCode == nil || recordedVersionCode != nil && *recordedVersionCode == *session.VersionCode {
+		return nil
+	}
+	return tx.RecordRelease(ctx, db.RecordReleaseParams{
+		AppID: session.AppID, VersionCode: *session.VersionCode, FirstSeenAt: session.OpenedAt,
+	})
 }

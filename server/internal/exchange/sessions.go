@@ -51,7 +51,7 @@ func (s *Service) RecordSession(ctx context.Context, phone Phone, report Session
 	report.OpenedAt = report.OpenedAt.Truncate(clock.Precision)
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (db.Session, error) {
-		assignment, err := lockOwnAssignment(ctx, tx, phone.MemberID, report.AssignmentID)
+		assignment, err := LockOwnAssignment(ctx, tx, phone.MemberID, report.AssignmentID)
 		if err != nil {
 			return db.Session{}, err
 		}

@@ -44,6 +44,7 @@ func newDetailedApp(view exchange.AppView) contract.App {
 	}
 	if view.IsOwn {
 		app.Settings = newAppSettings(view.AppListing, view.IsPackageIDLocked)
+		app.EligibleAt, app.Estimate = view.Estimate.EligibleAt, new(newEstimate(*view.Estimate))
 	}
 	return app
 }

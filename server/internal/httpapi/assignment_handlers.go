@@ -20,7 +20,11 @@ func (h *handler) ListAssignments(
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListAssignments200JSONResponse(newAssignmentPage(page)), nil
+	assignments, err := h.loadGuidedAssignments(ctx, page.Items...)
+	if err != nil {
+		return nil, err
+	}
+	return contract.ListAssignments200JSONResponse{Items: assignments, NextCursor: page.NextCursor}, nil
 }
 
 func (h *handler) ListAppAssignments(
@@ -42,7 +46,11 @@ func (h *handler) GetAssignment(
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetAssignment200JSONResponse(newAssignment(view)), nil
+	assignments, err := h.loadGuidedAssignments(ctx, view)
+	if err != nil {
+		return nil, err
+	}
+	return contract.GetAssignment200JSONResponse(assignments[0]), nil
 }
 
 func (h *handler) ConfirmOptIn(
@@ -139,7 +147,7 @@ func newAssignment(view exchange.AssignmentView) contract.Assignment {
 		JoinedAt:             row.JoinedAt,
 		LastSessionAt:        row.LastSessionAt,
 		DayNumber:            view.DayNumber,
-		Days:                 pagination.MapItems(view.Days, func(day exchange.DayState) contract.DayState { return contract.DayState(day) }),
+		Days:                 newDayStates(view.Days),
 		CountedDayCount:      len(row.CountedDays),
 		MissedDays:           view.MissedDays,
 		IsTodayCounted:       view.IsTodayCounted,
@@ -165,6 +173,10 @@ func newAssignment(view exchange.AssignmentView) contract.Assignment {
 		assignment.PenaltyCredits = new(int(row.PenaltyCredits))
 	}
 	return assignment
+}
+
+func newDayStates(days []exchange.DayState) []contract.DayState {
+	return pagination.MapItems(days, func(day exchange.DayState) contract.DayState { return contract.DayState(day) })
 }
 
 // newUnresolvedFlag returns nil unless the assignment is flagged.

@@ -28,6 +28,7 @@ func (h *handler) ListOwnApps(
 func (h *handler) newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
 	app := newListedApp(overview.AppListing)
 	app.Settings = newAppSettings(overview.AppListing, overview.IsPackageIDLocked)
+	app.EligibleAt, app.Estimate = overview.Estimate.EligibleAt, new(newEstimate(overview.Estimate))
 	firstAssignments := overview.Assignments[:min(len(overview.Assignments), maxOverviewTesters)]
 	var invite *contract.Invite
 	if overview.Invite != nil {

@@ -8,6 +8,7 @@ import (
 	"dozen/server/internal/imagestore"
 	"dozen/server/internal/message"
 	"dozen/server/internal/notification"
+	"dozen/server/internal/readiness"
 )
 
 // Services are the application services that the handlers call.
@@ -19,5 +20,6 @@ type Services struct {
 	Notification *notification.Service
 	Reports      *bugreport.Service
 	Messages     *message.Service
+	Readiness    *readiness.Service
 	Hub          *notification.Hub
 }

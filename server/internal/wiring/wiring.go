@@ -24,6 +24,7 @@ import (
 	"dozen/server/internal/message"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/playstore"
+	"dozen/server/internal/readiness"
 	"dozen/server/internal/worker"
 )
 
@@ -65,6 +66,7 @@ func New(dependencies Dependencies) (*Application, error) {
 		Notification: notification.NewService(pool, serverClock),
 		Reports:      bugreport.NewService(pool, serverClock, dependencies.ImageStore),
 		Messages:     message.NewService(pool, serverClock),
+		Readiness:    readiness.NewService(pool, serverClock),
 		Hub:          notification.NewHub(pool),
 	}
 	workerServices := worker.Services{

@@ -10,6 +10,7 @@ SELECT
     apps.access_notes AS app_access_notes,
     apps.status AS app_status,
     apps.round AS app_round,
+    apps.outcome AS app_outcome,
     apps.test_start_at AS app_test_start_at,
     apps.is_owner_suspended,
     apps.owner_id,

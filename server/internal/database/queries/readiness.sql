@@ -28,24 +28,23 @@ SELECT
         WHERE features.app_id = apps.id AND NOT EXISTS (
             SELECT FROM feature_ticks
             WHERE feature_ticks.app_id = apps.id AND feature_ticks.feature_id = features.id
-                AND feature_ticks.created_at >= current_round.started_at
+                AND feature_ticks.created_at >= coalesce(apps.previous_round_ended_at, apps.created_at)
         )
         ORDER BY features.sort_order
     )::text[] AS untried_features,
     (
         SELECT count(*) FROM feature_ticks
         WHERE feature_ticks.app_id = apps.id AND feature_ticks.note <> ''
-            AND feature_ticks.created_at >= current_round.started_at
+            AND feature_ticks.created_at >= coalesce(apps.previous_round_ended_at, apps.created_at)
     ) AS note_count,
     -- One element per update, newest first.
     ARRAY(
         SELECT release_details.notes FROM release_details
         WHERE release_details.app_id = apps.id AND release_details.is_update
-            AND release_details.first_seen_at >= current_round.started_at
+            AND release_details.first_seen_at >= coalesce(apps.previous_round_ended_at, apps.created_at)
         ORDER BY release_details.version_code DESC
     )::text[] AS update_notes
 FROM apps
-CROSS JOIN LATERAL (SELECT coalesce(apps.previous_round_ended_at, apps.created_at) AS started_at) AS current_round
 LEFT JOIN applications ON applications.app_id = apps.id AND applications.round = coalesce(sqlc.narg(round), apps.round)
 LEFT JOIN console_counts ON console_counts.app_id = apps.id
 LEFT JOIN releases AS latest_release ON latest_release.app_id = apps.id

@@ -8,6 +8,7 @@ export * from './invites';
 export * from './messages';
 export * from './notifications';
 export * from './overview';
+export * from './readiness';
 export * from './replacements';
 export * from './reports';
 export * from './api.schemas';
