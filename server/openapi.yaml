@@ -2946,13 +2946,13 @@ components:
       properties:
         title:
           type: string
-          description: 1 to 80 characters.
+          maxLength: 80
     FeatureTickUpdate:
       type: object
       properties:
         note:
           type: string
-          description: Up to 500 characters.
+          maxLength: 500
     FeatureNote:
       type: object
       required: [id, featureTitle, testerName, text, createdAt]
@@ -3017,7 +3017,8 @@ components:
       properties:
         notes:
           type: string
-          description: Up to 500 characters. Empty removes them.
+          maxLength: 500
+          description: Empty removes them.
     Application:
       type: object
       required: [round, currentRound, isSnapshot, drafts, summary]
@@ -3084,7 +3085,8 @@ components:
       properties:
         answer:
           type: string
-          description: Up to 300 characters. Empty removes it.
+          maxLength: 300
+          description: Empty removes it.
     TesterGuidance:
       description: For the tester, in `GET /assignments` and `GET /assignments/{id}`.
       type: object

@@ -410,11 +410,11 @@ components:
       type: object
       required: [title]
       properties:
-        title: { type: string, description: 1 to 80 characters. }
+        title: { type: string, maxLength: 80 }
     FeatureTickUpdate:
       type: object
       properties:
-        note: { type: string, description: Up to 500 characters. }
+        note: { type: string, maxLength: 500 }
     FeatureNote:
       type: object
       required: [id, featureTitle, testerName, text, createdAt]
@@ -450,7 +450,7 @@ components:
       type: object
       required: [notes]
       properties:
-        notes: { type: string, description: Up to 500 characters. Empty removes them. }
+        notes: { type: string, maxLength: 500, description: Empty removes them. }
     Application:
       type: object
       required: [round, currentRound, isSnapshot, drafts, summary]
@@ -502,7 +502,7 @@ components:
       type: object
       required: [answer]
       properties:
-        answer: { type: string, description: Up to 300 characters. Empty removes it. }
+        answer: { type: string, maxLength: 300, description: Empty removes it. }
     TesterGuidance:
       description: For the tester, in `GET /assignments` and `GET /assignments/{id}`.
       type: object

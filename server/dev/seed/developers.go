@@ -69,7 +69,15 @@ type absence struct {
 	days   []int
 }
 
+// oddDays are the absences of a tester who opens an app just often enough to avoid a flag.
+var oddDays = []int{1, 3, 5, 7, 9, 11, 13}
+
 var absences = []absence{
+	{"Chidi", "Noor", oddDays},
+	{"Elif", "Noor", oddDays},
+	{"Ravi", "Noor", oddDays},
+	{"Freya", "Noor", oddDays},
+	{"Diego", "Noor", oddDays},
 	{"Wen", mainMember, []int{11}},
 	{"Mara", mainMember, []int{lastDay}},
 	{"Priya", mainMember, []int{12, lastDay}},

@@ -14,9 +14,11 @@ import (
 // event is something that a member does after the day's Sessions.
 type event func(ctx context.Context, s *Seeder) error
 
+const rotationReportTitle = "Note disappears after rotating the phone"
+
 var eventsByDay = map[int][]event{
 	9: {
-		fileReport("Mara", mainMember, db.BugReportTypeBug, "Note disappears after rotating the phone",
+		fileReport("Mara", mainMember, db.BugReportTypeBug, rotationReportTitle,
 			"1. Start a new note\n2. Type a few words\n3. Rotate to landscape\n\nThe editor comes back empty."),
 	},
 	10: {

@@ -78,7 +78,7 @@ func (s *Seeder) replayDay(ctx context.Context, day int) error {
 			return err
 		}
 	}
-	for _, apply := range eventsByDay[day] {
+	for _, apply := range slices.Concat(eventsByDay[day], readinessEventsByDay[day]) {
 		if err := apply(ctx, s); err != nil {
 			return err
 		}

@@ -3,9 +3,12 @@ package seed_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
+
 	"dozen/server/dev/seed"
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/clock/clocktest"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/wiring"
 )
 
@@ -42,4 +45,20 @@ func TestKeepTestingLogsSessionsForEveryoneButTheMainMember(t *testing.T) {
 		SELECT array_agg(DISTINCT tester_display_name) FROM assignment_details
 		WHERE state = 'active' AND last_session_at < $1`, clock.Now())
 	apitest.ExpectEqual(t, "testers with a due Session", []string{"Sam"}, dueTesterNames)
+}
+
+func TestSeedHasAnAppOnTrackOneAtRiskAndOneRejected(t *testing.T) {
+	t.Parallel()
+	server, _, _ := newSeededServer(t)
+
+	for appName, expected := range map[string]exchange.Outlook{
+		"Tide Notes": exchange.OutlookOnTrack, "Pantry Pal": exchange.OutlookAtRisk, "Sleep Sketch": exchange.OutlookRejected,
+	} {
+		ids := apitest.QueryValue[[]uuid.UUID](t, server, "SELECT ARRAY[owner_id, id] FROM apps WHERE name = $1", appName)
+		view, err := server.Services.Exchange.GetApp(t.Context(), ids[0], ids[1])
+		if err != nil {
+			t.Fatal(err)
+		}
+		apitest.ExpectEqual(t, "outlook of "+appName, expected, view.Estimate.Outlook)
+	}
 }

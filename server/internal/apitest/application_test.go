@@ -54,6 +54,7 @@ func TestRecruitmentDraftNamesThePeerExchangeAndInvitedTesters(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := createExternalTest(t, server)
+	test.Activate(t)
 	server.AddActiveTesters(t, test.Owner, test.App, 2)
 
 	expectDraftText(t, test, contract.ApplicationQuestionRecruitment, new(

@@ -120,7 +120,7 @@ func TestAssignmentListsRunAConstantNumberOfStatements(t *testing.T) {
 	tester, owner := tests[0].Tester, tests[0].Owner
 	assignToNewApps(t, server, tester, 4)
 
-	apitest.ExpectEqual(t, "statements of the tester's list", 2, server.CountStatements(func() { tester.ListAssignments(t) }))
+	apitest.ExpectEqual(t, "statements of the tester's list", 3, server.CountStatements(func() { tester.ListAssignments(t) }))
 	apitest.ExpectEqual(t, "statements of the owner's list", 3, server.CountStatements(func() {
 		owner.Get(t, apitest.GetAppPath(tests[0].App.ID)+"/assignments").ExpectSuccess(t)
 	}))

@@ -141,6 +141,7 @@ func TestExternalTesterStaysExternalInANewRound(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := createExternalTest(t, server)
+	test.Activate(t)
 	server.OpenAppsEverySecondDay(t, 14, append(server.AddActiveTesters(t, test.Owner, test.App, 11), test)...)
 	test.StartRound(t)
 
