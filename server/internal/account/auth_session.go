@@ -82,14 +82,19 @@ func (s *Service) startAuthSession(ctx context.Context, tx *database.Tx, now tim
 	if err := exchange.RecordMemberSeen(ctx, tx.Queries, now, memberID); err != nil {
 		return SignInResult{}, err
 	}
-	// The token has no expiry claim, because its row decides how long it is valid.
-	claims := jwt.RegisteredClaims{ID: authSessionID.String()}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.tokenSecret)
+	token, err := SignToken(s.tokenSecret, authSessionID)
 	if err != nil {
 		return SignInResult{}, fmt.Errorf("sign token: %w", err)
 	}
 	profile, err := tx.GetProfile(ctx, memberID)
 	return SignInResult{Token: token, Profile: profile}, err
+}
+
+// SignToken returns the token of an auth session. It has no expiry claim,
+// because the auth session's row decides how long it is valid.
+func SignToken(tokenSecret []byte, authSessionID uuid.UUID) (string, error) {
+	claims := jwt.RegisteredClaims{ID: authSessionID.String()}
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(tokenSecret)
 }
 
 // parseToken returns the id of the auth session that a correctly signed token names.
