@@ -43,6 +43,11 @@ export function createDevApi(apiUrl: string) {
       return (await client.post<SignInResult>('/sign-in', { email })).data;
     },
 
+    /** The fake store completes the pending and unreachable purchases that the server was sent. */
+    async completePurchases(): Promise<void> {
+      await client.post('/purchases/complete');
+    },
+
     async getNow(): Promise<Date> {
       return new Date((await client.get<{ now: string }>('/clock')).data.now);
     },

@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
 
 import { useDeviceSync } from '@/features/auth';
+import { usePurchaseRecovery } from '@/features/credits';
 import { useResumePendingInvite } from '@/features/invites';
-import { useLiveUpdates } from '@/features/notifications';
+import { NotificationHost, useLiveUpdates } from '@/features/notifications';
 import { CountedDayToast, useForegroundInstallChecks } from '@/features/testing';
 
 /** A link into any screen has the tabs below it, so that Back stays in the app. */
@@ -14,6 +15,7 @@ export default function MemberLayout() {
   useLiveUpdates();
   useResumePendingInvite();
   useForegroundInstallChecks();
+  usePurchaseRecovery();
 
   return (
     <>
@@ -21,6 +23,7 @@ export default function MemberLayout() {
         <Stack.Screen name="(tabs)" />
       </Stack>
       <CountedDayToast />
+      <NotificationHost />
     </>
   );
 }

@@ -12,6 +12,7 @@ import type {
   Member,
   MemberSummary,
   Message,
+  Notification,
 } from '@/shared/api';
 
 /** The id of the member whom the fake signs in. */
@@ -247,6 +248,23 @@ export function buildMessage(assignment: Assignment, overrides?: Partial<Message
     text: 'Which phone do you use?',
     isUnread: false,
     createdAt: getTimeInHours(0),
+    ...overrides,
+  };
+}
+
+/** An unread handshake offer from Mara, for Trail Log. */
+export function buildNotification(overrides?: Partial<Notification>): Notification {
+  return {
+    id: randomUUID(),
+    type: 'handshake_received',
+    category: 'handshakes',
+    actorName: 'Mara',
+    appId: randomUUID(),
+    appName: 'Trail Log',
+    targetId: randomUUID(),
+    deadlineAt: getTimeInHours(70),
+    isRead: false,
+    createdAt: getTimeInHours(-2),
     ...overrides,
   };
 }

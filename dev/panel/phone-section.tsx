@@ -1,8 +1,15 @@
-import { Button, SectionHeader, showSnackbar, SwitchRow, Text } from '@/shared/components';
+import {
+  Button,
+  SectionHeader,
+  showSnackbar,
+  SwitchRow,
+  Text,
+  useShowError,
+} from '@/shared/components';
 
 import { PICK_OUTCOMES, PURCHASE_OUTCOMES } from '../fakes';
 import { ChoiceChips } from './choice-chips';
-import { usePhone } from './panel-hooks';
+import { useDevApi, usePhone } from './panel-hooks';
 
 async function runBackgroundTask() {
   const hasSucceeded = await globalThis.dozenDev.runBackgroundTask();
@@ -11,6 +18,8 @@ async function runBackgroundTask() {
 
 export function PhoneSection() {
   const [phone, setPhone] = usePhone();
+  const devApi = useDevApi();
+  const showError = useShowError();
   const lastActions = [
     ['Opened link', phone.openedUrls.at(-1)],
     ['Launched app', phone.launchedPackageIds.at(-1)],
@@ -31,6 +40,11 @@ export function PhoneSection() {
         choices={PURCHASE_OUTCOMES}
         value={phone.purchaseOutcome}
         onChange={(purchaseOutcome) => setPhone({ purchaseOutcome })}
+      />
+      <Button
+        variant="secondary"
+        label="Complete pending purchases"
+        onPress={() => devApi.completePurchases().catch(showError)}
       />
       <ChoiceChips
         label="The photo picker's next result"

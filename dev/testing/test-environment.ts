@@ -35,6 +35,8 @@ export function createTestEnvironment(options: TestOptions = {}): TestEnvironmen
   const session: AuthSession = { token: FAKE_TOKEN, memberId: server.data.member.id };
   const phone = createFakePhone({
     storedToken: options.signedOut ? null : JSON.stringify(session),
+    // Otherwise the permission prompt would cover the screen under test.
+    notificationPermission: 'granted',
     ...options.phone,
   });
 

@@ -74,7 +74,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       const storedToken = member && JSON.stringify({ token: member.token, memberId: member.id });
       return launchApp(page, route, {
         apiUrl: server.url,
-        phone: { storedToken, isDevPanelHidden: true, ...phone },
+        phone: { storedToken, isDevPanelHidden: true, notificationPermission: 'granted', ...phone },
       });
     });
 

@@ -1,11 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { useCreditCatalog } from '@/features/credits';
 import {
   boostApp,
   cancelReplacementRequest,
-  getCreditCatalog,
   listAppAssignments,
   updateApp,
   usePagedQuery,
@@ -31,8 +31,7 @@ export function useSaveSetupSteps(appId: string) {
 }
 
 export function useBoostCost(): number | undefined {
-  const query = useQuery({ queryKey: ['credits', 'catalog'], queryFn: () => getCreditCatalog() });
-  return query.data?.boostCost;
+  return useCreditCatalog().data?.boostCost;
 }
 
 /** Keeps the request's id until it succeeds, so that a retry after a lost response charges once. */

@@ -1,5 +1,5 @@
-import { Redirect, usePathname, useSegments } from 'expo-router';
-import { useState } from 'react';
+import { router, usePathname, useSegments } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { useMe } from '@/shared/runtime';
 
@@ -8,11 +8,15 @@ export function StartTabRedirect() {
   const { data: member } = useMe();
   const pathname = usePathname();
   const [rootSegment] = useSegments();
-  const [isPending, setIsPending] = useState(member?.isExternalOnly ?? false);
+  const isPending = useRef(member?.isExternalOnly ?? false);
 
-  // Right after sign-in, the route is still the sign-in screen's.
-  if (!isPending || rootSegment !== '(member)') return null;
-  if (pathname === '/') return <Redirect href="/testing" />;
-  setIsPending(false);
+  // `Redirect` navigates a render later, and would replace the screen of a tapped notification.
+  useEffect(() => {
+    // Right after sign-in, the route is still the sign-in screen's.
+    if (!isPending.current || rootSegment !== '(member)') return;
+    isPending.current = false;
+    if (pathname === '/') router.replace('/testing');
+  }, [pathname, rootSegment]);
+
   return null;
 }

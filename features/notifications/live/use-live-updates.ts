@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { useMutation, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { LiveTopic } from '@/shared/api';
 import { meQuery, useAuthSession, useRuntime } from '@/shared/runtime';
 
+import { showNewNotifications } from '../delivery';
 import { openLiveConnection } from './live-connection';
 
 function subscribeToAppState(onChange: () => void): () => void {
@@ -21,13 +22,17 @@ function invalidateTopics(queryClient: QueryClient, topics: ReadonlySet<LiveTopi
   return queryClient.invalidateQueries({ predicate: ({ queryKey }) => prefixes.has(queryKey[0]) });
 }
 
-/** Refetches what the server reports as changed, while signed in and in the foreground. */
+/** While in the foreground, refetches what the server reports as changed and shows notifications. */
 export function useLiveUpdates(): void {
   const runtime = useRuntime();
   const token = useAuthSession()?.token;
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   // Not `useIsOffline`: one failing route would then reopen the socket and refetch in a loop.
   const isConnected = useStore(runtime.connectivity.store, (state) => state.isConnected);
+  // A failed claim needs no handling: the next event or `resync` claims again.
+  const { mutate: showNotifications } = useMutation({
+    mutationFn: () => showNewNotifications(runtime),
+  });
 
   useEffect(() => {
     if (!token || appState !== 'active' || !isConnected) return;
@@ -36,9 +41,10 @@ export function useLiveUpdates(): void {
       token,
       onTopics(topics) {
         void invalidateTopics(runtime.queryClient, topics);
+        if (topics.has('notifications') || topics.has('resync')) showNotifications();
       },
       // The response leads to sign-in or to the suspension notice.
       onRefusal: () => void runtime.queryClient.invalidateQueries(meQuery),
     });
-  }, [runtime, token, appState, isConnected]);
+  }, [runtime, token, appState, isConnected, showNotifications]);
 }

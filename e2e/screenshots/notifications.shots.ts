@@ -1,0 +1,61 @@
+import { captureScreen, signUpOwner, startTesting, test } from '../support';
+import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from '../support/long-names';
+import { proposeHandshake } from '../support/proposals';
+
+test('inbox', async ({ server, openApp }) => {
+  const member = await signUpOwner(server, 'Sam', 'Tide Notes');
+  const { page, setOffline } = await openApp(member, { route: '/inbox' });
+  await page.getByText('Nothing here yet').waitFor();
+  await captureScreen(page, 'inbox-empty');
+
+  await startTesting(server, await signUpOwner(server, 'Idris', 'Pantry Pal'), member);
+  await startTesting(server, member, await signUpOwner(server, 'Mara', 'Trail Log'));
+  await server.advanceClock({ days: 2 });
+  await member.api.markNotificationsRead({});
+  await server.advanceClock({ hours: 17 });
+  await proposeHandshake(await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME), member);
+  await page.getByText(LONGEST_APP_NAME).first().waitFor();
+  await captureScreen(page, 'inbox');
+
+  await page.getByRole('button', { name: 'Mark all as read' }).click();
+  await page.getByText('All marked as read.').waitFor();
+  await setOffline(true);
+  await captureScreen(page, 'inbox-read-offline');
+});
+
+test('inbox while loading and after a failure', async ({ server, openApp }) => {
+  const { page } = await openApp(await server.signUp('Sam'));
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route('**/notifications', (route) => release.then(() => route.abort()));
+  await page.getByRole('button', { name: 'Inbox' }).click();
+  await captureScreen(page, 'inbox-loading', { isLoading: true });
+
+  releaseRequests();
+  await page.getByText('We couldn’t load this').waitFor();
+  await captureScreen(page, 'inbox-error');
+});
+
+test('permission and settings', async ({ server, openApp }) => {
+  const member = await signUpOwner(server, 'Sam', 'Tide Notes');
+  const { page, restart, setPhone, returnToForeground } = await openApp(member, {
+    route: '/handshakes',
+    phone: { notificationPermission: 'undetermined', permissionAnswer: 'denied' },
+  });
+  await page.getByText('Don’t miss an offer').waitFor();
+  await captureScreen(page, 'notification-permission');
+
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await page.getByText('Notifications are off.').waitFor();
+  await restart('/settings/notifications');
+  await page.getByRole('button', { name: 'Open system settings' }).waitFor();
+  await captureScreen(page, 'notification-settings-denied');
+
+  await setPhone({ notificationPermission: 'granted' });
+  await returnToForeground();
+  await page.getByRole('switch', { name: 'Drafts' }).click();
+  await captureScreen(page, 'notification-settings');
+
+  await page.getByRole('button', { name: /Reminder time/ }).click();
+  await captureScreen(page, 'notification-reminder-time');
+});

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Coins from 'lucide-react-native/icons/coins';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, IconTile, Row, Text } from '@/shared/components';
+
+import { CreditAmount } from './credit-amount';
+
+const CREDITS_PER_TEST_DAY = 1;
+const CREDITS_PER_COMPLETION = 5;
+
+function RateRow({ label, delta }: { label: string; delta: number }) {
+  return (
+    <Row accessible justify="space-between">
+      <Text variant="caption">{label}</Text>
+      <CreditAmount delta={delta} />
+    </Row>
+  );
+}
+
+interface BalanceCardProps {
+  balance: number;
+  /** Undefined until the catalog has loaded. */
+  boostCost: number | undefined;
+}
+
+export function BalanceCard({ balance, boostCost }: BalanceCardProps) {
+  const { t } = useTranslation('credits');
+  const { t: tCommon } = useTranslation();
+  const boostCount = boostCost ? Math.floor(balance / boostCost) : 0;
+
+  return (
+    <Card>
+      <Row justify="space-between">
+        <Column fill gap="none">
+          <Row
+            accessible
+            role="heading"
+            aria-label={tCommon('header.credits', { count: balance })}
+            gap="sm"
+            align="baseline"
+            wrap
+          >
+            <Text variant="display">{balance}</Text>
+            <Text variant="cardTitle">{t('balance.unit', { count: balance })}</Text>
+          </Row>
+          {boostCost !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {boostCount > 0
+                ? t('balance.boosts', { count: boostCount })
+                : t('balance.missing', { count: boostCost - balance })}
+            </Text>
+          )}
+        </Column>
+        <IconTile icon={Coins} tone="warning" size={64} shape="circle" />
+      </Row>
+      <Card variant="inset">
+        <RateRow label={t('rates.testDay')} delta={CREDITS_PER_TEST_DAY} />
+        <RateRow label={t('rates.completion')} delta={CREDITS_PER_COMPLETION} />
+        {boostCost !== undefined && <RateRow label={t('rates.boost')} delta={-boostCost} />}
+      </Card>
+      <Button
+        icon={Zap}
+        variant={boostCount > 0 ? 'primary' : 'secondary'}
+        label={t('balance.boost')}
+        onPress={() => router.dismissTo('/my-app')}
+      />
+    </Card>
+  );
+}
