@@ -43,6 +43,6 @@ test('unsent items', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Send report' }).click();
   await page.getByText('Report saved.').waitFor();
   await restart('/queue');
-  await page.getByText('Waiting').waitFor();
+  await page.getByText('Waiting').first().waitFor();
   await captureScreen(page, 'queue-pending');
 });

@@ -46,7 +46,7 @@ test('a day of testing', async ({ server, openApp }) => {
   await captureScreen(page, 'testing');
 
   await page.getByRole('button', { name: /Chord Drill/ }).click();
-  await page.getByText('Past tests').scrollIntoViewIfNeeded();
+  await page.getByText('Join with an invite').scrollIntoViewIfNeeded();
   await captureScreen(page, 'testing-done-expanded');
 
   await app.setOffline(true);

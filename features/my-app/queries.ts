@@ -30,10 +30,6 @@ export function useSaveSetupSteps(appId: string) {
   });
 }
 
-export function useBoostCost(): number | undefined {
-  return useCreditCatalog().data?.boostCost;
-}
-
 /** Keeps the request's id until it succeeds, so that a retry after a lost response charges once. */
 export function useBoostApp(appId: string) {
   const queryClient = useQueryClient();

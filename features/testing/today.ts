@@ -16,7 +16,7 @@ export interface TodayItem {
   hasQueuedSession: boolean;
 }
 
-export function isEnded({ state }: Assignment): boolean {
+function isEnded({ state }: Assignment): boolean {
   return state === 'dropped' || state === 'completed';
 }
 

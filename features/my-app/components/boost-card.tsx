@@ -2,19 +2,20 @@ import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
+import { useCreditCatalog } from '@/features/credits';
 import { getProblem, type App } from '@/shared/api';
 import { Button, confirm, showSnackbar, useShowError } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 import { isLiveApp } from '@/shared/queries';
 
-import { useBoostApp, useBoostCost } from '../queries';
+import { useBoostApp } from '../queries';
 import { SectionCard } from './section-card';
 
 export function BoostCard({ app }: { app: App }) {
   const { t } = useTranslation('my-app');
   const { formatTimeLeft } = useFormatters();
   const showError = useShowError();
-  const cost = useBoostCost();
+  const cost = useCreditCatalog().data?.boostCost;
   const boost = useBoostApp(app.id);
   if (!isLiveApp(app) || cost === undefined) return null;
 

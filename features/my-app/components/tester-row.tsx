@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AssignmentStateChip, useTesterNote } from '@/features/testing';
 import type { Assignment } from '@/shared/api';
@@ -18,10 +18,12 @@ import {
 import { sizes, spacing } from '@/shared/theme';
 
 const AVATAR_SIZE = 36;
+const MIN_NAME_WIDTH = 80;
 
 export function TesterRow({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('my-app');
   const { formatName } = useMemberLabels();
+  const { fontScale } = useWindowDimensions();
   const note = useTesterNote(assignment);
   const { id, tester, joinedAt, days, unreadMessageCount = 0 } = assignment;
 
@@ -29,8 +31,8 @@ export function TesterRow({ assignment }: { assignment: Assignment }) {
     <Touchable onPress={() => router.push(`/assignments/${id}`)} style={styles.row}>
       <Avatar name={tester.displayName} size={AVATAR_SIZE} />
       <Column fill gap="xs">
-        <Row gap="sm">
-          <Column fill>
+        <Row wrap gap="sm">
+          <Column fill style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
             <Text weight="medium" numberOfLines={1}>
               {formatName(tester)}
             </Text>

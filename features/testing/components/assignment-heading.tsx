@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppIcon, Column, REQUIRED_DAY_COUNT, Row, Text } from '@/shared/components';
 
 import type { TodayItem } from '../today';
 import { TodayChip } from './assignment-chips';
+
+/** At a large font scale, the chip moves to its own line instead of narrowing the name further. */
+const MIN_NAME_WIDTH = 100;
 
 interface AssignmentHeadingProps {
   item: TodayItem;
@@ -12,6 +16,7 @@ interface AssignmentHeadingProps {
 
 export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps) {
   const { t } = useTranslation(['testing', 'common']);
+  const { fontScale } = useWindowDimensions();
   const { app, dayNumber, countedDayCount } = item.assignment;
 
   function formatCaption(): string {
@@ -25,9 +30,9 @@ export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps
   }
 
   return (
-    <Row>
+    <Row wrap>
       <AppIcon app={app} />
-      <Column fill gap="none">
+      <Column fill gap="none" style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
         <Text variant="cardTitle" numberOfLines={2}>
           {app.name || t('common:deletedApp')}
         </Text>
