@@ -47,13 +47,9 @@ func (s *Service) UpdateProfile(ctx context.Context, memberID uuid.UUID, input P
 	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Profile, error) {
-		member, err := exchange.LockMember(ctx, tx, memberID)
+		member, err := exchange.LockCaller(ctx, tx, memberID)
 		if err != nil {
 			return Profile{}, err
-		}
-		// A deletion that committed after authentication must not get a name back.
-		if member.Status == db.MemberStatusDeleted {
-			return Profile{}, apperror.Unauthenticated()
 		}
 		err = tx.UpdateProfile(ctx, db.UpdateProfileParams{
 			ID:                       memberID,

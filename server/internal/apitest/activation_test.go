@@ -91,6 +91,32 @@ func TestSessionOfADayBeforeOptInActivatesWithoutCounting(t *testing.T) {
 	apitest.ExpectEqual(t, "countedDayCount", 0, assignment.CountedDayCount)
 }
 
+func TestDayOfOptInCountsAfterAnEarlierSessionActivated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreatePendingTest(t)
+	test.OpenApp(t)
+	server.SkipTime(t, apitest.Day)
+	test.Tester.OptIn(t, test.ID)
+
+	apitest.ExpectEqual(t, "counted", true, test.OpenApp(t).Counted)
+
+	expectTesterCredits(t, test, 1)
+}
+
+func TestQueuedSessionActivatesAsOfItsOpenedAt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreatePendingTest(t)
+	test.Tester.OptIn(t, test.ID)
+	openedAt := server.Now().Add(time.Hour)
+	server.SkipTime(t, apitest.Day)
+
+	test.OpenAppAt(t, openedAt)
+
+	apitest.ExpectEqual(t, "joinedAt", &openedAt, expectAssignmentState(t, test, stateActive).JoinedAt)
+}
+
 func TestRepeatedOptInChangesNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

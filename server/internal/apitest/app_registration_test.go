@@ -78,6 +78,7 @@ func TestRegistrationNamesTheRefusedField(t *testing.T) {
 
 	for _, refusal := range []struct{ field, input, code string }{
 		{"name", "   ", "required"},
+		{"name", "\u200b \ufeff", "required"},
 		{"name", strings.Repeat("a", 51), "too_long"},
 		{"name", "Ti\x00de", "invalid_character"},
 		{"description", strings.Repeat("a", 1001), "too_long"},

@@ -202,6 +202,16 @@ func TestSearchRefusesNullCharacter(t *testing.T) {
 	apitest.NewServer(t).SignUp(t, "Mara").Get(t, "/apps?query=a%00").ExpectFieldError(t, "query", "invalid_character")
 }
 
+func TestSearchRefusesPlayLinkWhosePackageIDDecodesToAnInvalidCharacter(t *testing.T) {
+	t.Parallel()
+	mara := apitest.NewServer(t).SignUp(t, "Mara")
+
+	for _, escapedID := range []string{"%00", "%ff"} {
+		query := url.QueryEscape("https://play.google.com/store/apps/details?id=" + escapedID)
+		mara.Get(t, "/apps?query="+query).ExpectFieldError(t, "query", "invalid_character")
+	}
+}
+
 func expectAnnouncedApps(t *testing.T, member *apitest.Member, expectedNames ...string) {
 	t.Helper()
 	actualNames := pagination.MapItems(member.FindNotifications(t, notification.TypeAppRegistered),

@@ -88,6 +88,13 @@ func TestDraftFromClockAheadDoesNotOutrankLaterEdits(t *testing.T) {
 	expectDraftName(t, mara, "Later")
 }
 
+func TestDraftRefusesUpdatedAtBeforeTheUnixEpoch(t *testing.T) {
+	t.Parallel()
+	_, mara := newServerWithDraft(t)
+
+	sendDraft(t, mara, "Tide", time.Unix(-1, 0)).ExpectFieldError(t, "updatedAt", "out_of_range")
+}
+
 func TestBlankFormIsNoDraft(t *testing.T) {
 	t.Parallel()
 	server, mara := newServerWithDraft(t)

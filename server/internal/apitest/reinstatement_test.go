@@ -68,6 +68,54 @@ func TestLateSessionOfACountedDayDoesNotReinstate(t *testing.T) {
 	expectReinstatementRefusal(t, test, contract.ReinstatementRefusalDropNotPrevented)
 }
 
+func TestLateSessionFromAPauseThatALaterSessionEndedDoesNotReinstate(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	mustApplyToID(t, server, exchange.PauseAssignment, test.ID)
+	server.OpenAppsDaily(t, 1, test)
+	dropForInactivity(t, server, test)
+
+	test.OpenAppAt(t, apitest.StartTime.Add(time.Hour))
+
+	expectReinstatementRefusal(t, test, contract.ReinstatementRefusalDropNotPrevented)
+}
+
+func TestLateSessionReinstatesAfterAPausedFlagExpired(t *testing.T) {
+	t.Parallel()
+	for name, openedAt := range map[string]time.Time{
+		"opened before the flag":  apitest.StartTime.Add(apitest.Day),
+		"opened during the pause": apitest.StartTime.Add(untilInactiveFlag + apitest.Day),
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			test := server.CreateActiveTest(t)
+			server.SkipTime(t, untilInactiveFlag)
+			mustApplyToID(t, server, exchange.PauseAssignment, test.ID)
+			server.SkipTime(t, pauseDuration+apitest.Day)
+			expectDropped(t, test, contract.DropReasonInactive, true)
+
+			test.OpenAppAt(t, openedAt)
+
+			expectAssignmentState(t, test, stateActive)
+		})
+	}
+}
+
+func TestPenaltyAfterReinstatementIntoANewRoundKeepsTheCreditsOfTheOldOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	dropForInactivity(t, server, test)
+	server.ExecuteSQL(t, "UPDATE apps SET round = 2 WHERE id = $1", test.App.ID)
+	mustApplyToID(t, server, exchange.ReinstateAssignment, test.ID)
+
+	test.Leave(t)
+
+	expectTesterCredits(t, test, 1)
+}
+
 func TestLateSessionDoesNotReinstateAnUninstalledDrop(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -165,6 +165,16 @@ func TestSixteenthTesterClosesReplacementRequest(t *testing.T) {
 	apitest.ExpectEqual(t, "state", contract.ReplacementRequestStateClosed, test.GetOnlyRequest(t).State)
 }
 
+func TestDropThatLeavesSixteenTestersOpensNoRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateAppWithActiveTesters(t, 17)[0]
+
+	test.Leave(t)
+
+	apitest.ExpectEqual(t, "request count", 0, len(test.ListRequests(t)))
+}
+
 func TestCompletionWithTwelveTestersClosesReplacementRequest(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -65,12 +65,9 @@ func (s *Service) CreateReport(
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Report, error) {
 		// The lock makes a concurrent replay wait, and then find the stored report.
-		reporter, err := exchange.LockMember(ctx, tx, reporterID)
+		reporter, err := exchange.LockCaller(ctx, tx, reporterID)
 		if err != nil {
 			return Report{}, err
-		}
-		if reporter.Status == db.MemberStatusDeleted { // The account was deleted during the upload.
-			return Report{}, apperror.Unauthenticated()
 		}
 		storedID, err := tx.FindBugReportID(ctx, db.FindBugReportIDParams{ReporterID: reporterID, ClientID: submission.ClientID})
 		if err == nil {
@@ -114,12 +111,9 @@ func insertReport(ctx context.Context, tx *database.Tx, now time.Time, reporter 
 	if err != nil {
 		return Report{}, err
 	}
-	assignment, err := exchange.LockAssignment(ctx, tx, submission.AssignmentID)
+	assignment, err := exchange.LockOwnAssignment(ctx, tx, reporter.ID, submission.AssignmentID)
 	if err != nil {
 		return Report{}, err
-	}
-	if assignment.TesterID != reporter.ID {
-		return Report{}, apperror.NotFound()
 	}
 	// A wrong clock on the phone must not cost the tester a written report.
 	createdAt := clampTime(submission.CreatedAt.Truncate(clock.Precision), assignment.CreatedAt, now)

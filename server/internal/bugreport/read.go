@@ -10,6 +10,7 @@ import (
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/imagestore"
 	"dozen/server/internal/pagination"
 )
@@ -88,7 +89,8 @@ func (s *Service) ListAppReports(
 	}
 	// The query matches only the owner's app, so ownership is in doubt only without rows.
 	if len(rows) == 0 {
-		return pagination.Page[Report]{}, s.checkOwner(ctx, ownerID, appID)
+		_, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID)
+		return pagination.Page[Report]{}, err
 	}
 	return s.loadPage(ctx, ownerID, request, pagination.MapItems(rows, func(row db.ListAppBugReportsRow) reportRow {
 		return reportRow(row)
@@ -119,17 +121,6 @@ func (s *Service) ListOwnReports(
 	return s.loadPage(ctx, reporterID, request, pagination.MapItems(rows, func(row db.ListOwnBugReportsRow) reportRow {
 		return reportRow(row)
 	}))
-}
-
-func (s *Service) checkOwner(ctx context.Context, memberID, appID uuid.UUID) error {
-	app, err := s.queries.GetApp(ctx, appID)
-	if err != nil {
-		return database.NotFoundIfNoRows(err)
-	}
-	if app.OwnerID != memberID {
-		return apperror.NotFound()
-	}
-	return nil
 }
 
 func (s *Service) loadPage(

@@ -40,7 +40,8 @@ type discoveryKey struct {
 func (s *Service) ListApps(
 	ctx context.Context, viewerID uuid.UUID, filter DiscoveryFilter, request pagination.Request,
 ) (pagination.Page[AppListing], error) {
-	term, err := textinput.ParseOptional("query", filter.Query, maxSearchTermLength)
+	// The id in a link is percent-decoded, so it is validated after the extraction.
+	term, err := textinput.ParseOptional("query", extractPackageID(filter.Query), maxSearchTermLength)
 	if err != nil {
 		return pagination.Page[AppListing]{}, err
 	}
@@ -90,7 +91,7 @@ func (s *Service) queryDiscovery(
 		AfterTesterCount:    params.AfterTesterCount,
 		AfterCreatedAt:      params.AfterCreatedAt,
 		AfterID:             params.AfterID,
-		Term:                extractPackageID(term),
+		Term:                term,
 		NeedsTesters:        params.NeedsTesters,
 		RequiredTesterCount: params.RequiredTesterCount,
 		ViewerID:            params.ViewerID,

@@ -53,11 +53,15 @@ func (s *Service) GetDraft(ctx context.Context, memberID uuid.UUID) (Draft, erro
 
 // SaveDraft stores edit unless the stored draft is later, and returns the later
 // one. An edit with blank fields leaves no draft. An edit that is not after the
-// last submit or discard conflicts with draft_closed.
+// last submit or discard conflicts with draft_closed. An UpdatedAt before the
+// Unix epoch is a field error.
 func (s *Service) SaveDraft(ctx context.Context, edit Draft) (Draft, error) {
+	if edit.UpdatedAt.Unix() < 0 {
+		return Draft{}, apperror.InvalidField("updatedAt", apperror.FieldOutOfRange)
+	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Draft, error) {
-		if _, err := LockMember(ctx, tx, edit.MemberID); err != nil {
+		if _, err := LockCaller(ctx, tx, edit.MemberID); err != nil {
 			return Draft{}, err
 		}
 		stored, err := tx.GetDraft(ctx, edit.MemberID)

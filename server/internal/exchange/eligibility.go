@@ -20,8 +20,8 @@ const (
 )
 
 // CheckCanTest returns nil if tester may start a test of app. It returns
-// NotFound if the owner is suspended or either member blocked the other, and
-// otherwise a Conflict for the first broken rule that is not in waivedCodes.
+// NotFound if either member is suspended or blocked the other, or the tester is deleted,
+// and otherwise a Conflict for the first broken rule that is not in waivedCodes.
 // The app's status and capacity are the caller's to check.
 func CheckCanTest(ctx context.Context, queries *db.Queries, tester db.Member, app db.App, waivedCodes ...string) error {
 	history, err := queries.GetTesterHistory(ctx, db.GetTesterHistoryParams{
@@ -30,7 +30,7 @@ func CheckCanTest(ctx context.Context, queries *db.Queries, tester db.Member, ap
 	if err != nil {
 		return err
 	}
-	if history.IsBlocked || app.IsOwnerSuspended {
+	if history.IsBlocked || app.IsOwnerSuspended || tester.Status != db.MemberStatusActive {
 		return apperror.NotFound()
 	}
 	for _, code := range listRefusalCodes(tester, app, history) {

@@ -59,6 +59,16 @@ func LockMember(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Member, 
 	return members[0], nil
 }
 
+// LockCaller is LockMember for the member behind a request. It returns an
+// unauthenticated error if their deletion committed after authentication.
+func LockCaller(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Member, error) {
+	member, err := LockMember(ctx, tx, id)
+	if err == nil && member.Status == db.MemberStatusDeleted {
+		return db.Member{}, apperror.Unauthenticated()
+	}
+	return member, err
+}
+
 // LockAssignments locks the testers, the apps and then the assignments with the
 // given ids, and loads the assignments. Unknown ids are skipped.
 func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*Assignment, error) {

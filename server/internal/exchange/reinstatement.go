@@ -85,9 +85,16 @@ func (a *Assignment) getReinstatementRefusal(session db.Session, canReopen bool)
 // wouldHavePreventedDrop reports whether the assignment would still have been
 // open at the time of its inactive drop, had session arrived without delay.
 func (a *Assignment) wouldHavePreventedDrop(session db.Session) bool {
+	if !session.OpenedAt.Before(*a.EndedAt) {
+		return false
+	}
+	if a.isPausedByReport(session.OpenedAt) {
+		// The pause already excuses this day, but a newly counted day would have
+		// prevented or resolved a flag that was raised before the pause.
+		return session.OpenedAt.After(*a.LastSessionAt) && !a.isDayCounted(session.Day)
+	}
 	// A later excused day postpones the flag by at least its whole grace period.
-	postponesFlag := session.Day.After(a.getLastExcusedDay())
-	return session.OpenedAt.Before(*a.EndedAt) && (postponesFlag || a.isWithinPause(session.OpenedAt))
+	return session.Day.After(a.getLastExcusedDay())
 }
 
 // reinstateAssignment is the only transition out of the state dropped.
@@ -97,7 +104,10 @@ func reinstateAssignment(ctx context.Context, tx *database.Tx, now time.Time, as
 		return err
 	}
 	assignment.EndedAt, assignment.DropReason, assignment.ReinstatementRefusal = nil, nil, nil
-	assignment.State, assignment.Round = db.AssignmentStatePendingOptin, assignment.AppRound
+	assignment.State = db.AssignmentStatePendingOptin
+	if assignment.Round != assignment.AppRound {
+		assignment.Round, assignment.EarnedCredits = assignment.AppRound, 0
+	}
 	if err := countStoredSessions(ctx, tx, now, assignment); err != nil {
 		return err
 	}

@@ -59,7 +59,7 @@ func (h *handler) GetMe(ctx context.Context, _ contract.GetMeRequestObject) (con
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetMe200JSONResponse(toMember(profile)), nil
+	return contract.GetMe200JSONResponse(newMember(profile)), nil
 }
 
 func (h *handler) UpdateMe(ctx context.Context, request contract.UpdateMeRequestObject) (contract.UpdateMeResponseObject, error) {
@@ -78,15 +78,15 @@ func (h *handler) UpdateMe(ctx context.Context, request contract.UpdateMeRequest
 	if err != nil {
 		return nil, err
 	}
-	return contract.UpdateMe200JSONResponse(toMember(profile)), nil
+	return contract.UpdateMe200JSONResponse(newMember(profile)), nil
 }
 
 // ToSignInResult converts a sign-in to the body of its response.
 func ToSignInResult(result account.SignInResult) contract.SignInResult {
-	return contract.SignInResult{Token: result.Token, Member: toMember(result.Profile)}
+	return contract.SignInResult{Token: result.Token, Member: newMember(result.Profile)}
 }
 
-func toMember(profile account.Profile) contract.Member {
+func newMember(profile account.Profile) contract.Member {
 	member := profile.Member
 	return contract.Member{
 		ID:                       member.ID,

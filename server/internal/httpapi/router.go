@@ -46,7 +46,6 @@ type Options struct {
 
 // handler implements the operations of the contract.
 type handler struct {
-	contract.StrictServerInterface
 	Services
 
 	settings config.Settings

@@ -92,12 +92,8 @@ func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, submissio
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (Message, error) {
 		// The lock makes a concurrent replay wait, and then find the stored message.
-		sender, err := exchange.LockMember(ctx, tx, senderID)
-		if err != nil {
+		if _, err := exchange.LockCaller(ctx, tx, senderID); err != nil {
 			return Message{}, err
-		}
-		if sender.Status == db.MemberStatusDeleted { // The account was deleted after authentication.
-			return Message{}, apperror.Unauthenticated()
 		}
 		key := db.FindMessageParams{SenderID: senderID, ClientID: submission.ClientID}
 		if stored, err := tx.FindMessage(ctx, key); !database.IsNoRows(err) {

@@ -3,6 +3,7 @@ package textinput
 
 import (
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"dozen/server/internal/apperror"
@@ -37,11 +38,16 @@ func ParseOptional(field, value string, maxLength int) (string, error) {
 	return normalized, nil
 }
 
-// ParseRequired is ParseOptional that also refuses a blank value.
+// ParseRequired is ParseOptional that also refuses a value without a visible character.
 func ParseRequired(field, value string, maxLength int) (string, error) {
 	normalized, err := ParseOptional(field, value, maxLength)
-	if err == nil && normalized == "" {
+	if err == nil && !strings.ContainsFunc(normalized, isVisible) {
 		return "", apperror.InvalidField(field, apperror.FieldRequired)
 	}
 	return normalized, err
+}
+
+// isVisible is false for white space and for control and format characters, such as U+200B.
+func isVisible(character rune) bool {
+	return !unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf)
 }
