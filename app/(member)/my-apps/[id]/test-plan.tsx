@@ -1,0 +1,1 @@
+export { TestPlanScreen as default } from '@/features/readiness';

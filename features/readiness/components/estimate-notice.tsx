@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { EligibilityEstimate, Outlook } from '@/shared/api';
+import { Column, Notice, Text } from '@/shared/components';
+import { useFormatters } from '@/shared/i18n';
+
+const OUTLOOK_TONES = {
+  too_few_testers: 'warning',
+  at_risk: 'warning',
+  on_track: 'success',
+  reached: 'success',
+  approved: 'success',
+  rejected: 'warning',
+} as const satisfies Record<Outlook, string>;
+
+/** When the owner can expect to apply, and what one more dropout would do to that date. */
+export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) {
+  const { t } = useTranslation('readiness');
+  const { formatDate } = useFormatters();
+  const { outlook, testerCount, spareTesterCount, eligibleAt, eligibleAfterDropoutAt } = estimate;
+  const date = eligibleAt && formatDate(eligibleAt);
+  const messageKey = outlook === 'rejected' && date ? 'rejectedWithDate' : outlook;
+
+  function describeDropout(): string {
+    if (!eligibleAfterDropoutAt) return t('estimate.dropoutRestarts');
+    const laterDate = formatDate(eligibleAfterDropoutAt);
+    return laterDate === date
+      ? t('estimate.dropoutKeeps', { count: spareTesterCount })
+      : t('estimate.dropoutMoves', { count: spareTesterCount, date: laterDate });
+  }
+
+  return (
+    <Column gap="sm">
+      <Notice
+        tone={OUTLOOK_TONES[outlook]}
+        message={t(`estimate.${messageKey}`, { date, testerCount })}
+        emphasis={date}
+      />
+      {(outlook === 'on_track' || outlook === 'at_risk') && (
+        <Text variant="label" weight="regular" color="textSecondary">
+          {describeDropout()} {t('estimate.caveat')}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,11 @@
+export { EstimateNotice } from './components/estimate-notice';
+export { FeatureTick, TryToday } from './components/feature-suggestion';
+export { FollowUpCard } from './components/follow-up-card';
+export { GuidanceNotices } from './components/guidance-notices';
+export { PreparationLinks } from './components/preparation-links';
+export { ReadinessCard } from './components/readiness-card';
+export { ApplicationScreen } from './screens/application-screen';
+export { ReadinessScreen } from './screens/readiness-screen';
+export { ReleasesScreen } from './screens/releases-screen';
+export { RequirementsScreen } from './screens/requirements-screen';
+export { TestPlanScreen } from './screens/test-plan-screen';
