@@ -1,17 +1,22 @@
 import type {
   App,
+  Application,
   AppOverview,
   Assignment,
   BugReport,
   CreditCatalog,
   CreditTx,
   Draft,
+  Feature,
+  FeatureNote,
   Handshake,
   InviteEligibility,
   InvitePreview,
   Message,
   Notification,
   NotificationSettings,
+  Readiness,
+  Release,
   ReplacementOffer,
   ServerConfig,
 } from '@/shared/api';
@@ -47,6 +52,13 @@ export function createFakeData() {
     /** Reports and messages are newest first. */
     reports: [] as BugReport[],
     messages: [] as Message[],
+
+    /** These five belong to whichever own app is requested. Applications are in round order. */
+    readiness: undefined as Readiness | undefined,
+    features: [] as Feature[],
+    featureNotes: [] as FeatureNote[],
+    releases: [] as Release[],
+    applications: [] as Application[],
 
     notifications: [] as Notification[],
     notificationSettings: { disabledCategories: [], dailyReminderHour: 18 } as NotificationSettings,

@@ -9,7 +9,7 @@ interface Launch {
 interface LaunchState {
   /** Set while the member is in the app under test. */
   current: Launch | null;
-  /** Set for a few seconds after the member has come back from it. */
+  /** Set after the member has come back from it, while the confirmation shows. */
   returned: Launch | null;
 }
 
@@ -20,7 +20,10 @@ export function recordLaunch(launch: Launch) {
 }
 
 export function recordReturn() {
-  useLaunchStore.setState(({ current }) => ({ current: null, returned: current }));
+  useLaunchStore.setState(({ current, returned }) => ({
+    current: null,
+    returned: current ?? returned,
+  }));
 }
 
 export function clearLaunch() {

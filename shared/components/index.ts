@@ -25,6 +25,7 @@ export { QueryPlaceholder, QueryView } from './query-view';
 export { useRefreshControl, useScreenContentStyle } from './screen-body';
 export { SearchField } from './search-field';
 export { Section } from './section';
+export { SectionCard } from './section-card';
 export { SectionHeader } from './section-header';
 export { SegmentedControl } from './segmented-control';
 export { SelectField } from './select-field';
@@ -41,5 +42,5 @@ export { REQUIRED_TESTER_COUNT, TesterProgressRing } from './tester-progress-rin
 export { Text } from './text';
 export { FieldLabel, FieldMessage, TextField } from './text-field';
 export { Touchable } from './touchable';
-export { useDiscardGuard } from './use-discard-guard';
+export { confirmDiscard, useDiscardGuard } from './use-discard-guard';
 export { useOpenUrl } from './use-open-url';

@@ -7,6 +7,7 @@ import { handshakeRoutes } from './handshakes';
 import { inviteRoutes } from './invites';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
+import { readinessRoutes } from './readiness';
 import { reportRoutes } from './reports';
 
 export const routes: Route[] = [
@@ -18,5 +19,6 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...messageRoutes,
   ...notificationRoutes,
+  ...readinessRoutes,
   ...reportRoutes,
 ];

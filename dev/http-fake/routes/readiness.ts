@@ -2,6 +2,7 @@ import type {
   App,
   Application,
   ApplicationAnswerUpdate,
+  AppRequirements,
   ConsoleCountUpdate,
   FeatureNotePage,
   FeatureTickUpdate,
@@ -36,13 +37,16 @@ export const readinessRoutes = [
     'GET /apps/{id}/readiness',
     ({ data, params }) => data.readiness ?? buildReadiness(findOwnApp(data, params.id)),
   ),
-  defineRoute<void, ConsoleCountUpdate>('PUT /apps/{id}/console-count', ({ data, params, body }) => {
-    requireItem(data.readiness).consoleCount = {
-      ...body,
-      ownTesterCount: findOwnApp(data, params.id).testerCount,
-      recordedAt: getTimeInHours(0),
-    };
-  }),
+  defineRoute<void, ConsoleCountUpdate>(
+    'PUT /apps/{id}/console-count',
+    ({ data, params, body }) => {
+      requireItem(data.readiness).consoleCount = {
+        ...body,
+        ownTesterCount: findOwnApp(data, params.id).testerCount,
+        recordedAt: getTimeInHours(0),
+      };
+    },
+  ),
   defineRoute<void, OutcomeUpdate>('PUT /apps/{id}/outcome', ({ data, body }) => {
     Object.assign(requireItem(data.readiness), body, { outcomeAt: getTimeInHours(0) });
   }),
@@ -50,6 +54,11 @@ export const readinessRoutes = [
     const app = findOwnApp(data, params.id);
     app.status = 'recruiting';
     data.readiness = buildReadiness(app, { round: requireItem(data.readiness).round + 1 });
+    return app;
+  }),
+  defineRoute<App, AppRequirements>('PUT /apps/{id}/requirements', ({ data, params, body }) => {
+    const app = findOwnApp(data, params.id);
+    requireItem(app.settings).requirements = body;
     return app;
   }),
 

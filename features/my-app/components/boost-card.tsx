@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreditCatalog } from '@/features/credits';
 import { getProblem, type App } from '@/shared/api';
-import { Button, confirm, showSnackbar, useShowError } from '@/shared/components';
+import { Button, confirm, SectionCard, showSnackbar, useShowError } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 import { isLiveApp } from '@/shared/queries';
 
 import { useBoostApp } from '../queries';
-import { SectionCard } from './section-card';
 
 export function BoostCard({ app }: { app: App }) {
   const { t } = useTranslation('my-app');

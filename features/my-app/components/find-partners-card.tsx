@@ -3,11 +3,10 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
 
 import type { AppOverview } from '@/shared/api';
-import { Button } from '@/shared/components';
+import { Button, SectionCard } from '@/shared/components';
 import { isLiveApp } from '@/shared/queries';
 
 import { TARGET_TESTER_COUNT } from '../tester-target';
-import { SectionCard } from './section-card';
 
 export function FindPartnersCard({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { AppStatusChip } from '@/features/discovery';
+import { EstimateNotice } from '@/features/readiness';
 import type { App, AppOverview, DayState } from '@/shared/api';
 import {
   Card,
@@ -29,26 +30,27 @@ function listDayStates({ status, dayNumber }: App): DayState[] {
   );
 }
 
-function StatusNotice({ app: { status, testerCount } }: { app: App }) {
+function StatusNotices({ app: { status, testerCount, estimate } }: { app: App }) {
   const { t } = useTranslation('my-app');
   const counts = { required: REQUIRED_TESTER_COUNT, target: TARGET_TESTER_COUNT };
+  const isBelowRequired = status === 'testing' && testerCount < REQUIRED_TESTER_COUNT;
 
-  if (status === 'completed') return <Notice message={t('progress.completed')} />;
   if (status === 'recruiting') return <Notice message={t('progress.recruiting', counts)} />;
-  if (testerCount < REQUIRED_TESTER_COUNT) {
-    return (
-      <Notice
-        tone="error"
-        icon={TriangleAlert}
-        title={t('progress.belowRequired.title', counts)}
-        message={t('progress.belowRequired.message', counts)}
-      />
-    );
-  }
-  if (testerCount === REQUIRED_TESTER_COUNT) {
-    return <Notice tone="warning" message={t('progress.noSpare', counts)} />;
-  }
-  return null;
+  return (
+    <>
+      {isBelowRequired && (
+        <Notice
+          tone="error"
+          icon={TriangleAlert}
+          title={t('progress.belowRequired.title', counts)}
+          message={t('progress.belowRequired.message', counts)}
+        />
+      )}
+      {estimate && (estimate.eligibleAt || !isBelowRequired) && (
+        <EstimateNotice estimate={estimate} />
+      )}
+    </>
+  );
 }
 
 export function ProgressCard({ overview }: { overview: AppOverview }) {
@@ -94,7 +96,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
           label={t('progress.waiting', { count: pendingOptInCount })}
         />
       )}
-      <StatusNotice app={app} />
+      <StatusNotices app={app} />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import {
   Button,
   confirm,
   IconButton,
+  SectionCard,
   showSnackbar,
   useMemberLabels,
   useShowError,
@@ -16,7 +17,6 @@ import {
 import { useFormatters } from '@/shared/i18n';
 
 import { useCancelReplacementRequest } from '../queries';
-import { SectionCard } from './section-card';
 
 function useProgressText(request: ReplacementRequest): string {
   const { t } = useTranslation('my-app');

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { InviteRow } from '@/features/invites';
+import { PreparationLinks, ReadinessCard } from '@/features/readiness';
 import { ContinueDraftBanner } from '@/features/registration';
 import type { AppOverview } from '@/shared/api';
 import { EmptyState, QueryView, TabScreen } from '@/shared/components';
@@ -23,10 +24,12 @@ import { TestersCard } from '../components/testers-card';
 
 function AppSections({ overview }: { overview: AppOverview }) {
   const { app, replacementRequests } = overview;
+  const isCompleted = app.status === 'completed';
   return (
     <>
       <CelebrationCard app={app} />
       <ProgressCard overview={overview} />
+      {isCompleted && <ReadinessCard appId={app.id} />}
       <SetupChecklist app={app} />
       <StatTiles overview={overview} />
       <InviteRow overview={overview} />
@@ -35,7 +38,9 @@ function AppSections({ overview }: { overview: AppOverview }) {
       ))}
       <FindPartnersCard overview={overview} />
       <TestersCard overview={overview} />
+      {!isCompleted && <ReadinessCard appId={app.id} />}
       <BoostCard app={app} />
+      <PreparationLinks appId={app.id} />
       <ManageLinks app={app} />
     </>
   );

@@ -25,7 +25,13 @@ export function EngagementGrid({ testers }: { testers: TesterEngagement[] }) {
           <View style={styles.days}>
             <DailyProgressBar days={tester.days} />
           </View>
-          <Text aria-hidden variant="label" color="textSecondary" align="right" style={styles.count}>
+          <Text
+            aria-hidden
+            variant="label"
+            color="textSecondary"
+            align="right"
+            style={styles.count}
+          >
             {tester.countedDayCount}
           </Text>
         </Row>

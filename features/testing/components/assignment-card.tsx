@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TryToday } from '@/features/readiness';
 import { Card, Touchable } from '@/shared/components';
 
 import type { TodayItem } from '../today';
@@ -44,6 +45,9 @@ export const AssignmentCard = memo(function AssignmentCard({
         <AssignmentHeading item={item} showsCredits={showsCredits} />
       </Touchable>
       {hasProgress && !isCollapsed && <AssignmentProgress item={item} />}
+      {hasProgress && !isCollapsed && (
+        <TryToday assignment={assignment} isOpenedToday={item.isOpenedToday} />
+      )}
       <AssignmentNotices item={item} />
       <UnreadMessagesNotice assignment={assignment} />
       {/* The key keeps a recycled row from inheriting another app's pending launch. */}

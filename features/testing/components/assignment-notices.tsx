@@ -3,6 +3,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
+import { GuidanceNotices } from '@/features/readiness';
 import { RetestPrompt } from '@/features/reports';
 import type { Assignment, Flag } from '@/shared/api';
 import { Notice, useOpenUrl } from '@/shared/components';
@@ -71,6 +72,7 @@ export function AssignmentNotices({ item }: { item: TodayItem }) {
         />
       )}
       {leaveOutcome === 'completion' && <CommitmentNotice assignment={item.assignment} />}
+      <GuidanceNotices assignment={item.assignment} />
       <RetestPrompt appId={appId} />
     </>
   );

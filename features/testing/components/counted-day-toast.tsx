@@ -1,10 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Celebration, Column, IconTile, Text } from '@/shared/components';
+import { FeatureTick } from '@/features/readiness';
+import type { Assignment } from '@/shared/api';
+import { Celebration, Column, IconButton, IconTile, Row, Text } from '@/shared/components';
 import { useIsOffline, useOnForeground } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
@@ -14,48 +17,72 @@ import { clearLaunch, recordReturn, useLaunchStore } from '../launch-store';
 
 const DISPLAY_DURATION_MS = 3500;
 
-/** Confirms the day when the member comes back from an app, since they miss the launch itself. */
+/**
+ * Confirms the day when the member comes back from an app, since they miss the launch itself.
+ * With a feature to tick, it stays until it is closed or the next app is opened.
+ */
 export function CountedDayToast() {
   const launch = useLaunchStore((state) => state.returned);
   const { items, dueCount } = useToday();
   useOnForeground(recordReturn);
 
+  const item = items.find(({ assignment }) => assignment.id === launch?.assignmentId);
+  const isVisible = launch?.isFirstToday && item?.isOpenedToday;
+  const isPersistent = isVisible && item.assignment.guidance?.suggestion !== undefined;
+
   useEffect(() => clearLaunch, []);
   useEffect(() => {
-    if (!launch) return;
+    if (!launch || isPersistent) return;
     const timer = setTimeout(clearLaunch, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [launch]);
+  }, [launch, isPersistent]);
 
-  const item = items.find(({ assignment }) => assignment.id === launch?.assignmentId);
-  if (!launch?.isFirstToday || !item?.isOpenedToday) return null;
-  return <Toast appName={item.assignment.app.name} dueCount={dueCount} />;
+  if (!isVisible) return null;
+  return <Toast assignment={item.assignment} dueCount={dueCount} />;
 }
 
-function Toast({ appName, dueCount }: { appName: string; dueCount: number }) {
-  const { t } = useTranslation('testing');
+function Toast({ assignment, dueCount }: { assignment: Assignment; dueCount: number }) {
+  const { t } = useTranslation(['testing', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const { haptics } = useServices();
   useEffect(() => haptics.play('success'), [haptics]);
+  const suggestion = assignment.guidance?.suggestion;
 
   return (
     <View
       aria-live="polite"
-      style={[styles.toast, { bottom: insets.bottom + sizes.tabBarClearance }]}
+      style={[
+        styles.toast,
+        {
+          bottom: insets.bottom + sizes.tabBarClearance,
+          pointerEvents: suggestion ? 'auto' : 'none',
+        },
+      ]}
     >
-      <Celebration>
-        <IconTile icon={Check} tone="success" shape="circle" />
-      </Celebration>
-      <Column fill gap="none">
-        <Text weight="semibold" color="onInverseSurface" numberOfLines={2}>
-          {t(isOffline ? 'toast.saved' : 'toast.counted', { name: appName })}
-        </Text>
-        <Text variant="caption" color="onInverseSurface">
-          {dueCount > 0 ? t('toast.remaining', { count: dueCount }) : t('allDone.title')}
-        </Text>
-      </Column>
+      <Row>
+        <Celebration>
+          <IconTile icon={Check} tone="success" shape="circle" />
+        </Celebration>
+        <Column fill gap="none">
+          <Text weight="semibold" color="onInverseSurface" numberOfLines={2}>
+            {t(isOffline ? 'toast.saved' : 'toast.counted', { name: assignment.app.name })}
+          </Text>
+          <Text variant="caption" color="onInverseSurface">
+            {dueCount > 0 ? t('toast.remaining', { count: dueCount }) : t('allDone.title')}
+          </Text>
+        </Column>
+        {suggestion && (
+          <IconButton
+            icon={X}
+            color="onInverseSurface"
+            label={t('common:actions.close')}
+            onPress={clearLaunch}
+          />
+        )}
+      </Row>
+      {suggestion && <FeatureTick assignmentId={assignment.id} suggestion={suggestion} />}
     </View>
   );
 }
@@ -65,9 +92,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    pointerEvents: 'none',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,

@@ -8,6 +8,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadRow } from '@/features/messages';
+import { FollowUpCard, TryToday } from '@/features/readiness';
 import type { Assignment } from '@/shared/api';
 import { Button, Card, ListGroup, ListRow, MemberLine, Row, StatTile } from '@/shared/components';
 import { useMe } from '@/shared/runtime';
@@ -51,6 +52,7 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
         {joinedAt && <AssignmentProgress item={item} />}
         {isOpen ? (
           <>
+            <TryToday assignment={assignment} isOpenedToday={item.isOpenedToday} />
             <AssignmentNotices item={item} />
             <AssignmentActions item={item} />
           </>
@@ -58,7 +60,7 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
           <EndingNotice assignment={assignment} showsCredits={showsCredits} />
         )}
       </Card>
-      {isOpen && <HomeScreenHint />}
+      {isOpen ? <HomeScreenHint /> : <FollowUpCard assignment={assignment} />}
       {joinedAt && (
         <Row wrap align="stretch">
           <StatTile

@@ -1,8 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { Card, Column, IconTile, Row, SectionHeader } from '@/shared/components';
 import type { Tone } from '@/shared/theme';
+
+import { Card } from './card';
+import { IconTile } from './icon';
+import { Column, Row } from './layout';
+import { SectionHeader } from './section-header';
 
 interface SectionCardProps extends PropsWithChildren {
   icon: LucideIcon;
