@@ -5,11 +5,17 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
+
+// s3Timeout bounds one operation, with the SDK's retries. A failed Put and the
+// Delete that discards it together stay below the app's 15 s request timeout.
+const s3Timeout = 5 * time.Second
 
 // S3Config holds the settings of a private bucket. An empty Endpoint selects AWS.
 type S3Config struct {
@@ -49,6 +55,8 @@ func (s *S3Store) Put(ctx context.Context, key string, data []byte) error {
 	if err := validateKey(key); err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	_, err := s.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket:      aws.String(s.bucket),
 		Key:         aws.String(key),
@@ -61,11 +69,13 @@ func (s *S3Store) Put(ctx context.Context, key string, data []byte) error {
 	return nil
 }
 
-// Get implements Store.
+// Get implements Store. It reads the whole image, so that s3Timeout does not apply to a slow phone.
 func (s *S3Store) Get(ctx context.Context, key string) (Object, error) {
 	if !isValidKey(key) {
 		return Object{}, ErrNotFound
 	}
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: aws.String(s.bucket), Key: aws.String(key)})
 	if _, ok := errors.AsType[*types.NoSuchKey](err); ok {
 		return Object{}, ErrNotFound
@@ -73,7 +83,12 @@ func (s *S3Store) Get(ctx context.Context, key string) (Object, error) {
 	if err != nil {
 		return Object{}, fmt.Errorf("get image %s: %w", key, err)
 	}
-	return Object{Body: output.Body, ContentType: getContentType(key), Size: aws.ToInt64(output.ContentLength)}, nil
+	defer output.Body.Close()
+	data, err := io.ReadAll(output.Body)
+	if err != nil {
+		return Object{}, fmt.Errorf("read image %s: %w", key, err)
+	}
+	return Object{Body: io.NopCloser(bytes.NewReader(data)), ContentType: getContentType(key), Size: int64(len(data))}, nil
 }
 
 // Delete implements Store.
@@ -81,6 +96,8 @@ func (s *S3Store) Delete(ctx context.Context, key string) error {
 	if err := validateKey(key); err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	_, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: aws.String(s.bucket), Key: aws.String(key)})
 	if err != nil {
 		return fmt.Errorf("delete image %s: %w", key, err)

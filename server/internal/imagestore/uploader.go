@@ -8,9 +8,12 @@ import (
 	"time"
 
 	"golang.org/x/sync/semaphore"
+
+	"dozen/server/internal/apperror"
 )
 
-const discardTimeout = 30 * time.Second
+// discardTimeout is short, because the response waits for Discard.
+const discardTimeout = 5 * time.Second
 
 // Uploader is the pipeline from uploaded bytes to stored images. A process has one,
 // because it bounds the memory of concurrent decodes.
@@ -56,7 +59,8 @@ type Screenshot struct {
 }
 
 // SaveIcon stores source as a square PNG and returns its key.
-// It returns an *InvalidImageError for refused content, and wraps any read error of source.
+// It returns an *InvalidImageError for refused content and apperror.Unavailable for a
+// failure of the store, and wraps any read error of source.
 func (b *Batch) SaveIcon(ctx context.Context, source io.Reader) (string, error) {
 	var encoded []byte
 	err := b.uploader.processUpload(ctx, source, func(decoded image.Image) (err error) {
@@ -110,7 +114,7 @@ func (b *Batch) putImage(ctx context.Context, keyFormat string, encoded []byte) 
 	// Recorded first, because a Put that reports a timeout may still have stored the image.
 	b.keys = append(b.keys, key)
 	if err := b.uploader.store.Put(ctx, key, encoded); err != nil {
-		return "", err
+		return "", apperror.Unavailable(err)
 	}
 	return key, nil
 }
