@@ -17,6 +17,7 @@ CREATE TABLE notifications (
 
 CREATE INDEX notifications_inbox_idx ON notifications (member_id, created_at, id);
 CREATE INDEX notifications_unread_idx ON notifications (member_id, created_at) WHERE read_at IS NULL;
+CREATE INDEX notifications_retention_idx ON notifications (created_at);
 
 -- A name is empty when there is no actor or app, or when it was deleted.
 CREATE VIEW notification_details AS
