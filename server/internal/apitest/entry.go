@@ -14,6 +14,25 @@ import (
 
 const outputTimeout = time.Minute
 
+// BuildEnvironment returns a complete configuration of the production entry, whose SMTP server does not exist.
+func BuildEnvironment(t testing.TB, databaseURL string) []string {
+	t.Helper()
+	return []string{
+		"DATABASE_URL=" + databaseURL,
+		"HTTP_ADDRESS=127.0.0.1:0",
+		"METRICS_ADDRESS=127.0.0.1:0",
+		"LOG_LEVEL=debug",
+		"IMAGE_DIRECTORY=" + t.TempDir(),
+		"PUBLIC_URL=" + Settings.PublicURL,
+		"TOKEN_SECRET=" + Settings.TokenSecret,
+		"HASH_SECRET=" + Settings.HashSecret,
+		"TESTER_GROUP_ADDRESS=" + Settings.GroupAddress,
+		"SUPPORT_EMAIL=" + Settings.SupportEmail,
+		"SMTP_HOST=mail.invalid",
+		"SMTP_FROM=codes@dozen.example",
+	}
+}
+
 // EntryFunc runs a server entry, which writes to output, until ctx is cancelled.
 type EntryFunc func(ctx context.Context, output io.Writer) error
 

@@ -43,8 +43,13 @@ func (s *Server) StartLive(t testing.TB) *LiveServer {
 			t.Errorf("run hub: %v", err)
 		}
 	})
-	return &LiveServer{StopHub: cancel, url: listener.URL + "/live"}
+	live := NewLiveServer(listener.URL)
+	live.StopHub = cancel
+	return live
 }
+
+// NewLiveServer refers to a server that already listens at baseURL. Its StopHub is nil.
+func NewLiveServer(baseURL string) *LiveServer { return &LiveServer{url: baseURL + "/live"} }
 
 // Dial opens a WebSocket and sends firstMessage as JSON.
 func (s *LiveServer) Dial(t testing.TB, firstMessage any) *LiveClient {
