@@ -1,22 +1,20 @@
-import { router, usePathname, useSegments } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { Redirect, usePathname, useSegments } from 'expo-router';
+import { useState } from 'react';
 
 import { useMe } from '@/shared/runtime';
 
-/** Starts an external-only member on Testing. After that, Discovery is a tab like any other. */
+/**
+ * Shows Testing the first time that an external-only member reaches the tabs, which can be on the
+ * way back from joining. After that, Discovery is a tab like any other.
+ */
 export function StartTabRedirect() {
   const { data: member } = useMe();
   const pathname = usePathname();
-  const [rootSegment] = useSegments();
-  const isPending = useRef(member?.isExternalOnly ?? false);
+  const segments: string[] = useSegments();
+  const [hasStarted, setHasStarted] = useState(false);
 
-  // `Redirect` navigates a render later, and would replace the screen of a tapped notification.
-  useEffect(() => {
-    // Right after sign-in, the route is still the sign-in screen's.
-    if (!isPending.current || rootSegment !== '(member)') return;
-    isPending.current = false;
-    if (pathname === '/') router.replace('/testing');
-  }, [pathname, rootSegment]);
-
+  if (hasStarted || !member?.isExternalOnly || !segments.includes('(tabs)')) return null;
+  if (pathname === '/') return <Redirect href="/testing" />;
+  setHasStarted(true);
   return null;
 }

@@ -34,7 +34,7 @@ export function InviteSummary({ preview, mismatches }: InviteSummaryProps) {
 
   return (
     <>
-      <Column align="center" style={styles.hero}>
+      <Column align="center" justify="center" style={styles.hero}>
         <TesterProgressRing testerCount={REQUIRED_TESTER_COUNT - 1} size={112} decorative>
           <AppIcon app={app} size={76} shape="circle" />
         </TesterProgressRing>
@@ -87,6 +87,6 @@ export function InviteSummary({ preview, mismatches }: InviteSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: spacing.xs },
+  hero: { flexGrow: 1, paddingVertical: spacing.xs },
   heading: { alignSelf: 'stretch' },
 });

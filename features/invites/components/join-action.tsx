@@ -10,11 +10,10 @@ import { useProblemMessages } from '@/shared/i18n';
 import { savePendingToken } from '../pending-invite';
 import { useAcceptInvite } from '../queries';
 
-/** Replaces the invite with a member's screen, and puts the Testing tab below it for Back. */
-async function openAboveTesting(route: `/assignments/${string}`) {
+/** Replaces the invite with `route`. After a cold start, the anchor puts the tabs below it. */
+async function openAssignment(route: `/assignments/${string}`) {
   await savePendingToken(null);
-  router.dismissTo('/testing');
-  router.push(route);
+  router.dismissTo(route, { withAnchor: true });
 }
 
 interface JoinActionProps {
@@ -36,7 +35,7 @@ export function JoinAction({ token, preview, eligibility }: JoinActionProps) {
   async function joinTest() {
     if (!(await ensureConsent())) return;
     acceptInvite.mutate(undefined, {
-      onSuccess: ({ id }) => void openAboveTesting(`/assignments/${id}/setup`),
+      onSuccess: ({ id }) => void openAssignment(`/assignments/${id}/setup`),
       onError: showError,
     });
   }
@@ -68,7 +67,7 @@ export function JoinAction({ token, preview, eligibility }: JoinActionProps) {
         <Button
           size="large"
           label={t('invite.openTest')}
-          onPress={() => void openAboveTesting(`/assignments/${assignmentId}`)}
+          onPress={() => void openAssignment(`/assignments/${assignmentId}`)}
         />
       </>
     );

@@ -31,13 +31,22 @@ async function signIn(app: RenderedApp) {
 }
 
 describe('a member', () => {
-  it('joins and reaches the steps, with Testing behind them', async () => {
+  it('joins and reaches the steps', async () => {
     const app = await openInvite();
 
     await pressButton(app, 'Join the test');
+
     expect(app.getPathname()).toBe(`/assignments/${app.server.data.assignments[0]?.id}/setup`);
+  });
+
+  it('who became external-only by joining goes back from the steps to Testing', async () => {
+    const app = await openInvite();
+    await screen.findByRole('button', { name: 'Join the test' });
+    app.server.data.member.isExternalOnly = true;
+    await pressButton(app, 'Join the test');
 
     await pressButton(app, 'Back');
+
     expect(app.getPathname()).toBe('/testing');
   });
 
