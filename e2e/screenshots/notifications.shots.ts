@@ -14,7 +14,7 @@ test('inbox', async ({ server, openApp }) => {
   await member.api.markNotificationsRead({});
   await server.advanceClock({ hours: 17 });
   await proposeHandshake(await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME), member);
-  await page.getByText(LONGEST_APP_NAME).first().waitFor();
+  await page.getByText(`${LONGEST_MEMBER_NAME} offers`).waitFor();
   await captureScreen(page, 'inbox');
 
   await page.getByRole('button', { name: 'Mark all as read' }).click();
