@@ -26,10 +26,10 @@ test.each([
   expect(describeWith({ type, appId: 'app', targetId: 'target' }).href).toBe(expectedHref);
 });
 
-test('writes the deadline as a date and a time', () => {
-  const { body } = describeWith({ type: 'assignment_flagged', deadlineAt: '2027-01-11T08:30:00Z' });
+test('writes a midnight deadline as the last minute of the day before', () => {
+  const { body } = describeWith({ type: 'assignment_flagged', deadlineAt: '2027-01-11T00:00:00Z' });
 
-  expect(body).toBe('Open Trail Log from Dozen by 11 January, 08:30 to stay in the test.');
+  expect(body).toBe('Open Trail Log from Dozen by 10 January, 23:59 to stay in the test.');
 });
 
 test('replaces the empty names of a deleted member and app', () => {

@@ -17,6 +17,11 @@ export function hasKnownType({ type }: Notification): boolean {
   return type in NOTIFICATION_TYPES;
 }
 
+/** Names the last minute before `deadlineAt`: "15 January, 00:00" reads as one day more than it is. */
+function formatDeadline(deadlineAt: string, now: Date): string {
+  return createFormatters(i18n.t, now).formatDateTime(new Date(Date.parse(deadlineAt) - 1));
+}
+
 /**
  * The text and route of a notification, for the inbox and for Android's shade. A deadline is
  * written as a date, because the text stays in both long after "21 h left" would be true.
@@ -35,7 +40,7 @@ export function describeNotification(
       actor: actorName || t('unnamedActor'),
       app: appName || t('unnamedApp'),
       amount,
-      deadline: deadlineAt && createFormatters(i18n.t, now).formatDateTime(deadlineAt),
+      deadline: deadlineAt && formatDeadline(deadlineAt, now),
     }),
   ];
   if (creditChange && amount > 0 && !isExternalOnly) {

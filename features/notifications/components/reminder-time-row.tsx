@@ -67,10 +67,14 @@ export function ReminderTimeRow({ hour: selectedHour, onChange }: ReminderTimeRo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
   hour: {
-    flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '23%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
