@@ -36,7 +36,7 @@ linters:
       # message, bugreport, exchange, credit, notification, the adapters, database, the basic packages.
       rules:
         production:
-          files: ['!$test', '!**/server/dev/**', '!**/internal/**test/*.go']
+          files: ['!$test', '!**/server/dev/**', '!**/server/bench/**', '!**/internal/**test/*.go']
           deny:
             - { pkg: dozen/server/internal/apitest, desc: test code }
             - { pkg: dozen/server/internal/clock/clocktest, desc: a fake }
@@ -209,6 +209,7 @@ linters:
     rules:
       - { path: '_test\.go$', linters: [gosec, unparam] }
       # These measure real time.
+      - { path: '^bench/', linters: [forbidigo] }
       - { path: '^internal/(clock/clock|httpapi/observability|worker/metrics)\.go$', linters: [forbidigo] }
 
 formatters:

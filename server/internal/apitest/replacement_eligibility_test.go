@@ -2,6 +2,7 @@ package apitest_test
 
 import (
 	"testing"
+	"time"
 
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/database/db"
@@ -139,4 +140,38 @@ func TestCurrentTesterGetsNoOffer(t *testing.T) {
 	tests[0].Leave(t)
 
 	apitest.ExpectEqual(t, "offer count", 0, len(tests[1].Tester.ListOffers(t)))
+}
+
+// createSkippedMembers lets a search for candidates pass the given member and ten others, all with offers switched off.
+func createSkippedMembers(t *testing.T, server *apitest.Server, member *apitest.Member) {
+	t.Helper()
+	server.ExecuteSQL(t, "UPDATE members SET replacement_offers_enabled = false WHERE id = $1", member.ID)
+	server.ExecuteSQL(t, `
+		INSERT INTO members (id, email, replacement_offers_enabled, last_active_at, created_at)
+		SELECT gen_random_uuid(), number || '@example.com', false, $1, $1 FROM generate_series(1, 10) AS number`,
+		server.Clock.Now())
+	server.CreateActiveTest(t).Leave(t)
+}
+
+func TestSearchForCandidatesMarksTheMembersThatItPassed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignUp(t, "Cleo")
+
+	createSkippedMembers(t, server, member)
+
+	isSkipped := apitest.QueryValue[bool](t, server, "SELECT is_skipped_for_offers FROM members WHERE id = $1", member.ID)
+	apitest.ExpectEqual(t, "is_skipped_for_offers", true, isSkipped)
+}
+
+func TestSkippedMemberGetsOffersAfterTheNextDeadlineRun(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignUp(t, "Cleo")
+	createSkippedMembers(t, server, member)
+	server.ExecuteSQL(t, "UPDATE members SET replacement_offers_enabled = true WHERE id = $1", member.ID)
+
+	server.AdvanceClock(t, time.Minute)
+
+	expectOfferCountAfterDrop(t, server, member, 1)
 }

@@ -3,6 +3,7 @@ package database
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -17,6 +18,14 @@ type Tx struct {
 
 	// Pgx is the same transaction, for libraries such as River's InsertTx.
 	Pgx pgx.Tx
+
+	liveEvents db.PublishLiveEventsParams
+}
+
+// QueueLiveEvent adds an event to those that InTransaction publishes, in one statement, before it commits.
+func (tx *Tx) QueueLiveEvent(topic string, memberID uuid.UUID) {
+	tx.liveEvents.Topics = append(tx.liveEvents.Topics, topic)
+	tx.liveEvents.MemberIds = append(tx.liveEvents.MemberIds, memberID)
 }
 
 // InTransaction commits if operation returns nil and rolls back otherwise.
@@ -25,7 +34,11 @@ type Tx struct {
 func InTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *Tx) error) error {
 	for attempt := 1; ; attempt++ {
 		err := pgx.BeginFunc(ctx, pool, func(transaction pgx.Tx) error {
-			return operation(&Tx{Queries: db.New(transaction), Pgx: transaction})
+			tx := &Tx{Queries: db.New(transaction), Pgx: transaction}
+			if err := operation(tx); err != nil || len(tx.liveEvents.Topics) == 0 {
+				return err
+			}
+			return tx.PublishLiveEvents(ctx, tx.liveEvents)
 		})
 		if !hasSQLState(err, sqlStateDeadlockDetected) || attempt == maxTransactionAttempts {
 			return err

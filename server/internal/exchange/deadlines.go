@@ -86,7 +86,7 @@ func (s *Service) ProcessDeadlines(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("record the deadline run: %w", err)
 		}
-		return errors.Join(s.applyDueDeadlines(ctx, now), s.queries.RefreshScoreRanks(ctx))
+		return errors.Join(restoreCandidates(ctx, s.queries, now), s.applyDueDeadlines(ctx, now), s.queries.RefreshScoreRanks(ctx))
 	})
 }
 

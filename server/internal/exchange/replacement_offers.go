@@ -13,15 +13,10 @@ import (
 )
 
 const (
-	firstOfferCount = 3
-	laterOfferCount = 10
 	// offerInterval is the time that members have to answer before more are asked.
 	offerInterval = 6 * time.Hour
 	// offerRetryInterval applies when nobody could be asked.
 	offerRetryInterval = time.Hour
-	maxPendingOffers   = 3
-	// penaltyExclusionPeriod is how long after a penalised drop a member gets no offers.
-	penaltyExclusionPeriod = 14 * dayDuration
 	// baseReplacementAllowance is how many replacements a member's apps may hold beyond the tests that the member contributes.
 	baseReplacementAllowance = 3
 )
@@ -74,31 +69,6 @@ func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.
 // getAllowance returns how many open replacement assignments the owner's apps may hold together.
 func getAllowance(usage db.GetReplacementUsageRow) int64 {
 	return usage.ContributedCount + baseReplacementAllowance
-}
-
-func listCandidates(
-	ctx context.Context, tx *database.Tx, now time.Time, request db.ReplacementRequest, app db.App,
-) ([]uuid.UUID, error) {
-	earlierOfferCount, err := tx.CountRequestOffers(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	var offerCount int32 = laterOfferCount
-	if earlierOfferCount == 0 {
-		offerCount = firstOfferCount
-	}
-	return tx.ListReplacementCandidates(ctx, db.ListReplacementCandidatesParams{
-		AppID:              app.ID,
-		OwnerID:            app.OwnerID,
-		Round:              app.Round,
-		Countries:          app.Countries,
-		MinApiLevel:        app.MinApiLevel,
-		SeenAfter:          now.Add(-recentlySeenWindow),
-		PenalizedAfter:     now.Add(-penaltyExclusionPeriod),
-		MaxPendingOffers:   maxPendingOffers,
-		MaxOpenAssignments: MaxOpenAssignments,
-		RowLimit:           offerCount,
-	})
 }
 
 func createOffer(

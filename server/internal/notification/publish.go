@@ -2,12 +2,10 @@ package notification
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
-	"dozen/server/internal/database/db"
 )
 
 // Topic names the data that a client must refetch. The values are the LiveTopic enum of the contract.
@@ -29,12 +27,9 @@ const (
 )
 
 // Publish tells the open apps of memberIDs to refetch topic, if and when tx commits.
-func Publish(ctx context.Context, tx *database.Tx, topic Topic, memberIDs ...uuid.UUID) error {
-	if len(memberIDs) == 0 {
-		return nil
-	}
-	if err := tx.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Topic: string(topic), MemberIds: memberIDs}); err != nil {
-		return fmt.Errorf("publish topic %s: %w", topic, err)
+func Publish(_ context.Context, tx *database.Tx, topic Topic, memberIDs ...uuid.UUID) error {
+	for _, memberID := range memberIDs {
+		tx.QueueLiveEvent(string(topic), memberID)
 	}
 	return nil
 }

@@ -31,7 +31,6 @@ CREATE TABLE members (
 );
 
 CREATE INDEX members_score_decay_idx ON members (score_decays_at) WHERE score_decays_at IS NOT NULL;
-CREATE INDEX members_ranking_idx ON members (activity_score DESC, id) WHERE status = 'active';
 
 -- The rank of every score from 0 to the highest, refreshed periodically. A higher score has rank 1.
 CREATE TABLE score_ranks (

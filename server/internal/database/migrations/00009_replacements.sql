@@ -39,8 +39,40 @@ CREATE TABLE replacement_offers (
 CREATE INDEX replacement_offers_request_idx ON replacement_offers (request_id);
 CREATE UNIQUE INDEX replacement_offers_pending_idx ON replacement_offers (member_id, app_id)
     WHERE state = 'pending';
-CREATE INDEX replacement_offers_declined_idx ON replacement_offers (app_id, member_id)
-    WHERE state = 'declined';
+CREATE INDEX replacement_offers_asked_idx ON replacement_offers (app_id, member_id)
+    WHERE state IN ('pending', 'declined');
+
+-- The conditions for an offer that do not depend on the app.
+-- +goose StatementBegin
+CREATE FUNCTION can_receive_offers(
+    member members, seen_after timestamptz, penalized_after timestamptz,
+    max_pending_offers integer, max_open_assignments integer
+) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    IF NOT member.replacement_offers_enabled OR member.terms_accepted_at IS NULL OR member.last_active_at <= seen_after THEN
+        RETURN false;
+    END IF;
+    IF (SELECT count(*) FROM replacement_offers WHERE member_id = member.id AND state = 'pending') >= max_pending_offers THEN
+        RETURN false;
+    END IF;
+    RETURN (
+        SELECT
+            count(*) FILTER (WHERE ended_at IS NULL) < max_open_assignments
+            AND count(*) FILTER (WHERE state = 'flagged' OR is_penalized AND ended_at > penalized_after) = 0
+            -- Not external-only.
+            AND (NOT coalesce(bool_and(external), false) OR EXISTS (SELECT FROM apps WHERE owner_id = member.id))
+        FROM assignments WHERE tester_id = member.id
+    );
+END
+$$;
+-- +goose StatementEnd
+
+-- Set when a search for candidates finds that can_receive_offers is false, so that later searches
+-- do not read the member again. Each deadline run clears it where that has changed.
+ALTER TABLE members ADD COLUMN is_skipped_for_offers boolean NOT NULL DEFAULT false;
+
+CREATE INDEX members_offer_order_idx ON members ((-activity_score), id) WHERE status = 'active' AND NOT is_skipped_for_offers;
+CREATE INDEX members_skipped_for_offers_idx ON members (id) WHERE status = 'active' AND is_skipped_for_offers;
 
 CREATE VIEW replacement_request_details AS
 SELECT
@@ -61,5 +93,7 @@ LEFT JOIN members AS replacement_testers ON replacement_testers.id = replacement
 
 -- +goose Down
 DROP VIEW replacement_request_details;
+DROP FUNCTION can_receive_offers;
+ALTER TABLE members DROP COLUMN is_skipped_for_offers;
 DROP TABLE replacement_offers, replacement_requests;
 DROP TYPE replacement_offer_state, replacement_request_state;

@@ -1,5 +1,6 @@
 -- name: PublishLiveEvents :exec
-SELECT publish_live_event(@topic::text, member_id) FROM unnest(@member_ids::uuid[]) AS member_id;
+SELECT publish_live_event(events.topic, events.member_id)
+FROM (SELECT unnest(@topics::text[]) AS topic, unnest(@member_ids::uuid[]) AS member_id) AS events;
 
 -- name: InsertNotification :exec
 WITH inserted AS (

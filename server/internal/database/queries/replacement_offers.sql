@@ -1,36 +1,56 @@
 -- name: ListReplacementCandidates :many
--- Reads members in rank order until enough are eligible.
-SELECT members.id FROM members
-WHERE members.status = 'active' AND members.id <> @owner_id
-    AND members.replacement_offers_enabled
-    AND members.terms_accepted_at IS NOT NULL
-    AND members.last_active_at > @seen_after::timestamptz
+-- Reads members_offer_order_idx until enough members are eligible.
+SELECT members.id, members.activity_score FROM members
+WHERE members.status = 'active' AND NOT members.is_skipped_for_offers AND members.id <> @owner_id
     AND is_compatible(members.country, members.android_api_level, @countries::text[], sqlc.narg(min_api_level)::integer)
-    AND (
-        SELECT count(*) < @max_pending_offers::integer AND count(*) FILTER (WHERE offers.app_id = @app_id) = 0
-        FROM replacement_offers AS offers
-        WHERE offers.member_id = members.id AND offers.state = 'pending'
-    )
-    AND (
-        SELECT
-            count(*) FILTER (WHERE ended_at IS NULL) < @max_open_assignments::integer
-            AND count(*) FILTER (
-                WHERE assignments.state = 'flagged'
-                    OR is_penalized AND ended_at > @penalized_after::timestamptz
-                    OR assignments.app_id = @app_id AND (is_penalized OR assignments.round = @round)
-            ) = 0
-            -- Not external-only.
-            AND (NOT coalesce(bool_and(external), false) OR EXISTS (SELECT FROM apps WHERE apps.owner_id = members.id))
-        FROM assignments WHERE assignments.tester_id = members.id
-    )
     AND members.id <> ALL (array(
+        SELECT tester_id FROM assignments WHERE assignments.app_id = @app_id AND (is_penalized OR assignments.round = @round)
+        UNION ALL
         SELECT offers.member_id FROM replacement_offers AS offers
-        WHERE offers.app_id = @app_id AND offers.state = 'declined'
+        WHERE offers.app_id = @app_id AND offers.state IN ('pending', 'declined')
         UNION ALL
         SELECT other_member_id FROM mutual_blocks WHERE mutual_blocks.member_id = @owner_id
     ))
-ORDER BY members.activity_score DESC, members.id
+    AND can_receive_offers(
+        members, @seen_after::timestamptz, @penalized_after::timestamptz,
+        @max_pending_offers::integer, @max_open_assignments::integer
+    )
+ORDER BY -members.activity_score, members.id
 LIMIT @row_limit;
+
+-- name: SkipMembersForOffers :exec
+-- Marks those ranked above the given member who cannot receive offers, if there are at least
+-- min_member_count. Locked members are left to a later search.
+WITH passed AS MATERIALIZED (
+    SELECT array(
+        SELECT ranked.id FROM members AS ranked
+        WHERE ranked.status = 'active' AND NOT ranked.is_skipped_for_offers
+            AND (-ranked.activity_score, ranked.id) < (-sqlc.arg(last_score)::integer, @last_id::uuid)
+            AND NOT can_receive_offers(
+                ranked, @seen_after::timestamptz, @penalized_after::timestamptz,
+                @max_pending_offers::integer, @max_open_assignments::integer
+            )
+        ORDER BY -ranked.activity_score, ranked.id
+    ) AS ids
+)
+UPDATE members SET is_skipped_for_offers = true
+WHERE members.id = ANY(array(
+    SELECT unlocked.id FROM members AS unlocked
+    WHERE unlocked.id = ANY((SELECT ids FROM passed WHERE cardinality(ids) >= @min_member_count::integer)::uuid[])
+    FOR NO KEY UPDATE SKIP LOCKED
+));
+
+-- name: RestoreMembersForOffers :exec
+UPDATE members SET is_skipped_for_offers = false
+WHERE members.id = ANY(array(
+    SELECT skipped.id FROM members AS skipped
+    WHERE skipped.status = 'active' AND skipped.is_skipped_for_offers
+        AND can_receive_offers(
+            skipped, @seen_after::timestamptz, @penalized_after::timestamptz,
+            @max_pending_offers::integer, @max_open_assignments::integer
+        )
+    FOR NO KEY UPDATE SKIP LOCKED
+));
 
 -- name: CountRequestOffers :one
 SELECT count(*) FROM replacement_offers WHERE request_id = $1 AND state IN ('pending', 'declined');
