@@ -149,7 +149,7 @@ func createSkippedMembers(t *testing.T, server *apitest.Server, member *apitest.
 	server.ExecuteSQL(t, `
 		INSERT INTO members (id, email, replacement_offers_enabled, last_active_at, created_at)
 		SELECT gen_random_uuid(), number || '@example.com', false, $1, $1 FROM generate_series(1, 10) AS number`,
-		server.Clock.Now())
+		server.Now())
 	server.CreateActiveTest(t).Leave(t)
 }
 
