@@ -1,5 +1,8 @@
 version: '2'
 
+run:
+  build-tags: [faults]
+
 linters:
   default: standard
   enable:
@@ -36,7 +39,14 @@ linters:
       # message, bugreport, exchange, credit, notification, the adapters, database, the basic packages.
       rules:
         production:
-          files: ['!$test', '!**/server/dev/**', '!**/server/bench/**', '!**/internal/**test/*.go']
+          files:
+            [
+              '!$test',
+              '!**/server/dev/**',
+              '!**/server/bench/**',
+              '!**/server/simulation/**',
+              '!**/internal/**test/*.go',
+            ]
           deny:
             - { pkg: dozen/server/internal/apitest, desc: test code }
             - { pkg: dozen/server/internal/clock/clocktest, desc: a fake }
@@ -162,7 +172,11 @@ linters:
             - { pkg: dozen/server/internal/imagestore }
             - { pkg: dozen/server/internal/playstore }
         basic:
-          files: ['**/internal/{apperror,clock,config,jobargs,logging,pagination,textinput}/**', '!$test']
+          files:
+            [
+              '**/internal/{apperror,clock,config,jobargs,logging,pagination,textinput}/**',
+              '!$test',
+            ]
           deny:
             - { pkg: dozen/server/internal/wiring }
             - { pkg: dozen/server/internal/httpapi }
@@ -210,7 +224,10 @@ linters:
       - { path: '_test\.go$', linters: [gosec, unparam] }
       # These measure real time.
       - { path: '^bench/', linters: [forbidigo] }
-      - { path: '^internal/(clock/clock|httpapi/observability|worker/metrics)\.go$', linters: [forbidigo] }
+      - {
+          path: '^internal/(clock/clock|httpapi/observability|worker/metrics)\.go$',
+          linters: [forbidigo],
+        }
 
 formatters:
   enable: [gofumpt, goimports]
