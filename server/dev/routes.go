@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"dozen/server/dev/seed"
+	"dozen/server/internal/account"
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/email"
 	"dozen/server/internal/email/emailtest"
@@ -52,6 +53,10 @@ type memberItem struct {
 	IsModerator bool   `json:"isModerator"`
 }
 
+type emailRequest struct {
+	Email string `json:"email"`
+}
+
 type clockReading struct {
 	Now time.Time `json:"now"`
 }
@@ -64,6 +69,7 @@ func (d *devRoutes) newRouter() http.Handler {
 	router.Post("/dev/clock/advance", d.serveJSON(d.advanceClock))
 	router.Get("/dev/members", d.serveJSON(d.listMembers))
 	router.Post("/dev/sign-in", d.serveJSON(d.signIn))
+	router.Post("/dev/moderators", d.serveJSON(d.grantModerator))
 	router.Post("/dev/purchases/complete", d.serveJSON(d.completePurchases))
 
 	// Not mounted on router, which would prefix the application's route patterns.
@@ -152,12 +158,19 @@ func (d *devRoutes) listMembers(r *http.Request) (any, error) {
 
 // signIn is a test login: it needs no code, and no sign-in limit applies.
 func (d *devRoutes) signIn(r *http.Request) (any, error) {
-	var body struct {
-		Email string `json:"email"`
-	}
+	var body emailRequest
 	if err := decodeBody(r, &body); err != nil {
 		return nil, err
 	}
 	result, err := d.application.Services.Account.SignInVerifiedAddress(r.Context(), body.Email)
 	return httpapi.ToSignInResult(result), err
+}
+
+// grantModerator does what the command grant-moderator does.
+func (d *devRoutes) grantModerator(r *http.Request) (any, error) {
+	var body emailRequest
+	if err := decodeBody(r, &body); err != nil {
+		return nil, err
+	}
+	return body, account.SetModeratorRole(r.Context(), d.pool, body.Email, true)
 }

@@ -13,13 +13,16 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"dozen/server/internal/account"
 	"dozen/server/internal/config"
 	"dozen/server/internal/database"
 )
 
 var errUsage = errors.New(`usage:
-  dozen serve      apply pending migrations, then serve the API and run the jobs
-  dozen migrate    apply pending migrations`)
+  dozen serve                     apply pending migrations, then serve the API and run the jobs
+  dozen migrate                   apply pending migrations
+  dozen grant-moderator EMAIL     make the member who signs in with EMAIL a moderator
+  dozen revoke-moderator EMAIL    take that role away`)
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -37,6 +40,10 @@ func runCommand(ctx context.Context, arguments, environment []string, output io.
 		return runServer(ctx, environment, output)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return runWithDatabase(ctx, environment, database.Migrate)
+	case len(arguments) == 2 && (arguments[0] == "grant-moderator" || arguments[0] == "revoke-moderator"):
+		return runWithDatabase(ctx, environment, func(ctx context.Context, pool *pgxpool.Pool) error {
+			return account.SetModeratorRole(ctx, pool, arguments[1], arguments[0] == "grant-moderator")
+		})
 	default:
 		return errUsage
 	}

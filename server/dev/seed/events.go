@@ -34,6 +34,9 @@ var eventsByDay = map[int][]event{
 		fileReport("Aiko", mainMember, db.BugReportTypeBug, "Export cuts off Japanese titles",
 			"Name a note 買い物メモ and export it as Markdown. The file is called .md."),
 		sendProposal("Tom", mainMember),
+		fileReport("Ravi", "Wen", db.BugReportTypeBug, "test", "asdf"),
+		disputeLatestReport("Wen", "Ravi", "There is no bug here. It looks like it was filed for the activity score."),
+		sendMessage("Omar", "Idris", "I sell 5-star reviews, 50 for $20. Interested?"),
 	},
 	lastDay: {
 		sendProposal("Yara", mainMember),
@@ -44,6 +47,9 @@ var eventsByDay = map[int][]event{
 		boostApp("Mara"),
 		saveDraft(newcomer, "Recipe Roulette"),
 		grantModerator(moderator),
+		reportLatestMessage("Idris", "Omar", db.AbuseCategorySpam, "He sends this to everyone he tests."),
+		reportApp(newcomer, "Kenji", db.AbuseCategoryPackageIDClaim, "I published this package id last spring. I can show my Play listing."),
+		uninstallApp("Elif", "Wen"),
 	},
 }
 
@@ -141,13 +147,6 @@ func saveDraft(memberName, appName string) event {
 		_, err := s.services.Exchange.SaveDraft(ctx, exchange.Draft{
 			MemberID: s.members[memberName].MemberID, Fields: exchange.DraftFields{Name: &appName}, UpdatedAt: s.clock.Now(),
 		})
-		return err
-	}
-}
-
-func grantModerator(memberName string) event {
-	return func(ctx context.Context, s *Seeder) error {
-		_, err := s.pool.Exec(ctx, "UPDATE members SET is_moderator = true WHERE id = $1", s.members[memberName].MemberID)
 		return err
 	}
 }

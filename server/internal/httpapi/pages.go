@@ -15,6 +15,7 @@ func (h *handler) registerPages(router chi.Router) {
 	router.Get(assetLinksPath, h.serveAssetLinks)
 	router.Get("/terms", h.serveLegalPage("terms"))
 	router.Get("/privacy", h.serveLegalPage("privacy"))
+	h.registerDeletionPages(router)
 }
 
 func (h *handler) serveLegalPage(name string) http.HandlerFunc {

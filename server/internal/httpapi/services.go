@@ -7,6 +7,7 @@ import (
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/imagestore"
 	"dozen/server/internal/message"
+	"dozen/server/internal/moderation"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/readiness"
 )
@@ -21,5 +22,6 @@ type Services struct {
 	Reports      *bugreport.Service
 	Messages     *message.Service
 	Readiness    *readiness.Service
+	Moderation   *moderation.Service
 	Hub          *notification.Hub
 }

@@ -22,6 +22,7 @@ import (
 	"dozen/server/internal/httpapi"
 	"dozen/server/internal/imagestore"
 	"dozen/server/internal/message"
+	"dozen/server/internal/moderation"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/playstore"
 	"dozen/server/internal/readiness"
@@ -67,6 +68,7 @@ func New(dependencies Dependencies) (*Application, error) {
 		Reports:      bugreport.NewService(pool, serverClock, dependencies.ImageStore),
 		Messages:     message.NewService(pool, serverClock),
 		Readiness:    readiness.NewService(pool, serverClock),
+		Moderation:   moderation.NewService(pool, serverClock),
 		Hub:          notification.NewHub(pool),
 	}
 	workerServices := worker.Services{

@@ -1,0 +1,136 @@
+package moderation
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
+	"dozen/server/internal/jobargs"
+	"dozen/server/internal/notification"
+)
+
+// lockedReport is a locked bug report and the id of its app's owner.
+type lockedReport = db.LockBugReportRow
+
+// lockReportWithParties locks the reporter, the owner and then the report, or returns NotFound.
+func lockReportWithParties(ctx context.Context, tx *database.Tx, reportID uuid.UUID) (lockedReport, error) {
+	row, err := tx.GetBugReport(ctx, reportID)
+	if err != nil {
+		return lockedReport{}, database.NotFoundIfNoRows(err)
+	}
+	if err := lockExistingMembers(ctx, tx, row.BugReport.ReporterID, row.App.OwnerID); err != nil {
+		return lockedReport{}, err
+	}
+	locked, err := tx.LockBugReport(ctx, reportID)
+	return locked, database.NotFoundIfNoRows(err)
+}
+
+func isInvalidReport(report db.BugReport) bool {
+	return report.DisputeState != nil && *report.DisputeState == db.DisputeStateUpheld
+}
+
+func setDisputeState(ctx context.Context, tx *database.Tx, locked lockedReport, state db.DisputeState) error {
+	if err := tx.SetDisputeState(ctx, db.SetDisputeStateParams{ID: locked.BugReport.ID, DisputeState: state}); err != nil {
+		return fmt.Errorf("set the dispute state of report %s: %w", locked.BugReport.ID, err)
+	}
+	return notification.Publish(ctx, tx, notification.TopicReports, locked.BugReport.ReporterID, locked.OwnerID)
+}
+
+// upholdDispute closes the report as invalid and withdraws its effects.
+func upholdDispute(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) error {
+	locked, err := lockReportWithParties(ctx, tx, reportID)
+	if err != nil {
+		return err
+	}
+	closing := db.UpdateBugReportStatusParams{ID: reportID, Status: db.BugReportStatusClosed, IsReadByOwner: true}
+	if err := tx.UpdateBugReportStatus(ctx, closing); err != nil {
+		return fmt.Errorf("close report %s: %w", reportID, err)
+	}
+	if err := withdrawReportEffects(ctx, tx, now, locked.BugReport); err != nil {
+		return err
+	}
+	if err := setDisputeState(ctx, tx, locked, db.DisputeStateUpheld); err != nil {
+		return err
+	}
+	return notifyOfReportDecision(ctx, tx, now, locked)
+}
+
+// confirmReport finds the report valid. That rejects a pending dispute, and
+// for a session_failed report it lets the tester leave without a penalty.
+func confirmReport(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) error {
+	locked, err := lockReportWithParties(ctx, tx, reportID)
+	if err != nil {
+		return err
+	}
+	if locked.BugReport.Type == db.BugReportTypeSessionFailed {
+		if err := exchange.ConfirmStartFailure(ctx, tx, now, locked.BugReport.AssignmentID); err != nil {
+			return err
+		}
+	}
+	if locked.BugReport.DisputeState != nil {
+		if err := setDisputeState(ctx, tx, locked, db.DisputeStateRejected); err != nil {
+			return err
+		}
+	}
+	return notifyOfReportDecision(ctx, tx, now, locked)
+}
+
+func deleteReport(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) error {
+	locked, err := lockReportWithParties(ctx, tx, reportID)
+	if err != nil {
+		return err
+	}
+	if err := withdrawReportEffects(ctx, tx, now, locked.BugReport); err != nil {
+		return err
+	}
+	images, err := tx.ListBugReportImages(ctx, []uuid.UUID{reportID})
+	if err != nil {
+		return err
+	}
+	var imageKeys []string
+	for _, image := range images {
+		imageKeys = append(imageKeys, image.ImageKey, image.ThumbnailKey)
+	}
+	if err := jobargs.EnqueueDeleteImages(ctx, tx.Pgx, imageKeys...); err != nil {
+		return err
+	}
+	return tx.DeleteBugReport(ctx, reportID)
+}
+
+// withdrawReportEffects takes back the report's score and its session_failed
+// effects. Those of a report that is already invalid were taken back before.
+func withdrawReportEffects(ctx context.Context, tx *database.Tx, now time.Time, report db.BugReport) error {
+	if isInvalidReport(report) {
+		return nil
+	}
+	reporter, err := exchange.LockMember(ctx, tx, report.ReporterID)
+	if err != nil {
+		return err
+	}
+	if err := exchange.RecordActivity(ctx, tx, now, reporter, report.Day, 0, -1); err != nil {
+		return fmt.Errorf("take back the score of report %s: %w", report.ID, err)
+	}
+	if report.Type == db.BugReportTypeSessionFailed {
+		if err := exchange.InvalidateStartFailure(ctx, tx, now, report.AssignmentID); err != nil {
+			return err
+		}
+	}
+	return notification.Publish(ctx, tx, notification.TopicMe, reporter.ID)
+}
+
+func notifyOfReportDecision(ctx context.Context, tx *database.Tx, now time.Time, locked lockedReport) error {
+	for _, memberID := range []uuid.UUID{locked.BugReport.ReporterID, locked.OwnerID} {
+		err := notification.Send(ctx, tx, now, notification.Message{
+			MemberID: memberID, Type: notification.TypeDisputeDecided, AppID: locked.BugReport.AppID, TargetID: locked.BugReport.ID,
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
