@@ -1,0 +1,172 @@
+package apitest_test
+
+import (
+	"net/http"
+	"slices"
+	"testing"
+
+	"dozen/server/internal/apitest"
+	"dozen/server/internal/httpapi/contract"
+	"dozen/server/internal/notification"
+	"dozen/server/internal/pagination"
+)
+
+var startFailureFields = apitest.ReportFields{"type": "session_failed"}
+
+func fileDisputedReport(t *testing.T, test apitest.AppTest, fields apitest.ReportFields) contract.BugReport {
+	t.Helper()
+	report := test.FileReport(t, fields)
+	test.Owner.SendDispute(t, report.ID).ExpectSuccess(t)
+	return report
+}
+
+func TestDisputeIsShownToTheReporterAsPending(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+
+	report := fileDisputedReport(t, test, nil)
+
+	apitest.ExpectEqual(t, "disputeState", new(contract.DisputeStatePending), test.Tester.GetReport(t, report.ID).DisputeState)
+}
+
+func TestReporterCannotDisputeTheirOwnReport(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+
+	test.Tester.SendDispute(t, test.FileReport(t, nil).ID).ExpectProblem(t, http.StatusNotFound, "not_found")
+}
+
+func TestUpheldDisputeClosesTheReportAndTakesBackItsPoint(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	scoreBefore := test.Tester.GetProfile(t).ActivityScore
+	report := fileDisputedReport(t, test, nil)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeUpholdDispute)
+
+	decided := test.Tester.GetReport(t, report.ID)
+	apitest.ExpectEqual(t, "disputeState", new(contract.DisputeStateUpheld), decided.DisputeState)
+	apitest.ExpectEqual(t, "status", contract.BugReportStatusClosed, decided.Status)
+	apitest.ExpectEqual(t, "activityScore", scoreBefore, test.Tester.GetProfile(t).ActivityScore)
+}
+
+func TestRemovingAnInvalidReportTakesBackNoSecondPoint(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	test.FileReport(t, nil)
+	scoreBefore := test.Tester.GetProfile(t).ActivityScore
+	report := fileDisputedReport(t, test, nil)
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeUpholdDispute)
+	test.Owner.ReportAbuse(t, contract.CaseSubjectTypeReport, report.ID)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeRemoveContent)
+
+	apitest.ExpectEqual(t, "activityScore", scoreBefore, test.Tester.GetProfile(t).ActivityScore)
+}
+
+func TestRejectedDisputeKeepsThePointAndCannotBeRepeated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	report := fileDisputedReport(t, test, nil)
+	scoreBefore := test.Tester.GetProfile(t).ActivityScore
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeRejectDispute)
+
+	apitest.ExpectEqual(t, "activityScore", scoreBefore, test.Tester.GetProfile(t).ActivityScore)
+	test.Owner.SendDispute(t, report.ID).ExpectProblem(t, http.StatusConflict, "dispute_decided")
+}
+
+func TestDisputeDecisionNotifiesBothParties(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	fileDisputedReport(t, test, nil)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeRejectDispute)
+
+	for _, party := range []*apitest.Member{test.Owner, test.Tester} {
+		apitest.ExpectEqual(t, "notification count", 1, len(party.FindNotifications(t, notification.TypeDisputeDecided)))
+	}
+}
+
+func TestInvalidStartFailureNoLongerExcusesTheOptInDeadline(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreatePendingTest(t)
+	fileDisputedReport(t, test, startFailureFields)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeUpholdDispute)
+	server.SkipTime(t, 2*optInPeriod)
+
+	expectCompletionRate(t, test, 0, 1)
+}
+
+func TestConfirmedStartFailureMakesLeavingFree(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	test.Tester.SendStartFailureReview(t, test.FileReport(t, startFailureFields).ID).ExpectSuccess(t)
+	apitest.ExpectEqual(t, "leaveOutcome before", new(contract.LeaveOutcomePenalty), test.GetAssignment(t).LeaveOutcome)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeConfirmStartFailure)
+
+	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomeFree), test.GetAssignment(t).LeaveOutcome)
+}
+
+func TestRejectedDisputeOfAStartFailureConfirmsItAndSettlesItsReview(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	report := fileDisputedReport(t, test, startFailureFields)
+	test.Tester.SendStartFailureReview(t, report.ID).ExpectSuccess(t)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeRejectDispute)
+
+	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomeFree), test.GetAssignment(t).LeaveOutcome)
+	apitest.ExpectEqual(t, "open case count", 0, len(moderator.ListCases(t, "")))
+}
+
+func TestOnlyASessionFailedReportCanBeConfirmed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+
+	test.Tester.SendStartFailureReview(t, test.FileReport(t, nil).ID).ExpectProblem(t, http.StatusConflict, "review_unavailable")
+}
+
+func TestDisputeCannotBeDismissed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	fileDisputedReport(t, server.CreateActiveTest(t), nil)
+
+	moderator.SendDecision(t, moderator.GetOnlyCase(t).ID, contract.ModerationActionTypeDismissCase).ExpectProblem(t, http.StatusConflict, "action_not_allowed")
+}
+
+func TestConcurrentDecisionsOfOneCaseApplyOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	fileDisputedReport(t, server.CreateActiveTest(t), nil)
+	caseID := moderator.GetOnlyCase(t).ID
+	uphold := func() *apitest.Response {
+		return moderator.SendDecision(t, caseID, contract.ModerationActionTypeUpholdDispute)
+	}
+
+	responses := apitest.SendConcurrently(uphold, uphold)
+
+	statuses := pagination.MapItems(responses, func(response *apitest.Response) int { return response.Status })
+	apitest.ExpectEqual(t, "statuses", []int{http.StatusNoContent, http.StatusConflict}, slices.Sorted(slices.Values(statuses)))
+}
