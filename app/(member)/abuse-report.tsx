@@ -1,0 +1,1 @@
+export { AbuseReportScreen as default } from '@/features/safety';

@@ -1,0 +1,1 @@
+export { MemberReviewScreen as default } from '@/features/admin';

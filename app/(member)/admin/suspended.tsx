@@ -1,0 +1,1 @@
+export { SuspendedMembersScreen as default } from '@/features/admin';

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Assignment, AssignmentState } from '@/shared/api';
+import { AppIcon, Column, DailyProgressBar, Row, StatusChip, Text } from '@/shared/components';
+import { useFormatters } from '@/shared/i18n';
+import type { Tone } from '@/shared/theme';
+
+const APP_ICON_SIZE = 40;
+
+const TONE_BY_STATE: Record<AssignmentState, Tone> = {
+  pending_optin: 'warning',
+  active: 'success',
+  flagged: 'error',
+  dropped: 'neutral',
+  completed: 'success',
+};
+
+/** What a moderator weighs: the app, why the test is flagged or dropped, and the tester's days. */
+export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
+  const { t } = useTranslation('admin');
+  const { formatTimeLeft } = useFormatters();
+  const { app, state, flag, dropReason, days, countedDayCount } = assignment;
+  const reason = flag?.reason ?? dropReason;
+  const facts = [
+    reason && t(`assignment.reason.${reason}`),
+    t('assignment.countedDays', { count: countedDayCount }),
+  ];
+  return (
+    <Column>
+      <Row>
+        <AppIcon app={app} size={APP_ICON_SIZE} />
+        <Column fill gap="none">
+          <Row justify="space-between" gap="sm">
+            <Column fill>
+              <Text weight="semibold" numberOfLines={2}>
+                {app.name || t('assignment.deletedApp')}
+              </Text>
+            </Column>
+            <StatusChip
+              tone={TONE_BY_STATE[state]}
+              label={flag ? formatTimeLeft(flag.dropAt) : t(`assignment.state.${state}`)}
+            />
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      {assignment.joinedAt && <DailyProgressBar days={days} />}
+    </Column>
+  );
+}
