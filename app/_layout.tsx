@@ -37,6 +37,9 @@ export default function RootLayout() {
         <Stack.Protected guard={accountState === 'suspended'}>
           <Stack.Screen name="suspended" />
         </Stack.Protected>
+        <Stack.Protected guard={accountState !== 'signedOut'}>
+          <Stack.Screen name="settings/delete-account" />
+        </Stack.Protected>
       </Stack>
     </ThemeProvider>
   );

@@ -48,6 +48,10 @@ export function createDevApi(apiUrl: string) {
       await client.post('/purchases/complete');
     },
 
+    async grantModerator(email: string): Promise<void> {
+      await client.post('/moderators', { email });
+    },
+
     async getNow(): Promise<Date> {
       return new Date((await client.get<{ now: string }>('/clock')).data.now);
     },

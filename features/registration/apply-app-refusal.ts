@@ -10,10 +10,14 @@ export function applyAppRefusal<Values extends FieldValues & { packageId: string
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
 ): boolean {
-  const code = getProblem(error)?.code;
+  const { code, appId } = getProblem(error) ?? {};
   if (!code || !PACKAGE_ID_CONFLICT_CODES.includes(code)) {
     return applyServerFieldErrors(error, form);
   }
-  form.setError('packageId' as Path<Values>, { message: code }, { shouldFocus: true });
+  form.setError(
+    'packageId' as Path<Values>,
+    { message: code, types: { conflictingAppId: appId } },
+    { shouldFocus: true },
+  );
   return true;
 }

@@ -6,13 +6,13 @@ import discovery from './en/discovery.json';
 import handshakes from './en/handshakes.json';
 import invites from './en/invites.json';
 import messages from './en/messages.json';
-import moderation from './en/moderation.json';
 import myApp from './en/my-app.json';
 import notifications from './en/notifications.json';
 import profile from './en/profile.json';
 import readiness from './en/readiness.json';
 import registration from './en/registration.json';
 import reports from './en/reports.json';
+import safety from './en/safety.json';
 import testing from './en/testing.json';
 import accountProblems from './en/problems/account.json';
 import appsProblems from './en/problems/apps.json';
@@ -54,7 +54,6 @@ export const englishResources = {
   handshakes,
   invites,
   messages,
-  moderation,
   'my-app': myApp,
   notifications,
   problems,
@@ -62,5 +61,6 @@ export const englishResources = {
   readiness,
   registration,
   reports,
+  safety,
   testing,
 };

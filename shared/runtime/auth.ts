@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { signOut as revokeAuthSession, type SignInResult } from '@/shared/api';
 import type { OfflineQueue } from '@/shared/offline-queue';
 import type { Services } from '@/shared/services';
-import { parseStoredValue, removeMemberValues } from '@/shared/storage';
+import { listMemberImages, parseStoredValue, removeMemberValues } from '@/shared/storage';
 
 import { meQuery } from './account-queries';
 import { persistQueryCache } from './query-cache';
@@ -71,6 +71,7 @@ export function createAuth(services: Services, queryClient: QueryClient, queue: 
     async forgetMember(memberId: string): Promise<void> {
       await endSession();
       await queue.deleteItemsOf(memberId);
+      await Promise.all((await listMemberImages(memberId)).map(services.fileStorage.remove));
       await removeMemberValues(memberId);
     },
   };

@@ -1,5 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+import type { LocalImage } from '@/shared/services';
+
+const localImageSchema = z.object({ uri: z.string(), mimeType: z.string() });
 
 /** The key of a value that belongs to one member. Deleting the account removes all such values. */
 export function getMemberKey(memberId: string, name: string): string {
@@ -32,6 +36,18 @@ export function removeStoredValue(key: string): Promise<void> {
 export async function listStoredKeys(prefix: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
+}
+
+function findImages(value: unknown): LocalImage[] {
+  const image = localImageSchema.safeParse(value).data;
+  if (image) return [image];
+  return typeof value === 'object' && value ? Object.values(value).flatMap(findImages) : [];
+}
+
+/** The files that the member's stored values refer to, such as a draft's icon or screenshots. */
+export async function listMemberImages(memberId: string): Promise<LocalImage[]> {
+  const keys = await listStoredKeys(getMemberKey(memberId, ''));
+  return findImages(await Promise.all(keys.map((key) => readStoredValue(key, z.unknown()))));
 }
 
 export async function removeMemberValues(memberId: string): Promise<void> {

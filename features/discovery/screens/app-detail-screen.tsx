@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
+import { AppMenu } from '@/features/safety';
 import { isNotFoundError, type App, type MemberSummary } from '@/shared/api';
 import {
   Avatar,
@@ -89,6 +90,7 @@ export function AppDetailScreen() {
   return (
     <StackScreen
       title={t('detail.title')}
+      right={query.data && !isUnavailable && <AppMenu app={query.data} />}
       onRefresh={query.refetch}
       footer={query.data && !isUnavailable && <OfferAction app={query.data} />}
     >

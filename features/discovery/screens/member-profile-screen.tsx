@@ -5,11 +5,13 @@ import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
+import { MemberMenu } from '@/features/safety';
 import { isNotFoundError, type MemberProfile } from '@/shared/api';
 import {
   Avatar,
   Card,
   Column,
+  navigateBack,
   QueryView,
   Row,
   Section,
@@ -80,10 +82,18 @@ export function MemberProfileScreen() {
   const { t } = useTranslation('discovery');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useMemberProfile(id);
+  const isUnavailable = isNotFoundError(query.error);
 
   return (
-    <StackScreen title={t('member.title')} onRefresh={query.refetch}>
-      {isNotFoundError(query.error) ? (
+    <StackScreen
+      title={t('member.title')}
+      onRefresh={query.refetch}
+      right={
+        query.data &&
+        !isUnavailable && <MemberMenu member={query.data.member} onBlocked={navigateBack} />
+      }
+    >
+      {isUnavailable ? (
         <UnavailableState subject="member" />
       ) : (
         <QueryView query={query}>

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReportMessageButton } from '@/features/safety';
 import type { Message } from '@/shared/api';
 import { Icon, Text, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
@@ -28,27 +29,33 @@ export function MessageBubble({
 
   return (
     <View style={[styles.container, isOwn && styles.ownContainer]}>
-      <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
-        {showsReportLink && report && (
-          <Touchable
-            role="link"
-            aria-label={t('openReport', { title: report.title })}
-            onPress={() => router.navigate(`/reports/${report.id}`)}
-            style={styles.reportLink}
+      <View style={[styles.line, isOwn && styles.ownLine]}>
+        <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+          {showsReportLink && report && (
+            <Touchable
+              role="link"
+              aria-label={t('openReport', { title: report.title })}
+              onPress={() => router.navigate(`/reports/${report.id}`)}
+              style={styles.reportLink}
+            >
+              <Icon icon={FileText} color="primary" size={sizes.iconSmall} />
+              <Text variant="caption" weight="medium" color="primary" numberOfLines={2}>
+                {report.title}
+              </Text>
+            </Touchable>
+          )}
+          <Text
+            selectable
+            color={textColor}
+            accessibilityLabel={t('messageLabel', {
+              name: isOwn ? t('you') : counterpartName,
+              text,
+            })}
           >
-            <Icon icon={FileText} color="primary" size={sizes.iconSmall} />
-            <Text variant="caption" weight="medium" color="primary" numberOfLines={2}>
-              {report.title}
-            </Text>
-          </Touchable>
-        )}
-        <Text
-          selectable
-          color={textColor}
-          accessibilityLabel={t('messageLabel', { name: isOwn ? t('you') : counterpartName, text })}
-        >
-          {text}
-        </Text>
+            {text}
+          </Text>
+        </View>
+        {!isOwn && <ReportMessageButton messageId={message.id} />}
       </View>
       <Text variant="label" weight="regular" color="textSecondary" style={styles.time}>
         {time}
@@ -60,7 +67,10 @@ export function MessageBubble({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignItems: 'flex-start', gap: spacing.xs },
   ownContainer: { alignItems: 'flex-end' },
+  line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  ownLine: { justifyContent: 'flex-end' },
   bubble: {
+    flexShrink: 1,
     maxWidth: '85%',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

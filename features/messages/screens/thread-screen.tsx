@@ -3,8 +3,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { MemberMenu } from '@/features/safety';
 import {
-  Avatar,
   EmptyState,
   Notice,
   QueryPlaceholder,
@@ -54,7 +54,7 @@ export function ThreadScreen() {
     <StackScreen
       title={name}
       subtitle={thread.app.name}
-      right={<Avatar name={thread.counterpart.displayName} />}
+      right={<MemberMenu member={thread.counterpart} />}
       body="list"
       footer={footer}
     >

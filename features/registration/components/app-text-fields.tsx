@@ -1,6 +1,7 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PackageClaimButton } from '@/features/safety';
 import { FormTextField } from '@/shared/components';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, type AppTextValues } from '../app-form';
@@ -34,6 +35,8 @@ interface PackageIdFieldProps {
 export function PackageIdField({ isLocked = false, onSubmitEditing }: PackageIdFieldProps) {
   const { t } = useTranslation('registration');
   const { control, setValue } = useFormContext<AppTextValues>();
+  const { errors } = useFormState({ control, name: 'packageId' });
+  const conflictingAppId = errors.packageId?.types?.conflictingAppId;
 
   function replaceLink(text: string) {
     const packageId = extractPackageIdFromLink(text);
@@ -41,20 +44,23 @@ export function PackageIdField({ isLocked = false, onSubmitEditing }: PackageIdF
   }
 
   return (
-    <FormTextField
-      control={control}
-      name="packageId"
-      label={t('packageId.label')}
-      placeholder={t('packageId.placeholder')}
-      hint={isLocked ? t('packageId.locked') : t('packageId.hint')}
-      editable={!isLocked}
-      inputMode="url"
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      onChangeText={replaceLink}
-      onSubmitEditing={onSubmitEditing}
-    />
+    <>
+      <FormTextField
+        control={control}
+        name="packageId"
+        label={t('packageId.label')}
+        placeholder={t('packageId.placeholder')}
+        hint={isLocked ? t('packageId.locked') : t('packageId.hint')}
+        editable={!isLocked}
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={replaceLink}
+        onSubmitEditing={onSubmitEditing}
+      />
+      {typeof conflictingAppId === 'string' && <PackageClaimButton appId={conflictingAppId} />}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ReportMenu } from '@/features/safety';
 import { QueryView, StackScreen } from '@/shared/components';
 
 import { ReportDetails } from '../components/report-details';
@@ -19,6 +20,7 @@ export function ReportScreen() {
     <StackScreen
       title={t('detail.title')}
       subtitle={report?.app.name}
+      right={report && <ReportMenu report={report} />}
       onRefresh={() =>
         Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: ['messages'] })])
       }

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { disputeBugReportBodyNoteMax } from '@/shared/api/generated/limits/moderation';
-import { BottomSheet, Button, FormTextField, Notice, showSnackbar, Text } from '@/shared/components';
+import {
+  BottomSheet,
+  Button,
+  FormTextField,
+  Notice,
+  showSnackbar,
+  Text,
+} from '@/shared/components';
 import { createRequiredTextSchema } from '@/shared/forms';
 import { useProblemMessages } from '@/shared/i18n';
 

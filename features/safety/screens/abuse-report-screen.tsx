@@ -43,7 +43,7 @@ function AbuseReportForm({ subjectType, subjectId, category }: AbuseReportParams
   const { t } = useTranslation('safety');
   const showError = useShowError();
   const reportMutation = useReportAbuse();
-  const form = useForm({
+  const form = useForm<z.infer<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: { category, note: '' },
   });

@@ -101,7 +101,7 @@ func addMarkedReadinessContent(t *testing.T, asTester, asOwner apitest.AppTest) 
 	featurePath := "/test-plan/features/" + featureID
 	member.Put(t, appPath+featurePath, map[string]string{"title": residueMarker}).ExpectSuccess(t)
 	member.Put(t, appPath+"/releases/1", map[string]string{"notes": residueMarker}).ExpectSuccess(t)
-	member.Put(t, appPath+"/application/answers/audience", map[string]string{"text": residueMarker}).ExpectSuccess(t)
+	member.Put(t, appPath+"/application/answers/audience", map[string]string{"answer": residueMarker}).ExpectSuccess(t)
 	asTester.Owner.Put(t, apitest.GetAppPath(asTester.App.ID)+featurePath, map[string]string{"title": "Export"}).ExpectSuccess(t)
 	for _, test := range []apitest.AppTest{asTester, asOwner} {
 		test.Tester.Put(t, "/assignments/"+test.ID.String()+"/feature-ticks/"+featureID, map[string]string{"note": residueMarker}).ExpectSuccess(t)

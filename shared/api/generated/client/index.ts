@@ -6,6 +6,7 @@ export * from './handshakes';
 export * from './icons';
 export * from './invites';
 export * from './messages';
+export * from './moderation';
 export * from './notifications';
 export * from './overview';
 export * from './readiness';
