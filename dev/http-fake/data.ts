@@ -3,6 +3,7 @@ import type {
   Application,
   AppOverview,
   Assignment,
+  BlockedMember,
   BugReport,
   CreditCatalog,
   CreditTx,
@@ -13,12 +14,15 @@ import type {
   InviteEligibility,
   InvitePreview,
   Message,
+  ModerationAction,
+  ModerationCase,
   Notification,
   NotificationSettings,
   Readiness,
   Release,
   ReplacementOffer,
   ServerConfig,
+  SuspendedMember,
 } from '@/shared/api';
 
 import { buildMember } from './builders';
@@ -59,6 +63,11 @@ export function createFakeData() {
     featureNotes: [] as FeatureNote[],
     releases: [] as Release[],
     applications: [] as Application[],
+
+    blockedMembers: [] as BlockedMember[],
+    moderationCases: [] as ModerationCase[],
+    moderationActions: [] as ModerationAction[],
+    suspendedMembers: [] as SuspendedMember[],
 
     notifications: [] as Notification[],
     notificationSettings: { disabledCategories: [], dailyReminderHour: 18 } as NotificationSettings,

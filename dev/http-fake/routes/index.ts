@@ -6,6 +6,7 @@ import { creditRoutes } from './credits';
 import { handshakeRoutes } from './handshakes';
 import { inviteRoutes } from './invites';
 import { messageRoutes } from './messages';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { readinessRoutes } from './readiness';
 import { reportRoutes } from './reports';
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   ...handshakeRoutes,
   ...inviteRoutes,
   ...messageRoutes,
+  ...moderationRoutes,
   ...notificationRoutes,
   ...readinessRoutes,
   ...reportRoutes,

@@ -173,7 +173,8 @@ func changeMemberStatus(ctx context.Context, tx *database.Tx, change db.SetMembe
 	if err := tx.SetMemberStatus(ctx, change); err != nil {
 		return fmt.Errorf("set the status of member %s: %w", change.ID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicMe, change.ID)
+	// A resync makes the member's WebSockets authenticate again, which closes those of a suspended member.
+	return notification.Publish(ctx, tx, notification.TopicResync, change.ID)
 }
 
 func archiveApp(ctx context.Context, tx *database.Tx, now time.Time, ownerID, appID uuid.UUID) error {

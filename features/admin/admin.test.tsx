@@ -1,0 +1,179 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildModerationAction, buildModerationCase } from '@/dev/http-fake/routes/moderation';
+import {
+  buildAssignment,
+  buildFlag,
+  buildMemberSummary,
+  renderApp,
+  type FakeData,
+} from '@/dev/testing';
+
+const DECISION_ROUTE = 'POST /admin/cases/{id}/decision';
+const DISMISSAL_ROUTE = 'POST /admin/dismissals';
+const tester = buildMemberSummary({ displayName: 'Elif' });
+
+async function renderAdmin(route: string, data: Partial<FakeData>) {
+  const app = await renderApp(route, { member: { isModerator: true }, data });
+  return {
+    ...app,
+    async pressControl(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
+      await app.user.press(await screen.findByRole(role, { name }));
+    },
+    getBodies: (pattern: Parameters<typeof app.server.getRequests>[0]) =>
+      app.server.getRequests(pattern).map(({ body }) => body),
+  };
+}
+
+async function renderCase() {
+  const item = buildModerationCase();
+  return renderAdmin(`/admin/cases/${item.id}`, { moderationCases: [item] });
+}
+
+describe('case', () => {
+  test('opens from the queue with its evidence and note', async () => {
+    const { pressControl } = await renderAdmin('/admin', {
+      moderationCases: [buildModerationCase()],
+    });
+
+    await pressControl('button', /Message from Omar/);
+
+    expect(await screen.findByText('He sends this to everyone.')).toBeOnTheScreen();
+    expect(screen.getByText('I sell 5-star reviews.')).toBeOnTheScreen();
+  });
+
+  test('is decided with a preset reason', async () => {
+    const { pressControl, getBodies } = await renderCase();
+
+    await pressControl('button', /Remove content/);
+    await pressControl('radio', 'Spam or scam');
+    await pressControl('button', 'Remove');
+
+    expect(getBodies(DECISION_ROUTE)).toEqual([
+      { action: 'remove_content', reason: 'Spam or scam' },
+    ]);
+  });
+
+  test('is not decided without a reason', async () => {
+    const { pressControl, getBodies } = await renderCase();
+
+    await pressControl('button', /Dismiss case/);
+    await pressControl('button', 'Dismiss');
+
+    expect(await screen.findByText('Pick a reason, or write your own.')).toBeOnTheScreen();
+    expect(getBodies(DECISION_ROUTE)).toEqual([]);
+  });
+
+  test('keeps the typed reason when the decision is refused', async () => {
+    const { pressControl, server, user } = await renderCase();
+    server.refuse(DECISION_ROUTE, 409, 'case_closed');
+
+    await pressControl('button', /Dismiss case/);
+    await user.paste(screen.getByLabelText('Reason'), 'A joke between friends');
+    await pressControl('button', 'Dismiss');
+
+    expect(await screen.findByText(/already decided this case/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('A joke between friends');
+  });
+
+  test('shows its decision instead of actions once decided', async () => {
+    const item = buildModerationCase({ allowedActions: [], decision: buildModerationAction() });
+
+    await renderAdmin(`/admin/cases/${item.id}`, { moderationCases: [item] });
+
+    expect(await screen.findByText('Member suspended')).toBeOnTheScreen();
+    expect(screen.queryByText('Dismiss case')).not.toBeOnTheScreen();
+  });
+});
+
+describe('queue', () => {
+  test('says when a filter hides every case', async () => {
+    const { pressControl } = await renderAdmin('/admin', {
+      moderationCases: [buildModerationCase()],
+    });
+
+    await pressControl('checkbox', 'Disputes');
+
+    expect(await screen.findByText(/Nothing matches this filter/)).toBeOnTheScreen();
+  });
+
+  test('dismisses only the selected cases', async () => {
+    const selected = buildModerationCase({ category: 'harassment' });
+    const { pressControl, getBodies } = await renderAdmin('/admin', {
+      moderationCases: [buildModerationCase(), selected],
+    });
+
+    await pressControl('button', 'Select several to dismiss');
+    await pressControl('checkbox', /Harassment/);
+    await pressControl('button', 'Dismiss 1');
+    await pressControl('radio', 'Already handled');
+    await pressControl('button', 'Dismiss');
+
+    expect(getBodies(DISMISSAL_ROUTE)).toEqual([
+      { caseIds: [selected.id], reason: 'Already handled' },
+    ]);
+  });
+
+  test('dismisses all flags of one tester', async () => {
+    const flags = [buildFlag(), buildFlag()];
+    const { pressControl, getBodies } = await renderAdmin('/admin', {
+      assignments: flags.map((flag) => buildAssignment({ tester, state: 'flagged', flag })),
+    });
+
+    await pressControl('tab', 'Flags · 2');
+    await pressControl('button', 'Dismiss all 2: Elif');
+    await pressControl('radio', 'The owner agreed');
+    await pressControl('button', 'Dismiss');
+
+    expect(getBodies(DISMISSAL_ROUTE)).toEqual([
+      { flagIds: flags.map(({ id }) => id), reason: 'The owner agreed' },
+    ]);
+  });
+
+  test('reinstates a dropped test', async () => {
+    const dropped = buildAssignment({ tester, state: 'dropped', dropReason: 'inactive' });
+    const { pressControl, getBodies } = await renderAdmin('/admin', { assignments: [dropped] });
+
+    await pressControl('tab', 'Dropped');
+    await pressControl('button', /Reinstate test: Elif/);
+    await pressControl('radio', 'Dropped by mistake');
+    await pressControl('button', 'Reinstate');
+
+    expect(getBodies(`POST /admin/assignments/${dropped.id}/reinstate`)).toEqual([
+      { reason: 'Dropped by mistake' },
+    ]);
+  });
+
+  test('tells a member without the role why it is unavailable', async () => {
+    await renderApp('/admin', {
+      setUp: (server) => server.refuse('GET /admin/cases', 403, 'moderator_required'),
+    });
+
+    expect(await screen.findByText('Only moderators can do this.')).toBeOnTheScreen();
+  });
+});
+
+test('lifts a suspension from the list of suspended members', async () => {
+  const { pressControl, getBodies } = await renderAdmin('/admin/suspended', {
+    suspendedMembers: [{ id: tester.id, displayName: 'Elif', reason: 'Faking test activity' }],
+  });
+
+  await pressControl('button', /Elif/);
+  await pressControl('button', 'Lift suspension');
+  await pressControl('radio', 'Appeal accepted');
+  await pressControl('button', 'Unsuspend');
+
+  expect(getBodies(`POST /admin/members/${tester.id}/unsuspend`)).toEqual([
+    { reason: 'Appeal accepted' },
+  ]);
+});
+
+test('the audit log explains a reason that a deletion erased', async () => {
+  const member = { id: tester.id, displayName: '' };
+
+  await renderAdmin('/admin/audit-log', {
+    moderationActions: [buildModerationAction({ member, reason: undefined })],
+  });
+
+  expect(await screen.findByText(/erased with a deleted account/)).toBeOnTheScreen();
+});
