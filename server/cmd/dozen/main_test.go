@@ -22,20 +22,7 @@ import (
 // buildEnvironment returns a complete configuration. No test here sends email.
 func buildEnvironment(t *testing.T) []string {
 	t.Helper()
-	return []string{
-		"DATABASE_URL=" + databasetest.NewURL(t),
-		"HTTP_ADDRESS=127.0.0.1:0",
-		"METRICS_ADDRESS=127.0.0.1:0",
-		"LOG_LEVEL=debug",
-		"IMAGE_DIRECTORY=" + t.TempDir(),
-		"PUBLIC_URL=" + apitest.Settings.PublicURL,
-		"TOKEN_SECRET=" + apitest.Settings.TokenSecret,
-		"HASH_SECRET=" + apitest.Settings.HashSecret,
-		"TESTER_GROUP_ADDRESS=" + apitest.Settings.GroupAddress,
-		"SUPPORT_EMAIL=" + apitest.Settings.SupportEmail,
-		"SMTP_HOST=mail.invalid",
-		"SMTP_FROM=codes@dozen.example",
-	}
+	return apitest.BuildEnvironment(t, databasetest.NewURL(t))
 }
 
 func startServer(t *testing.T) *apitest.Entry {

@@ -72,10 +72,11 @@ func New(dependencies Dependencies) (*Application, error) {
 		Hub:          notification.NewHub(pool),
 	}
 	workerServices := worker.Services{
-		Account:  services.Account,
-		Exchange: services.Exchange,
-		Credit:   services.Credit,
-		Images:   dependencies.ImageStore,
+		Account:      services.Account,
+		Exchange:     services.Exchange,
+		Credit:       services.Credit,
+		Notification: services.Notification,
+		Images:       dependencies.ImageStore,
 	}
 
 	metrics := prometheus.NewRegistry()

@@ -4,6 +4,7 @@ package worker
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -20,6 +21,7 @@ import (
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/imagestore"
 	"dozen/server/internal/jobargs"
+	"dozen/server/internal/notification"
 )
 
 const (
@@ -29,10 +31,11 @@ const (
 
 // Services are the application services that the workers call.
 type Services struct {
-	Account  *account.Service
-	Exchange *exchange.Service
-	Credit   *credit.Service
-	Images   imagestore.Store
+	Account      *account.Service
+	Exchange     *exchange.Service
+	Credit       *credit.Service
+	Notification *notification.Service
+	Images       imagestore.Store
 }
 
 // Options configure the client.
@@ -48,7 +51,11 @@ func NewClient(pool *pgxpool.Pool, services Services, options Options) (*river.C
 	workers := river.NewWorkers()
 	river.AddWorker(workers, &deadlineWorker{exchange: services.Exchange})
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[cleanupArgs]) error {
-		return services.Account.DeleteExpiredRows(ctx)
+		return errors.Join(
+			services.Account.DeleteExpiredRows(ctx),
+			services.Exchange.DeleteExpiredRows(ctx),
+			services.Notification.DeleteExpiredRows(ctx),
+		)
 	}))
 	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, job *river.Job[jobargs.DeleteImages]) error {
 		return imagestore.DeleteAll(ctx, services.Images, job.Args.Keys)
