@@ -124,6 +124,15 @@ test('copies the group address', async () => {
   expect(form.phone.getState().clipboardText).toBe(form.server.data.config.groupAddress);
 });
 
+test('warns at the group step that a track uses email lists or groups', async () => {
+  const form = await renderForm();
+  await form.completeBasics();
+
+  await form.pressButton('Next');
+
+  expect(await screen.findByText(/email lists or groups, not both/)).toBeOnTheScreen();
+});
+
 test('returns to the previous step on Android’s back button', async () => {
   const form = await renderForm();
   await form.completeBasics();
