@@ -113,6 +113,7 @@ export function buildOwnApp(overrides?: Partial<App>): App {
     settings: {
       round: 1,
       optInUrl: getOptInUrl(packageId),
+      boostCost: 10,
       isPackageIdLocked: false,
       completedSetupSteps: [],
       requirements: { countries: [] },

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import {
   getProblem,
@@ -8,6 +8,7 @@ import {
   verifyEmailCode,
   type MemberUpdate,
 } from '@/shared/api';
+import { appKeys } from '@/shared/queries';
 import { useSetMe, useSignIn } from '@/shared/runtime';
 import type { GoogleSignIn } from '@/shared/services';
 
@@ -55,5 +56,13 @@ export function useGoogleSignIn() {
 /** Changes profile fields and stores the response as the result of `useMe`. */
 export function useUpdateMe() {
   const setMe = useSetMe();
-  return useMutation({ mutationFn: (update: MemberUpdate) => updateMe(update), onSuccess: setMe });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (update: MemberUpdate) => updateMe(update),
+    onSuccess(member) {
+      setMe(member);
+      // An app carries its owner's name, and whether the member's country and phone can test it.
+      void queryClient.invalidateQueries({ queryKey: appKeys.all });
+    },
+  });
 }

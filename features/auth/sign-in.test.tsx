@@ -96,6 +96,16 @@ describe('the code step', () => {
     expect(server.getRequests('POST /auth/email/verify')).toEqual([]);
   });
 
+  it('counts the time without timers, as in the background, toward the cooldown', async () => {
+    await submitEmail('sam@example.com');
+    await screen.findByText('Send a new code in 30 s');
+
+    jest.setSystemTime(Date.now() + 60_000);
+    await advanceTime(1_000);
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  });
+
   it('sends a new code once the cooldown has passed', async () => {
     const { server, user } = await submitEmail('sam@example.com');
     await screen.findByText('Send a new code in 30 s');

@@ -236,6 +236,22 @@ describe('testers', () => {
     expect(await screen.findByText(/Missed two days\. Dropped in 21 h/)).toBeOnTheScreen();
   });
 
+  test('lists a flagged tester first, also from the last page', async () => {
+    const app = buildOwnApp();
+    const activeTesters = Array.from({ length: 100 }, () =>
+      buildAssignment({ app, tester: buildMemberSummary() }),
+    );
+    const tester = buildMemberSummary({ displayName: 'Idris' });
+    const flagged = buildAssignment({ app, tester, state: 'flagged', flag: buildFlag() });
+
+    await renderApp(`/my-apps/${app.id}/testers`, {
+      data: { assignments: [...activeTesters, flagged] },
+    });
+
+    const [firstName] = await screen.findAllByText(/^(Idris|Priya Nair)$/);
+    expect(firstName).toHaveTextContent('Idris');
+  });
+
   test('lists past testers with the reason for their drop', async () => {
     const dropped = buildAssignment({
       tester: buildMemberSummary(),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp, type TestOptions } from '@/dev/testing';
+import { advanceTime, buildOwnApp, renderApp, type TestOptions } from '@/dev/testing';
 import { themes } from '@/shared/theme';
 
 async function openProfile(options?: TestOptions) {
@@ -164,4 +164,19 @@ describe('editing the profile', () => {
 
     expect(getPathname()).toBe('/profile');
   });
+});
+
+it('shows a saved name on the own app in Discovery', async () => {
+  const ownApp = buildOwnApp();
+  const { user } = await renderApp('/', { data: { apps: [ownApp] } });
+  await screen.findByText(/^Sam Rivera · Rank/);
+  await user.press(screen.getByRole('tab', { name: 'Profile' }));
+  await user.press(await screen.findByRole('button', { name: 'Edit profile' }));
+  await user.paste(await screen.findByLabelText('Display name'), 'Sam Stone');
+  ownApp.owner.displayName = 'Sam Stone';
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(await screen.findByRole('tab', { name: 'Discovery' }));
+
+  expect(await screen.findByText(/^Sam Stone · Rank/)).toBeOnTheScreen();
 });

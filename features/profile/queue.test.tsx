@@ -132,3 +132,34 @@ it('warns about unsent items before signing out', async () => {
 
   expect(screen.getByText(/1 item has not been sent yet/)).toBeOnTheScreen();
 });
+
+describe('an unsent installed check', () => {
+  async function openWithUnsentCheck(route: string) {
+    const app = await openApp(route);
+    await app.setOffline(true);
+    await app.returnToForeground();
+    await advanceTime(0);
+    expect(app.getRuntime().queue.store.getState().items).toMatchObject([{ kind: 'installCheck' }]);
+    return app;
+  }
+
+  it('causes no warning before signing out', async () => {
+    const { pressButton } = await openWithUnsentCheck('/profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/Your tests go on while you are signed out/)).toBeOnTheScreen();
+  });
+
+  it('is not counted in Profile', async () => {
+    await openWithUnsentCheck('/profile');
+
+    expect(screen.queryByText('Unsent items')).toBeNull();
+  });
+
+  it('is not listed on the queue screen', async () => {
+    await openWithUnsentCheck('/queue');
+
+    expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  });
+});

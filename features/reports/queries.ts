@@ -14,6 +14,7 @@ import {
   type ListAppBugReportsParams,
   type ListOwnBugReportsParams,
 } from '@/shared/api';
+import { listOwnBugReportsQueryLimitMax } from '@/shared/api/generated/limits/reports';
 
 const REPORT_LISTS_KEY = ['reports', 'list'];
 const getReportKey = (id: string) => ['reports', 'detail', id];
@@ -32,6 +33,11 @@ export function useOwnReports(filter: Omit<ListOwnBugReportsParams, 'cursor'>) {
     queryKey: [...REPORT_LISTS_KEY, 'own', filter],
     fetchPage: (cursor) => listOwnBugReports({ ...filter, cursor }),
   });
+}
+
+/** The member's reports that are marked as fixed, on all apps. */
+export function useFixedReports() {
+  return useOwnReports({ status: 'fixed', limit: listOwnBugReportsQueryLimitMax });
 }
 
 /** Starts from a cached list, so that a listed report opens at once and offline. */

@@ -28,7 +28,7 @@ export function buildTestingRows(items: TodayItem[], endedAssignments: Assignmen
     .filter(({ id }) => !openIds.has(id))
     .map((assignment): TestingRow => ({ id: assignment.id, type: 'past', assignment }));
 
-  if (pastRows.length === 0) return buildOpenRows(items);
+  if (pastRows.length === 0) return items.length === 0 ? [] : buildOpenRows(items);
   return [...buildOpenRows(items), { id: 'pastHeading', type: 'pastHeading' }, ...pastRows];
 }
 

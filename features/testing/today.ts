@@ -1,5 +1,5 @@
 import type { Assignment, SessionReport } from '@/shared/api';
-import type { QueueItem } from '@/shared/offline-queue';
+import { listQueuedSessions, type QueueItem } from '@/shared/offline-queue';
 
 /** In the order of the Testing list. */
 const TODAY_STATUSES = ['flagged', 'due', 'setup', 'paused', 'done', 'ended'] as const;
@@ -32,10 +32,9 @@ function isSessionOfToday({ openedAt, timeZone }: SessionReport, now: Date): boo
 
 function findQueuedSession(assignment: Assignment, queueItems: QueueItem[], now: Date) {
   const flaggedAt = new Date(assignment.flag?.createdAt ?? 0);
-  return queueItems
-    .flatMap((item) => (item.kind === 'session' && !item.refusal ? [item.body] : []))
-    .filter((session) => session.assignmentId === assignment.id && session.installed)
-    .find((session) => isSessionOfToday(session, now) && new Date(session.openedAt) >= flaggedAt);
+  return listQueuedSessions(queueItems, assignment.id).find(
+    (session) => isSessionOfToday(session, now) && new Date(session.openedAt) >= flaggedAt,
+  );
 }
 
 function getStatus(assignment: Assignment, isOpenedToday: boolean): TodayStatus {

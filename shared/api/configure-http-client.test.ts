@@ -1,6 +1,7 @@
 import { setAppState, startTestRuntime } from '@/dev/testing';
 
 import { getConfig, getMe, getProblem, isUnreachableError, listApps } from '.';
+import { httpClient } from './http-client';
 
 test('sends the token as a Bearer header', async () => {
   const { server } = await startTestRuntime();
@@ -41,6 +42,19 @@ test('marks only requests from the background with X-Background', async () => {
 
 test('takes the clock offset from X-Server-Time', async () => {
   const { runtime } = await startTestRuntime({ phone: { clockOffsetMs: 3_600_000 } });
+
+  await getMe();
+
+  expect(runtime.serverClock.now()).toEqual(new Date());
+});
+
+test('ignores the X-Server-Time of a response that is read an hour late', async () => {
+  const { runtime, server } = await startTestRuntime();
+  httpClient.defaults.adapter = async (config) => {
+    const response = await server.httpAdapter(config);
+    jest.setSystemTime(Date.now() + 3_600_000);
+    return response;
+  };
 
   await getMe();
 

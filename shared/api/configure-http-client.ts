@@ -1,7 +1,7 @@
 import { HttpStatusCode, isAxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 import { AppState } from 'react-native';
 
-import { httpClient } from './http-client';
+import { httpClient, REQUEST_TIMEOUT_MS } from './http-client';
 import { isSuspendedError, isUnreachableError } from './problem';
 
 interface HttpClientOptions {
@@ -31,7 +31,14 @@ export function configureHttpClient(options: HttpClientOptions): void {
     return token && formatAuthorization(token);
   }
 
+  /** Keyed by a request's configuration, which its response refers to. */
+  const startTimesMs = new WeakMap<object, number>();
+
   function readServerTime(response: AxiosResponse) {
+    // After a long upload, or a response that waited while Android had frozen the app, the header
+    // is outdated and would set the clock back.
+    const durationMs = Date.now() - (startTimesMs.get(response.config) ?? 0);
+    if (durationMs > REQUEST_TIMEOUT_MS) return;
     const serverTime = new Date(response.headers['x-server-time']);
     if (!Number.isNaN(serverTime.getTime())) options.onServerTime(serverTime);
   }
@@ -48,6 +55,7 @@ export function configureHttpClient(options: HttpClientOptions): void {
     // The offline queue sets its own header, which names the member that owns the item.
     request.headers.Authorization ??= getAuthorization();
     if (AppState.currentState === 'background') request.headers['X-Background'] = 'true';
+    startTimesMs.set(request, Date.now());
     return request;
   });
 

@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** For queued uploads: an axios timeout covers the whole upload, and nobody waits on these. */
 export const UPLOAD_TIMEOUT_MS = 120_000;

@@ -61,3 +61,12 @@ export function findListedItem<Item extends { id: string }>(
     .flatMap((page) => page.items)
     .find((item) => item.id === id);
 }
+
+/** Follows the cursors of a list that the rules keep short. */
+export async function fetchAllItems<Item>(
+  fetchPage: PagedQueryOptions<Item>['fetchPage'],
+  cursor?: string,
+): Promise<Item[]> {
+  const { items, nextCursor } = await fetchPage(cursor);
+  return nextCursor ? [...items, ...(await fetchAllItems(fetchPage, nextCursor))] : items;
+}

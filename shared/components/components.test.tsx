@@ -208,3 +208,9 @@ describe('PagedList', () => {
     expect(screen.getByText('We couldn’t load more.')).toBeOnTheScreen();
   });
 });
+
+test('a field error is a live region on Android, so that TalkBack announces it', async () => {
+  await renderComponent(<TextField label="Name" value="" error="Enter a name." />);
+
+  expect(screen.getByText('Enter a name.')).toHaveProp('accessibilityLiveRegion', 'polite');
+});

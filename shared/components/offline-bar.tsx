@@ -16,8 +16,7 @@ export function OfflineBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  // A pending installed check is not something that the member did, so it is not counted.
-  const items = useQueueItems().filter((item) => item.kind !== 'installCheck' || item.refusal);
+  const items = useQueueItems();
   const refusedCount = items.filter((item) => item.refusal).length;
   const pendingCount = items.length - refusedCount;
 

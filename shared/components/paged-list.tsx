@@ -85,7 +85,9 @@ export function PagedList<Item extends { id: string }>({
       // Anchoring would keep a row that moves to the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      keyboardDismissMode="on-drag"
+      // Growing centres the empty and error states, as on a screen without a list.
+      contentContainerStyle={{ ...contentStyle, flexGrow: query.items.length === 0 ? 1 : 0 }}
     />
   );
 }

@@ -22,10 +22,18 @@ const HEADER_MAX_FONT_SCALE = 1.3;
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: 1 | 2;
 }
 
 /** The shell of a tab: its title, the credit balance and the inbox, above a body clear of the tab bar. */
-export function TabScreen({ title, subtitle, body, onRefresh, children }: TabScreenProps) {
+export function TabScreen({
+  title,
+  subtitle,
+  subtitleLineCount = 2,
+  body,
+  onRefresh,
+  children,
+}: TabScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +57,7 @@ export function TabScreen({ title, subtitle, body, onRefresh, children }: TabScr
             <Text
               variant="caption"
               color="textSecondary"
-              numberOfLines={2}
+              numberOfLines={subtitleLineCount}
               maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             >
               {subtitle}

@@ -18,6 +18,7 @@ export function Text({
   weight,
   align,
   emphasis,
+  'aria-live': liveRegion,
   style,
   children,
   ...nativeProps
@@ -26,6 +27,8 @@ export function Text({
   return (
     <NativeText
       {...nativeProps}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         styles.text,
         typography[variant],

@@ -7,7 +7,7 @@ import type { FileStorage } from '@/shared/services';
 
 import { QUEUE_ITEM_VERSION, type QueueEntry, type QueueItem } from './queue-item';
 import { compareItems, deleteItem, deleteItemRecord, readItems, writeItem } from './queue-storage';
-import { getRefusal, OUTDATED_TOPICS, sendItem } from './send-item';
+import { getRefusal, listOutdatedTopics, sendItem } from './send-item';
 
 interface QueueOwner {
   memberId: string;
@@ -92,7 +92,7 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
     }
 
     // Sent items stay visible until the refetch ends, so that no screen shows the old state between.
-    const topics = new Set(sentItems.flatMap((item) => OUTDATED_TOPICS[item.kind]));
+    const topics = new Set(sentItems.flatMap(listOutdatedTopics));
     await Promise.all(
       [...topics].map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })),
     );

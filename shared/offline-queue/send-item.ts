@@ -14,18 +14,23 @@ import type { FileStorage, LocalImage } from '@/shared/services';
 
 import type { BugReportFields, QueueItem, Refusal } from './queue-item';
 
-/** The query key prefixes whose data a sent item changes. */
-export const OUTDATED_TOPICS: Record<QueueItem['kind'], LiveTopic[]> = {
-  session: ['assignments', 'me', 'credits', 'apps'],
-  installCheck: ['assignments'],
-  bugReport: ['reports', 'assignments', 'me'],
-};
-
 const RETRIABLE_CLIENT_STATUSES: number[] = [
   HttpStatusCode.Unauthorized,
   HttpStatusCode.RequestTimeout,
   HttpStatusCode.TooManyRequests,
 ];
+
+/** The query key prefixes whose data `item` changes once it is sent. */
+export function listOutdatedTopics(item: QueueItem): LiveTopic[] {
+  switch (item.kind) {
+    case 'session':
+      return ['assignments', 'me', 'credits', 'apps'];
+    case 'installCheck':
+      return item.body.results.every(({ installed }) => installed) ? [] : ['assignments'];
+    case 'bugReport':
+      return ['reports', 'assignments', 'me'];
+  }
+}
 
 async function uploadBugReport(
   fields: BugReportFields,

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getApp, listOwnApps, type App, type AppOverview, type AppStatus } from '@/shared/api';
+import { fetchAllItems, getApp, listOwnApps, type App, type AppStatus } from '@/shared/api';
 
 export const appKeys = {
   all: ['apps'] as const,
@@ -13,14 +13,12 @@ export function isLiveApp({ status }: { status: AppStatus }): boolean {
   return status === 'recruiting' || status === 'testing';
 }
 
-async function fetchOwnApps(cursor?: string): Promise<AppOverview[]> {
-  const { items, nextCursor } = await listOwnApps({ cursor });
-  return nextCursor ? [...items, ...(await fetchOwnApps(nextCursor))] : items;
-}
-
 /** All of the member's apps that are not archived, newest first. */
 export function useOwnApps() {
-  return useQuery({ queryKey: appKeys.own, queryFn: () => fetchOwnApps() });
+  return useQuery({
+    queryKey: appKeys.own,
+    queryFn: () => fetchAllItems((cursor) => listOwnApps({ cursor })),
+  });
 }
 
 export function useApp(appId: string) {

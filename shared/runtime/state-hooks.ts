@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { OfflineQueue, QueueItem } from '@/shared/offline-queue';
+import { isVisibleItem, type OfflineQueue, type QueueItem } from '@/shared/offline-queue';
 
 import { useRuntime } from './runtime-provider';
 import type { ServerClock } from './server-clock';
@@ -20,9 +21,12 @@ export function useOfflineQueue(): OfflineQueue {
   return useRuntime().queue;
 }
 
-/** The member's unsent and refused items, oldest first. A refused one has a `refusal`. */
+/** The unsent items that the member sees, oldest first. A refused one has a `refusal`. */
 export function useQueueItems(): QueueItem[] {
-  return useStore(useOfflineQueue().store, (state) => state.items);
+  return useStore(
+    useOfflineQueue().store,
+    useShallow((state) => state.items.filter(isVisibleItem)),
+  );
 }
 
 export function useServerClock(): ServerClock {

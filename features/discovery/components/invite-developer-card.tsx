@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, IconTile, Row, Column, SectionHeader } from '@/shared/components';
+import { Button, SectionCard } from '@/shared/components';
 
 import { useInviteDeveloper } from '../hooks/use-invite-developer';
 
@@ -11,17 +11,12 @@ export function InviteDeveloperCard() {
   const { t } = useTranslation('discovery');
   const inviteDeveloper = useInviteDeveloper();
   return (
-    <Card>
-      <Row align="flex-start">
-        <IconTile icon={UserPlus} />
-        <Column fill>
-          <SectionHeader
-            title={t('inviteDeveloper.title')}
-            description={t('inviteDeveloper.message')}
-          />
-        </Column>
-      </Row>
+    <SectionCard
+      icon={UserPlus}
+      title={t('inviteDeveloper.title')}
+      description={t('inviteDeveloper.message')}
+    >
       <Button icon={Share2} label={t('inviteDeveloper.action')} onPress={inviteDeveloper} />
-    </Card>
+    </SectionCard>
   );
 }

@@ -23,7 +23,8 @@ function CommitmentSheet({ app, request, onAccept, onClose }: CommitmentSheetPro
     <BottomSheet
       visible
       title={t('commitment.title')}
-      onClose={onClose}
+      // Closing unmounts the mutation, and the member would never see its outcome.
+      onClose={() => !request.isPending && onClose()}
       footer={
         <>
           {request.error ? <Notice tone="error" message={getErrorMessage(request.error)} /> : null}

@@ -52,6 +52,19 @@ test('shows the commitment and the price before it accepts', async () => {
   expect(server.getRequests('POST /handshakes/{id}/accept')).toEqual([]);
 });
 
+test('keeps the commitment open until the acceptance is answered', async () => {
+  const { user, server } = await renderApp('/handshakes', {
+    data: { handshakes: [buildHandshake()] },
+  });
+  server.override('POST /handshakes/{id}/accept', () => new Promise(() => {}));
+  await user.press(await findButton('Accept'));
+  await user.press(await findButton('Accept and commit'));
+
+  await user.press(await findButton('Close'));
+
+  expect(screen.getByRole('button', { name: 'Accept and commit' })).toBeBusy();
+});
+
 test('confirms an acceptance with a haptic and the handshake’s screen', async () => {
   const haptics = { play: jest.fn() };
   const { user } = await renderApp('/handshakes', {

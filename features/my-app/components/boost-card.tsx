@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
-import { useCreditCatalog } from '@/features/credits';
 import { getProblem, type App } from '@/shared/api';
 import { Button, confirm, SectionCard, showSnackbar, useShowError } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
@@ -14,7 +13,7 @@ export function BoostCard({ app }: { app: App }) {
   const { t } = useTranslation('my-app');
   const { formatTimeLeft } = useFormatters();
   const showError = useShowError();
-  const cost = useCreditCatalog().data?.boostCost;
+  const cost = app.settings?.boostCost;
   const boost = useBoostApp(app.id);
   if (!isLiveApp(app) || cost === undefined) return null;
 

@@ -77,6 +77,7 @@ export function MyAppScreen() {
           ? t('appSubtitle', { name: overview.app.name, packageId: overview.app.packageId })
           : t('subtitle')
       }
+      subtitleLineCount={1}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: appKeys.all })}
     >
       <QueryView query={query}>

@@ -1,7 +1,7 @@
 import type { Assignment, NotificationSettings, SessionReport } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { createFormatters } from '@/shared/i18n/formatters';
-import type { QueueItem } from '@/shared/offline-queue';
+import { listQueuedSessions, type QueueItem } from '@/shared/offline-queue';
 import type { NoticePayload } from '@/shared/services';
 
 import { buildHref } from '../destinations';
@@ -40,13 +40,6 @@ interface Occasion {
 
 export function isReminderId(id: string): boolean {
   return id.startsWith(REMINDER_ID_PREFIX);
-}
-
-/** The assignment's unsent Sessions that will count once they reach the server. */
-function listQueuedSessions(queueItems: QueueItem[], assignmentId: string): SessionReport[] {
-  return queueItems
-    .flatMap((item) => (item.kind === 'session' && !item.refusal ? [item.body] : []))
-    .filter((session) => session.installed && session.assignmentId === assignmentId);
 }
 
 /** The next deadline, unless one of the queued `sessions` meets it. */

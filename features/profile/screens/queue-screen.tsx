@@ -11,6 +11,7 @@ import {
   showSnackbar,
   StackScreen,
 } from '@/shared/components';
+import { isVisibleItem } from '@/shared/offline-queue';
 import { useOfflineQueue, useQueueItems } from '@/shared/runtime';
 
 import { QueueItemCard } from '../components/queue-item-card';
@@ -24,7 +25,9 @@ export function QueueScreen() {
   const flush = useMutation({
     mutationFn: queue.flush,
     onSuccess() {
-      const isStillPending = queue.store.getState().items.some((item) => !item.refusal);
+      const isStillPending = queue.store
+        .getState()
+        .items.some((item) => isVisibleItem(item) && !item.refusal);
       if (isStillPending) showSnackbar(t('queue.stillPending'));
     },
   });

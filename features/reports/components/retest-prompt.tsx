@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
-import { listOwnBugReportsQueryLimitMax } from '@/shared/api/generated/limits/reports';
 import { Notice } from '@/shared/components';
 
-import { useOwnReports } from '../queries';
+import { useFixedReports } from '../queries';
 
 /**
  * Asks the member to check a fix of one of their reports on an app, or renders nothing.
@@ -13,10 +12,9 @@ import { useOwnReports } from '../queries';
  */
 export function RetestPrompt({ appId }: { appId: string }) {
   const { t } = useTranslation('reports');
-  const fixedReports = useOwnReports({
-    status: 'fixed',
-    limit: listOwnBugReportsQueryLimitMax,
-  }).items.filter((report) => report.appId === appId && report.allowedStatuses.length > 0);
+  const fixedReports = useFixedReports().items.filter(
+    (report) => report.appId === appId && report.allowedStatuses.length > 0,
+  );
   const report = fixedReports.find(({ fix }) => fix?.isInstalledByReporter) ?? fixedReports[0];
   if (!report?.fix) return null;
 

@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFixedReports } from '@/features/reports';
 import {
   ListGroup,
   ListRow,
@@ -43,6 +44,8 @@ export function TestingScreen() {
   const endedQuery = useEndedAssignments();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   useFocusInstallChecks();
+  // The cards' retest prompts would otherwise request these only after the list has loaded.
+  useFixedReports();
 
   const rows = query.data ? buildTestingRows(items, endedQuery.items) : [];
   const listRef = useScrollToNextDue(rows);

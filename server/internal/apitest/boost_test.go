@@ -117,3 +117,12 @@ func TestArchivedAppCannotBeBoosted(t *testing.T) {
 
 	sendBoost(t, mara, uuid.New()).ExpectProblem(t, http.StatusConflict, "app_not_live")
 }
+
+func TestOwnAppStatesTheBoostCost(t *testing.T) {
+	t.Parallel()
+	_, mara := newServerWithCredits(t, 12)
+
+	app := mara.GetApp(t, mara.App.ID)
+
+	apitest.ExpectEqual(t, "boostCost", 10, app.Settings.BoostCost)
+}

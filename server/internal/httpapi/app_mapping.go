@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"dozen/server/internal/credit"
 	"dozen/server/internal/database"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
@@ -54,6 +55,7 @@ func newAppSettings(listing exchange.AppListing, isPackageIDLocked bool) *contra
 	settings := &contract.AppSettings{
 		Round:             int(app.Round),
 		OptInURL:          exchange.GetOptInURL(app.PackageID),
+		BoostCost:         credit.BoostCost,
 		IsPackageIDLocked: isPackageIDLocked,
 		CompletedSetupSteps: pagination.MapItems(app.CompletedSetupSteps, func(step string) contract.SetupStep {
 			return contract.SetupStep(step)
