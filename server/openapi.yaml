@@ -2178,12 +2178,14 @@ components:
     AppSettings:
       description: Present for the owner, except in Discovery.
       type: object
-      required: [round, optInUrl, isPackageIdLocked, completedSetupSteps, requirements]
+      required: [round, optInUrl, boostCost, isPackageIdLocked, completedSetupSteps, requirements]
       properties:
         round:
           type: integer
         optInUrl:
           type: string
+        boostCost:
+          type: integer
         boostedUntil:
           type: string
           format: date-time

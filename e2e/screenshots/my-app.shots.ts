@@ -1,8 +1,20 @@
-import { captureScreen, completeHandshake, logSession, signUpOwner, test } from '../support';
+import { randomUUID } from 'node:crypto';
+
+import {
+  captureScreen,
+  completeHandshake,
+  logSession,
+  signUpOwner,
+  startTesting,
+  test,
+} from '../support';
+import { captureLoadFailure } from '../support/capture-load-failure';
+import { LONGEST_APP_NAME } from '../support/long-names';
 import { addActiveTesters, reportMissingApp } from '../support/testing-scenarios';
 
-const LONG_APP_NAME = 'Neighbourhood Tool Library and Repair Cafe Planner';
 const DAY_COUNT = 5;
+const COMPLETED_DAY_COUNT = 14;
+const BOOST_COST = 10;
 
 test('a first and a second app', async ({ server, openApp }) => {
   const member = await server.signUp('Sam Rivera');
@@ -14,7 +26,7 @@ test('a first and a second app', async ({ server, openApp }) => {
   await member.api.createApp(registration);
   const app = await member.api.createApp({
     ...registration,
-    name: LONG_APP_NAME,
+    name: LONGEST_APP_NAME,
     packageId: 'org.example.neighbourhood.tool_library',
   });
   await completeHandshake(await signUpOwner(server, 'Mara', 'Trail Log'), { ...member, app });
@@ -64,4 +76,47 @@ test('a test from its first day to a dropout', async ({ server, openApp }) => {
 
   await page.getByText('Find partners').scrollIntoViewIfNeeded();
   await captureScreen(page, 'my-app-replacements');
+});
+
+test('a completed app', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const testers = await addActiveTesters(server, owner, 12);
+  for (let day = 1; day < COMPLETED_DAY_COUNT; day++) {
+    await server.advanceClock({ days: 1 });
+    await Promise.all(testers.map((tester) => logSession(server, tester, tester.assignmentId)));
+  }
+  await server.advanceClock({ days: 1, hours: 1 });
+
+  const { page } = await openApp(owner, { route: '/my-app' });
+  await page.getByText('Day 14 of 14').waitFor();
+  await captureScreen(page, 'my-app-completed');
+
+  await page.getByText('Register another app').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-app-completed-end');
+
+  await page.getByRole('button', { name: 'See all' }).click();
+  await page.getByRole('tab', { name: 'Current' }).waitFor();
+  await captureScreen(page, 'my-app-completed-testers');
+});
+
+test('a boosted app', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const { id } = await startTesting(server, owner, await signUpOwner(server, 'Mara', 'Trail Log'));
+  for (let credits = 1; credits < BOOST_COST; credits++) {
+    await server.advanceClock({ days: 1 });
+    await logSession(server, owner, id);
+  }
+  await owner.api.boostApp(owner.app.id, { id: randomUUID() });
+
+  const { page } = await openApp(owner, { route: '/my-app' });
+  await page.getByText(/^Boosted/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'my-app-boosted');
+});
+
+test('My App while loading and after a failure', async ({ server, openApp }) => {
+  await captureLoadFailure(await openApp(await server.signUp('Sam Rivera')), {
+    name: 'my-app',
+    route: '/my-app',
+    urlPattern: `${server.url}/me/apps*`,
+  });
 });

@@ -8,11 +8,14 @@ import {
   test,
   type TestServer,
 } from '../support';
+import { captureLoadFailure } from '../support/capture-load-failure';
+import { LONGEST_APP_NAME } from '../support/long-names';
+import { fileReport } from '../support/report-scenarios';
 import { reportMissingApp } from '../support/testing-scenarios';
 
-const LONG_APP_NAME = 'Neighbourhood Tool Library and Repair Cafe Planner';
 const MISSED_DAY = 4;
 const LAST_DAY = 9;
+const COMMITMENT_DAY_COUNT = 21;
 
 /** A tester on day 9 of four tests: one flagged, one due, one done and one stopped. */
 async function setUpNinthDay(server: TestServer) {
@@ -77,7 +80,7 @@ test('from nothing to a first test', async ({ server, openApp }) => {
   await page.getByText('Nothing to test yet').waitFor();
   await captureScreen(page, 'testing-empty');
 
-  const owner = await signUpOwner(server, 'Mara', LONG_APP_NAME);
+  const owner = await signUpOwner(server, 'Mara', LONGEST_APP_NAME);
   await completeHandshake(tester, owner);
   await page.getByText('To set up').waitFor();
   await captureScreen(page, 'testing-long-name');
@@ -96,4 +99,68 @@ test('from nothing to a first test', async ({ server, openApp }) => {
   await page.getByText('Go to Testing').click();
   await page.getByText('All done for today').waitFor();
   await captureScreen(page, 'testing-all-done');
+});
+
+test('a paused test', async ({ server, openApp }) => {
+  const tester = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const { id } = await startTesting(server, tester, await signUpOwner(server, 'Mara', 'Trail Log'));
+  await server.advanceClock({ days: 1 });
+  await fileReport(server, tester, {
+    assignmentId: id,
+    type: 'session_failed',
+    title: 'It closes at the splash screen',
+  });
+
+  const { page } = await openApp(tester, { route: '/testing' });
+  await page.getByText(/your deadlines are paused/).waitFor();
+  await captureScreen(page, 'testing-paused');
+});
+
+test('a commitment that is met', async ({ server, openApp }) => {
+  const tester = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
+  const { id } = await startTesting(server, tester, await signUpOwner(server, 'Mara', 'Trail Log'));
+  for (let day = 1; day < COMMITMENT_DAY_COUNT; day++) {
+    await server.advanceClock({ days: 1 });
+    await logSession(server, tester, id);
+  }
+  await server.advanceClock({ days: 1, hours: 1 });
+
+  const { page } = await openApp(tester, { route: '/testing' });
+  await page.getByText(/You’ve done your part/).waitFor();
+  await captureScreen(page, 'testing-commitment-met');
+
+  await page.getByRole('button', { name: 'Finish', exact: true }).click();
+  await page.getByRole('button', { name: 'Finish testing' }).click();
+  await page.getByText('Past tests').waitFor();
+  await captureScreen(page, 'testing-past-only');
+
+  await page.getByRole('button', { name: /Trail Log/ }).click();
+  await page.getByText(/Completed on/).waitFor();
+  await captureScreen(page, 'assignment-completed');
+});
+
+test('an external-only member', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server, 'Mara', 'Trail Log');
+  const tester = await server.signUp('Noor Haddad');
+  const { token } = await owner.api.createInvite(owner.app.id);
+  const { id } = await tester.api.acceptInvite(token);
+  await tester.api.confirmOptIn(id);
+  await logSession(server, tester, id);
+  await server.advanceClock({ days: 1 });
+
+  const { page, restart } = await openApp(tester);
+  await page.getByText('Due today').waitFor();
+  await captureScreen(page, 'testing-external-only');
+
+  await restart(`/assignments/${id}`);
+  await page.getByText('Day counted').waitFor();
+  await captureScreen(page, 'assignment-external-only');
+});
+
+test('Testing while loading and after a failure', async ({ server, openApp }) => {
+  await captureLoadFailure(await openApp(await server.signUp('Sam Rivera')), {
+    name: 'testing',
+    route: '/testing',
+    urlPattern: `${server.url}/assignments*`,
+  });
 });

@@ -1,13 +1,17 @@
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  boostApp,
   getCreditCatalog,
   listCreditTransactions,
   usePagedQuery,
   type CreditPack,
 } from '@/shared/api';
 import { showSnackbar } from '@/shared/components';
+import { useRefreshApps } from '@/shared/queries';
 import { meQuery, useRuntime } from '@/shared/runtime';
 import type { Billing } from '@/shared/services';
 
@@ -102,6 +106,24 @@ export function useRecoverPurchases() {
     onSuccess(outcomes) {
       runtime.queryClient.setQueryData(PURCHASE_OUTCOMES_KEY, outcomes);
       return confirmCredits(outcomes);
+    },
+  });
+}
+
+/** Keeps the request's id until it succeeds, so that a retry after a lost response charges once. */
+export function useBoostApp(appId: string) {
+  const queryClient = useQueryClient();
+  const refreshApps = useRefreshApps();
+  const [requestId, setRequestId] = useState(randomUUID);
+  return useMutation({
+    mutationFn: () => boostApp(appId, { id: requestId }),
+    async onSuccess(app) {
+      setRequestId(randomUUID());
+      await refreshApps(app);
+    },
+    onSettled() {
+      void queryClient.invalidateQueries(meQuery);
+      void queryClient.invalidateQueries({ queryKey: CREDITS_KEY });
     },
   });
 }

@@ -252,6 +252,14 @@ describe('testers', () => {
     expect(firstName).toHaveTextContent('Idris');
   });
 
+  test('opens on the past testers of a completed app', async () => {
+    const { press } = await renderMyApp({ status: 'completed', dayNumber: 14 });
+
+    await press('See all');
+
+    expect(await screen.findByRole('tab', { name: 'Past' })).toBeSelected();
+  });
+
   test('lists past testers with the reason for their drop', async () => {
     const dropped = buildAssignment({
       tester: buildMemberSummary(),

@@ -1,9 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import {
-  boostApp,
   cancelReplacementRequest,
   fetchAllItems,
   listAppAssignments,
@@ -47,24 +44,6 @@ export function useSaveSetupSteps(appId: string) {
     onSuccess: useRefreshApps(),
     // Each request holds the whole list, so they must arrive in order.
     scope: { id: `setup-steps:${appId}` },
-  });
-}
-
-/** Keeps the request's id until it succeeds, so that a retry after a lost response charges once. */
-export function useBoostApp(appId: string) {
-  const queryClient = useQueryClient();
-  const refreshApps = useRefreshApps();
-  const [requestId, setRequestId] = useState(randomUUID);
-  return useMutation({
-    mutationFn: () => boostApp(appId, { id: requestId }),
-    async onSuccess(app) {
-      setRequestId(randomUUID());
-      await refreshApps(app);
-    },
-    onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ['me'] });
-      void queryClient.invalidateQueries({ queryKey: ['credits'] });
-    },
   });
 }
 

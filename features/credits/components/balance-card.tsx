@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, IconTile, Row, Text } from '@/shared/components';
+import { Card, Column, IconTile, Row, Text } from '@/shared/components';
+import { isLiveApp, useOwnApps } from '@/shared/queries';
 
+import { BoostButton } from './boost-button';
 import { CreditAmount } from './credit-amount';
 
 const CREDITS_PER_TEST_DAY = 1;
@@ -28,6 +29,7 @@ interface BalanceCardProps {
 export function BalanceCard({ balance, boostCost }: BalanceCardProps) {
   const { t } = useTranslation('credits');
   const { t: tCommon } = useTranslation();
+  const liveApps = (useOwnApps().data ?? []).map(({ app }) => app).filter(isLiveApp);
   const boostCount = boostCost ? Math.floor(balance / boostCost) : 0;
 
   return (
@@ -60,12 +62,18 @@ export function BalanceCard({ balance, boostCost }: BalanceCardProps) {
         <RateRow label={t('rates.completion')} delta={CREDITS_PER_COMPLETION} />
         {boostCost !== undefined && <RateRow label={t('rates.boost')} delta={-boostCost} />}
       </Card>
-      <Button
-        icon={Zap}
-        variant={boostCount > 0 ? 'primary' : 'secondary'}
-        label={t('balance.boost')}
-        onPress={() => router.dismissTo('/my-app')}
-      />
+      {boostCost !== undefined &&
+        boostCount > 0 &&
+        liveApps.map((app) => (
+          <BoostButton
+            key={app.id}
+            app={app}
+            cost={boostCost}
+            icon={Zap}
+            variant={liveApps.length === 1 ? 'primary' : 'outline'}
+            label={t('boost.named', { name: app.name })}
+          />
+        ))}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  buildAppOverview,
   getTimeInHours,
   MEMBER_ID,
   renderApp,
@@ -44,12 +45,22 @@ test('says how many credits a boost still needs', async () => {
   expect(await screen.findByText('3 more for a boost')).toBeOnTheScreen();
 });
 
-test('leads to My App for a boost', async () => {
-  const { user, getPathname } = await renderCredits({ member: { credits: 10 } });
+test('boosts an own app after a confirmation', async () => {
+  const data = { overviews: [buildAppOverview()] };
+  const { user } = await renderCredits({ member: { credits: 10 }, data });
 
-  await user.press(await screen.findByRole('button', { name: 'Boost my app' }));
+  await user.press(await screen.findByRole('button', { name: 'Boost Fern Budget' }));
+  await user.press(await screen.findByRole('button', { name: 'Spend 10 credits' }));
 
-  expect(getPathname()).toBe('/my-app');
+  expect(await screen.findByText('Fern Budget is boosted.')).toBeOnTheScreen();
+});
+
+test('offers no boost that the balance cannot pay for', async () => {
+  await renderCredits({ member: { credits: 9 }, data: { overviews: [buildAppOverview()] } });
+  await screen.findByText('1 more for a boost');
+  await advanceTime(SETTLE_MS);
+
+  expect(screen.queryByRole('button', { name: /^Boost/ })).toBeNull();
 });
 
 test('describes a ledger entry with its app and signed amount', async () => {

@@ -4,6 +4,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { BoostCard } from '@/features/credits';
 import { InviteRow } from '@/features/invites';
 import { PreparationLinks, ReadinessCard } from '@/features/readiness';
 import { ContinueDraftBanner } from '@/features/registration';
@@ -12,7 +13,6 @@ import { EmptyState, QueryView, TabScreen } from '@/shared/components';
 import { appKeys, useOwnApps } from '@/shared/queries';
 
 import { AppSwitcher } from '../components/app-switcher';
-import { BoostCard } from '../components/boost-card';
 import { CelebrationCard } from '../components/celebration-card';
 import { FindPartnersCard } from '../components/find-partners-card';
 import { ManageLinks } from '../components/manage-links';

@@ -15,9 +15,13 @@ import { useTesters } from '../queries';
 export function TestersScreen() {
   const { t } = useTranslation('my-app');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [scope, setScope] = useState<AssignmentScope>('open');
+  const overview = useOwnApps().data?.find(({ app }) => app.id === id);
+  const app = overview?.app;
+  // Once the test is over, the testers that My App shows are all under "Past".
+  const isTestOver = app?.status === 'completed' && overview?.openAssignmentCount === 0;
+  const [selectedScope, setSelectedScope] = useState<AssignmentScope>();
+  const scope = selectedScope ?? (isTestOver ? 'ended' : 'open');
   const query = useTesters(id, scope);
-  const app = useOwnApps().data?.find((overview) => overview.app.id === id)?.app;
   const findPartners = {
     label: t('partners.action'),
     onPress: () => router.push(`/my-apps/${id}/partners`),
@@ -34,7 +38,7 @@ export function TestersScreen() {
               label: t(`testers.scope.${value}`),
             }))}
             value={scope}
-            onChange={setScope}
+            onChange={setSelectedScope}
           />
         }
         renderItem={(assignment) => (

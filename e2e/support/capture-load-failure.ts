@@ -1,0 +1,26 @@
+import type { AppDriver } from './app-driver';
+import { captureScreen } from './capture-screen';
+
+interface LoadFailureScene {
+  name: string;
+  route: string;
+  /** Matches the request that first stays unanswered and then fails. */
+  urlPattern: string;
+}
+
+/** Captures `<name>-loading` and `<name>-error` of a screen that has no cached data. */
+export async function captureLoadFailure(app: AppDriver, scene: LoadFailureScene) {
+  const { page } = app;
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(scene.urlPattern, (request) => failure.then(() => request.abort()));
+  await page.addInitScript(() => localStorage.clear());
+
+  await app.restart(scene.route);
+  await page.getByRole('button', { name: /^Inbox|^Back/ }).waitFor();
+  await captureScreen(page, `${scene.name}-loading`, { isLoading: true });
+
+  failRequests();
+  await page.getByText('We couldn’t load this').waitFor();
+  await captureScreen(page, `${scene.name}-error`);
+}
