@@ -1,8 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getMemberProfile, listApps, usePagedQuery } from '@/shared/api';
+import { findListedItem, getMemberProfile, listApps, usePagedQuery, type App } from '@/shared/api';
 import { listAppsQueryQueryMax } from '@/shared/api/generated/limits/apps';
 import { appKeys } from '@/shared/queries';
+
+const DISCOVERY_LISTS_KEY = [...appKeys.all, 'discovery'];
 
 export interface DiscoveryFilter {
   searchText: string;
@@ -12,11 +14,16 @@ export interface DiscoveryFilter {
 export function useDiscoveryApps({ searchText, needsTesters }: DiscoveryFilter) {
   const query = Array.from(searchText).slice(0, listAppsQueryQueryMax).join('');
   return usePagedQuery({
-    queryKey: [...appKeys.all, 'discovery', { query, needsTesters }],
+    queryKey: [...DISCOVERY_LISTS_KEY, { query, needsTesters }],
     fetchPage: (cursor) =>
       listApps({ query: query || undefined, needsTesters: needsTesters || undefined, cursor }),
     keepsPreviousItems: true,
   });
+}
+
+/** The app as a cached Discovery list has it, which is without `detail`. */
+export function useListedApp(appId: string): App | undefined {
+  return findListedItem<App>(useQueryClient(), DISCOVERY_LISTS_KEY, appId);
 }
 
 /** Keyed under the apps, because a profile lists the member's live apps. */

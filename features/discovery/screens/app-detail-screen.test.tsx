@@ -70,3 +70,14 @@ test.each([
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
+
+test('shows what Discovery has cached of an app while offline', async () => {
+  const apps = [buildApp({ description: 'Tide tables.' })];
+  const { user, setOffline } = await renderApp('/', { data: { apps } });
+  const card = await screen.findByRole('button', { name: /Tide Notes/ });
+  await setOffline(true);
+
+  await user.press(card);
+
+  expect(await screen.findByText('Tide tables.')).toBeOnTheScreen();
+});

@@ -21,6 +21,7 @@ import { AppHeader } from '../components/app-header';
 import { AppRequirements } from '../components/app-requirements';
 import { OfferAction } from '../components/offer-action';
 import { UnavailableState } from '../components/unavailable-state';
+import { useListedApp } from '../queries';
 
 function MemberLink({ member }: { member: MemberSummary }) {
   const { formatName, formatStanding } = useMemberLabels();
@@ -40,7 +41,6 @@ function AppDetail({ app }: { app: App }) {
   const assignmentId = app.detail?.assignmentId;
   return (
     <>
-      <AppHeader app={app} />
       {app.isOwn && (
         <ListGroup>
           <ListRow
@@ -85,6 +85,8 @@ export function AppDetailScreen() {
   const { t } = useTranslation('discovery');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApp(id);
+  const listedApp = useListedApp(id);
+  const headerApp = query.data ?? listedApp;
   const isUnavailable = isNotFoundError(query.error);
 
   return (
@@ -97,7 +99,10 @@ export function AppDetailScreen() {
       {isUnavailable ? (
         <UnavailableState subject="app" />
       ) : (
-        <QueryView query={query}>{(app) => <AppDetail app={app} />}</QueryView>
+        <>
+          {headerApp && <AppHeader app={headerApp} />}
+          <QueryView query={query}>{(app) => <AppDetail app={app} />}</QueryView>
+        </>
       )}
     </StackScreen>
   );
