@@ -20,7 +20,7 @@ export function CreditsScreen() {
   const catalog = useCreditCatalog();
   const transactions = useCreditTransactions();
 
-  function refresh() {
+  function refetchCredits() {
     return Promise.all([
       me.refetch(),
       queryClient.invalidateQueries({ queryKey: CREDITS_KEY }),
@@ -32,7 +32,7 @@ export function CreditsScreen() {
     <StackScreen title={t('title')} body="list">
       <PagedList
         query={transactions}
-        onRefresh={refresh}
+        onRefresh={refetchCredits}
         skeleton={<Skeleton count={2} />}
         header={
           <>

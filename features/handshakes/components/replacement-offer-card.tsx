@@ -31,7 +31,7 @@ export function ReplacementOfferCard({ offer, onAccept }: ReplacementOfferCardPr
   const showError = useShowError();
   const declineOffer = useDeclineReplacementOffer();
 
-  function decline() {
+  function sendDecline() {
     declineOffer.mutateAsync(offer.id).then(() => showSnackbar(t('decline.done')), showError);
   }
 
@@ -59,7 +59,7 @@ export function ReplacementOfferCard({ offer, onAccept }: ReplacementOfferCardPr
           variant="secondary"
           label={t('decline.action')}
           loading={declineOffer.isPending}
-          onPress={decline}
+          onPress={sendDecline}
         />
         <Button fill label={t('accept')} disabled={declineOffer.isPending} onPress={onAccept} />
       </Row>

@@ -48,7 +48,7 @@ function HandshakeFooter({ handshake }: { handshake: Handshake }) {
   const acceptHandshake = useAcceptHandshake();
   const { state, assignmentId, partnerApp } = handshake;
 
-  async function accept() {
+  async function acceptWithConsent() {
     if (!(await ensureConsent())) return;
     acceptHandshake.mutate(handshake.id, {
       onSuccess: () => haptics.play('success'),
@@ -62,7 +62,7 @@ function HandshakeFooter({ handshake }: { handshake: Handshake }) {
         size="large"
         handshake={handshake}
         isAccepting={acceptHandshake.isPending}
-        onAccept={() => void accept()}
+        onAccept={() => void acceptWithConsent()}
       />
     );
   }

@@ -52,7 +52,7 @@ export function EditAppForm({ app }: { app: App }) {
     });
   });
 
-  async function archive() {
+  async function confirmAndArchive() {
     const isConfirmed = await confirm({
       title: t('archive.confirmTitle', { name: app.name }),
       message: t('archive.confirmMessage'),
@@ -109,7 +109,7 @@ export function EditAppForm({ app }: { app: App }) {
           icon={Archive}
           label={t('archive.action')}
           loading={archiveApp.isPending}
-          onPress={() => void archive()}
+          onPress={() => void confirmAndArchive()}
         />
       </Card>
     </StackScreen>
