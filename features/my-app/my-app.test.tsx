@@ -4,9 +4,11 @@ import {
   advanceTime,
   buildAppOverview,
   buildAssignment,
+  buildEstimate,
   buildFlag,
   buildMemberSummary,
   buildOwnApp,
+  getTimeInHours,
   renderApp,
 } from '@/dev/testing';
 import type { App, AppOverview, BoostRequest, ReplacementRequest } from '@/shared/api';
@@ -64,9 +66,10 @@ describe('progress', () => {
   });
 
   test('claims neither approval nor eligibility for a completed app', async () => {
-    await renderMyApp({ status: 'completed', testerCount: 12, dayNumber: 14 });
+    const estimate = buildEstimate({ outlook: 'reached', eligibleAt: getTimeInHours(-1) });
+    await renderMyApp({ status: 'completed', testerCount: 12, dayNumber: 14, estimate });
 
-    expect(await screen.findByText(/Play Console decides when you can apply/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Check Play Console before you apply/)).toBeOnTheScreen();
     expect(screen.queryByText(/is approved|is eligible/i)).toBeNull();
   });
 
