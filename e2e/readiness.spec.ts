@@ -89,7 +89,7 @@ test('a rejection leads to a new round that keeps testers and answers', async ({
   const { page: testerPage } = await openApp(returningTester, {
     route: `/assignments/${returningTester.assignmentId}`,
   });
-  await expect(testerPage.getByText('Please stay opted in')).toBeVisible();
+  await expect(testerPage.getByRole('heading', { name: 'Please stay opted in' })).toBeVisible();
 
   const { page } = await openApp(owner, { route: '/my-app' });
   await pressButton(page, 'Record Google’s answer');

@@ -64,6 +64,18 @@ describe('My App', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('says that the estimate counts a flagged tester', async () => {
+    const estimate = buildEstimate({
+      outlook: 'at_risk',
+      eligibleAt: ELIGIBLE_AT,
+      flaggedTesterCount: 1,
+    });
+
+    await renderOwnApp('my-app', { estimate });
+
+    expect(await screen.findByText(/That counts 1 flagged tester/)).toBeOnTheScreen();
+  });
+
   test('suggests publishing an update', async () => {
     const checks = buildGapChecks('updates', 'update_due');
 

@@ -29,6 +29,13 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
       : t('estimate.dropoutMoves', { count: spareTesterCount, date: laterDate });
   }
 
+  const sentences = [
+    describeDropout(),
+    estimate.flaggedTesterCount > 0 &&
+      t('estimate.flagged', { count: estimate.flaggedTesterCount }),
+    t('estimate.caveat'),
+  ];
+
   return (
     <Column gap="sm">
       <Notice
@@ -38,7 +45,7 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
       />
       {(outlook === 'on_track' || outlook === 'at_risk') && (
         <Text variant="label" weight="regular" color="textSecondary">
-          {describeDropout()} {t('estimate.caveat')}
+          {sentences.filter(Boolean).join(' ')}
         </Text>
       )}
     </Column>

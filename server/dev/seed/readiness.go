@@ -8,11 +8,13 @@ import (
 
 	"dozen/server/internal/bugreport"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 )
 
 // readinessEventsByDay leave Tide Notes on track, Pantry Pal at risk and Sleep
 // Sketch rejected. They follow the same day's eventsByDay.
 var readinessEventsByDay = map[int][]event{
+	0: {completeSetup(mainMember), completeSetup("Idris"), completeSetup("Noor")},
 	3: {
 		fileReport("Lena", "Noor", db.BugReportTypeBug, "The canvas is blinding in dark mode",
 			"Switch the phone to dark mode and start a new dream. The canvas is pure white."),
@@ -37,6 +39,16 @@ var readinessEventsByDay = map[int][]event{
 		tickFeature("Aiko", mainMember, "Export a note as Markdown", ""),
 		recordOutcome("Noor", db.RoundOutcomeRejected),
 	},
+}
+
+func completeSetup(ownerName string) event {
+	return func(ctx context.Context, s *Seeder) error {
+		owner := s.members[ownerName]
+		_, err := s.services.Exchange.UpdateApp(ctx, owner.MemberID, owner.appID, exchange.AppUpdate{
+			CompletedSetupSteps: []string{"release_published", "opt_in_link_checked", "countries_set"},
+		})
+		return err
+	}
 }
 
 func addFeatures(ownerName string, titles ...string) event {
