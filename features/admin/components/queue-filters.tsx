@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { FilterChip, Row } from '@/shared/components';
+import { FilterChip } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
 interface QueueFiltersProps<Value extends string> {
@@ -15,7 +15,12 @@ export function QueueFilters<Value extends string>(props: QueueFiltersProps<Valu
   const { t } = useTranslation('admin');
   const options = [{ value: undefined, label: t('filter.all') }, ...props.options];
   return (
-    <Row wrap gap="sm" style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
       {options.map(({ value, label }) => (
         <FilterChip
           key={label}
@@ -24,9 +29,12 @@ export function QueueFilters<Value extends string>(props: QueueFiltersProps<Valu
           onPress={() => props.onChange(value)}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
-// The chips' touch targets already space them vertically.
-const styles = StyleSheet.create({ row: { rowGap: 0, marginVertical: -spacing.xs } });
+const styles = StyleSheet.create({
+  // The chips scroll across the page margins, and their touch targets space them vertically.
+  scroller: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
