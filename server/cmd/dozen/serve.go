@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
@@ -24,11 +25,17 @@ import (
 	"dozen/server/internal/wiring"
 )
 
+// heapBallastBytes is allocated and never touched, so it counts as live heap without using
+// memory. The real live heap is about 10 MB, and would be collected many times a second under
+// load. A higher GOGC would also multiply the memory of open WebSockets.
+const heapBallastBytes = 16 << 20
+
 func runServer(ctx context.Context, environment []string, logOutput io.Writer) error {
 	configuration, err := config.Load(environment)
 	if err != nil {
 		return fmt.Errorf("invalid configuration: %w", err)
 	}
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	logger := logging.NewLogger(logOutput, configuration.LogLevel)
 	slog.SetDefault(logger)
 

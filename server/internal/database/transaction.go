@@ -3,7 +3,6 @@ package database
 import (
 	"context"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -19,13 +18,8 @@ type Tx struct {
 	// Pgx is the same transaction, for libraries such as River's InsertTx.
 	Pgx pgx.Tx
 
-	liveEvents db.PublishLiveEventsParams
-}
-
-// QueueLiveEvent adds an event to those that InTransaction publishes, in one statement, before it commits.
-func (tx *Tx) QueueLiveEvent(topic string, memberID uuid.UUID) {
-	tx.liveEvents.Topics = append(tx.liveEvents.Topics, topic)
-	tx.liveEvents.MemberIds = append(tx.liveEvents.MemberIds, memberID)
+	queuedNotifications []QueuedNotification
+	queuedLiveEvents    db.PublishLiveEventsParams
 }
 
 // InTransaction commits if operation returns nil and rolls back otherwise.
@@ -35,10 +29,10 @@ func InTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *T
 	for attempt := 1; ; attempt++ {
 		err := pgx.BeginFunc(ctx, pool, func(transaction pgx.Tx) error {
 			tx := &Tx{Queries: db.New(transaction), Pgx: transaction}
-			if err := operation(tx); err != nil || len(tx.liveEvents.Topics) == 0 {
+			if err := operation(tx); err != nil {
 				return err
 			}
-			return tx.PublishLiveEvents(ctx, tx.liveEvents)
+			return tx.writeQueues(ctx)
 		})
 		if !hasSQLState(err, sqlStateDeadlockDetected) || attempt == maxTransactionAttempts {
 			return err

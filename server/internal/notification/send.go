@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
-	"dozen/server/internal/database/db"
 )
 
 // Message is a notification to send. MemberID and Type are required; a zero value omits any other field.
@@ -27,27 +26,24 @@ type Message struct {
 	Amount int32
 }
 
-// Send adds message to its recipient's inbox and publishes TopicNotifications.
-// It does nothing if the recipient is deleted.
-func Send(ctx context.Context, tx *database.Tx, now time.Time, message Message) error {
+// Send adds message to its recipient's inbox and publishes TopicNotifications, when
+// tx commits. It does nothing if the recipient is deleted by then.
+func Send(_ context.Context, tx *database.Tx, now time.Time, message Message) error {
 	if message.Type.Category() == "" {
 		return fmt.Errorf("notification type %q has no category", message.Type)
 	}
-	err := tx.InsertNotification(ctx, db.InsertNotificationParams{
+	tx.QueueNotification(database.QueuedNotification{
 		// A version 7 id keeps the notifications of one instant in the order that they were sent.
 		ID:         uuid.Must(uuid.NewV7()),
 		MemberID:   message.MemberID,
 		Type:       string(message.Type),
-		ActorID:    database.NullIfZero(message.ActorID),
-		AppID:      database.NullIfZero(message.AppID),
-		TargetID:   database.NullIfZero(message.TargetID),
-		DeadlineAt: database.NullIfZero(message.DeadlineAt),
-		Amount:     database.NullIfZero(message.Amount),
+		ActorID:    message.ActorID,
+		AppID:      message.AppID,
+		TargetID:   message.TargetID,
+		DeadlineAt: message.DeadlineAt,
+		Amount:     message.Amount,
 		CreatedAt:  now,
 	})
-	if err != nil {
-		return fmt.Errorf("send notification %s: %w", message.Type, err)
-	}
 	return nil
 }
 

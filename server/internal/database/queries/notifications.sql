@@ -2,12 +2,13 @@
 SELECT publish_live_event(events.topic, events.member_id)
 FROM (SELECT unnest(@topics::text[]) AS topic, unnest(@member_ids::uuid[]) AS member_id) AS events;
 
--- name: InsertNotification :exec
+-- name: InsertNotifications :exec
+-- Takes a JSON array of rows, and leaves out those for deleted members.
 WITH inserted AS (
     INSERT INTO notifications (id, member_id, type, actor_id, app_id, target_id, deadline_at, amount, created_at)
-    SELECT @id, members.id, @type, @actor_id, @app_id, @target_id, @deadline_at, @amount, @created_at
-    FROM members
-    WHERE members.id = @member_id AND members.status <> 'deleted'
+    SELECT sent.id, sent.member_id, sent.type, sent.actor_id, sent.app_id, sent.target_id, sent.deadline_at, sent.amount, sent.created_at
+    FROM json_populate_recordset(NULL::notifications, @rows::json) AS sent
+    WHERE (SELECT members.status FROM members WHERE members.id = sent.member_id) <> 'deleted'
     RETURNING notifications.member_id
 )
 SELECT publish_live_event('notifications', inserted.member_id) FROM inserted;

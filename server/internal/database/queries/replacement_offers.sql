@@ -21,22 +21,24 @@ LIMIT @row_limit;
 -- name: SkipMembersForOffers :exec
 -- Marks those ranked above the given member who cannot receive offers, if there are at least
 -- min_member_count. Locked members are left to a later search.
-WITH passed AS MATERIALIZED (
-    SELECT array(
-        SELECT ranked.id FROM members AS ranked
-        WHERE ranked.status = 'active' AND NOT ranked.is_skipped_for_offers
-            AND (-ranked.activity_score, ranked.id) < (-sqlc.arg(last_score)::integer, @last_id::uuid)
-            AND NOT can_receive_offers(
-                ranked, @seen_after::timestamptz, @penalized_after::timestamptz,
-                @max_pending_offers::integer, @max_open_assignments::integer
-            )
-        ORDER BY -ranked.activity_score, ranked.id
-    ) AS ids
+WITH passed AS (
+    SELECT ranked.id FROM members AS ranked
+    WHERE ranked.status = 'active' AND NOT ranked.is_skipped_for_offers
+        AND (-ranked.activity_score, ranked.id) < (-sqlc.arg(last_score)::integer, @last_id::uuid)
+), unavailable AS (
+    SELECT checked.id FROM members AS checked
+    WHERE (SELECT count(*) FROM passed) >= @min_member_count::integer
+        AND checked.id = ANY(array(SELECT passed.id FROM passed))
+        AND NOT can_receive_offers(
+            checked, @seen_after::timestamptz, @penalized_after::timestamptz,
+            @max_pending_offers::integer, @max_open_assignments::integer
+        )
 )
 UPDATE members SET is_skipped_for_offers = true
 WHERE members.id = ANY(array(
     SELECT unlocked.id FROM members AS unlocked
-    WHERE unlocked.id = ANY((SELECT ids FROM passed WHERE cardinality(ids) >= @min_member_count::integer)::uuid[])
+    WHERE (SELECT count(*) FROM unavailable) >= @min_member_count::integer
+        AND unlocked.id = ANY(array(SELECT unavailable.id FROM unavailable))
     FOR NO KEY UPDATE SKIP LOCKED
 ));
 
