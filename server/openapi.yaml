@@ -3292,7 +3292,9 @@ components:
         - track_misconfigured
         - message_received # assignment
         - dispute_decided # report
+        - start_failure_confirmed # assignment
         - content_removed
+        - app_archived_by_moderator
         - draft_reminder
         - purchase_credited
         - purchase_refunded

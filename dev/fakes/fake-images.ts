@@ -34,6 +34,8 @@ export function createFakeFileStorage(phone: PhoneStore): FileStorage {
       phone.setState({ persistedUris: persistedUris.filter((_, index) => index !== removedIndex) });
     },
 
+    async clearImageCache() {},
+
     async createUploadPart(image) {
       // React Native's FormData takes a URI; the standard one takes bytes.
       if ('getParts' in FormData.prototype) return createUriPart(image);

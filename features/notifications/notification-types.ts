@@ -93,7 +93,9 @@ export const NOTIFICATION_TYPES: Record<NotificationType, NotificationTypeDefini
   track_misconfigured: { icon: TriangleAlert, tone: 'error', destination: 'appReports' },
   message_received: { icon: MessageCircle, tone: 'primary', destination: 'thread' },
   dispute_decided: { icon: Scale, tone: 'neutral', destination: 'report' },
+  start_failure_confirmed: { icon: Scale, tone: 'success', destination: 'assignment' },
   content_removed: { icon: ShieldAlert, tone: 'error', destination: 'help' },
+  app_archived_by_moderator: { icon: Archive, tone: 'error', destination: 'help' },
   draft_reminder: { icon: PenLine, tone: 'warning', destination: 'draft' },
   purchase_credited: {
     icon: Coins,

@@ -49,6 +49,15 @@ test('leaves no cache, queue, draft, file or scheduled notice on the phone', asy
   });
 });
 
+test('clears the cached screenshots', async () => {
+  const { answerDialog, getRuntime } = await renderDeletion();
+  const clearImageCache = jest.spyOn(getRuntime().services.fileStorage, 'clearImageCache');
+
+  await answerDialog('Delete for good');
+
+  expect(clearImageCache).toHaveBeenCalledTimes(1);
+});
+
 test('lets a suspended member delete the account and returns to sign-in', async () => {
   const { answerDialog, getPathname } = await renderDeletion({ member: { status: 'suspended' } });
   await screen.findByText(/doesn’t end your suspension/);

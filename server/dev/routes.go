@@ -163,7 +163,7 @@ func (d *devRoutes) signIn(r *http.Request) (any, error) {
 		return nil, err
 	}
 	result, err := d.application.Services.Account.SignInVerifiedAddress(r.Context(), body.Email)
-	return httpapi.ToSignInResult(result), err
+	return httpapi.NewSignInResult(result), err
 }
 
 // grantModerator does what the command grant-moderator does.

@@ -73,6 +73,7 @@ export function createAuth(services: Services, queryClient: QueryClient, queue: 
       await queue.deleteItemsOf(memberId);
       await Promise.all((await listMemberImages(memberId)).map(services.fileStorage.remove));
       await removeMemberValues(memberId);
+      await services.fileStorage.clearImageCache();
     },
   };
 }

@@ -5,7 +5,8 @@ export interface LocalImage {
 }
 
 export type PickResult =
-  | { status: 'picked'; images: LocalImage[] }
+  /** `skippedCount` is the number of images that the member picked beyond the limit. */
+  | { status: 'picked'; images: LocalImage[]; skippedCount?: number }
   | { status: 'cancelled' }
   | { status: 'denied' }
   /** The picker did not open, or a picked file could not be decoded. */
@@ -26,6 +27,8 @@ export interface FileStorage {
   persist(image: LocalImage): Promise<LocalImage>;
   /** Deletes a persisted file. A missing file is not an error. */
   remove(image: LocalImage): Promise<void>;
+  /** Deletes the copies of the server's images, which include private screenshots. */
+  clearImageCache(): Promise<void>;
   /** Resolves to the value for a multipart field, or to null when the file no longer exists. */
   createUploadPart(image: LocalImage): Promise<Blob | null>;
 }

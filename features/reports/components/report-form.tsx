@@ -1,6 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,7 @@ export function ReportForm({ assignment, initialValues }: ReportFormProps) {
   const { control } = form;
   const [type, images] = useWatch({ control, name: ['type', 'images'] });
   const isEmpty = useWatch({ control, compute: isDraftEmpty });
+  const [isPicking, setIsPicking] = useState(false);
 
   return (
     <StackScreen
@@ -49,6 +51,7 @@ export function ReportForm({ assignment, initialValues }: ReportFormProps) {
           icon={SendHorizontal}
           label={t('form.submit')}
           loading={form.formState.isSubmitting}
+          disabledReason={isPicking ? t('screenshots.adding') : undefined}
           onPress={() => void submit()}
         />
       }
@@ -79,6 +82,8 @@ export function ReportForm({ assignment, initialValues }: ReportFormProps) {
         <ScreenshotField
           images={images}
           onChange={(nextImages) => form.setValue('images', nextImages)}
+          isPicking={isPicking}
+          onPickingChange={setIsPicking}
         />
         <DeviceFactsPanel title={t('device.attached')} facts={deviceFacts} />
       </Card>

@@ -15,22 +15,27 @@ interface ScreenshotFieldProps {
   /** Persisted files. The field persists what is picked and deletes what is removed. */
   images: LocalImage[];
   onChange: (images: LocalImage[]) => void;
+  /** True from opening the picker until the picked images are converted and persisted. */
+  isPicking: boolean;
+  onPickingChange: (isPicking: boolean) => void;
 }
 
-export function ScreenshotField({ images, onChange }: ScreenshotFieldProps) {
+export function ScreenshotField(props: ScreenshotFieldProps) {
+  const { images, onChange, isPicking, onPickingChange } = props;
   const { t } = useTranslation(['reports', 'common']);
   const styles = useStyles();
   const { colors } = useTheme();
   const { imagePicker, fileStorage, openSettings } = useServices();
-  const [status, setStatus] = useState<PickResult['status'] | 'picking'>();
+  const [status, setStatus] = useState<PickResult['status']>();
+  const [skippedCount, setSkippedCount] = useState(0);
   const freeCount = createBugReportBodyImagesMax - images.length;
-  const isPicking = status === 'picking';
 
   async function addPickedImages(result: PickResult) {
     try {
       if (result.status === 'picked') {
         const picked = result.images.slice(0, freeCount);
         onChange([...images, ...(await Promise.all(picked.map(fileStorage.persist)))]);
+        setSkippedCount((result.skippedCount ?? 0) + result.images.length - picked.length);
       }
       setStatus(result.status);
     } catch {
@@ -39,14 +44,18 @@ export function ScreenshotField({ images, onChange }: ScreenshotFieldProps) {
   }
 
   async function pickImages() {
-    setStatus('picking');
+    setStatus(undefined);
+    setSkippedCount(0);
+    onPickingChange(true);
     await addPickedImages(await imagePicker.pick('screenshot', freeCount));
+    onPickingChange(false);
   }
 
   function removeImage(removedIndex: number) {
     const removedImage = images[removedIndex];
     if (isPicking || !removedImage) return;
     onChange(images.filter((_, index) => index !== removedIndex));
+    setSkippedCount(0);
     void fileStorage.remove(removedImage);
   }
 
@@ -94,6 +103,15 @@ export function ScreenshotField({ images, onChange }: ScreenshotFieldProps) {
           images={images.map(({ uri }) => ({ url: uri }))}
           onRemove={removeImage}
           addButton={addButton}
+        />
+      )}
+      {skippedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('screenshots.skipped', {
+            count: skippedCount,
+            limit: createBugReportBodyImagesMax,
+          })}
         />
       )}
       {status === 'denied' && (

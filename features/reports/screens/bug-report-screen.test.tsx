@@ -106,6 +106,29 @@ test('offers no fourth screenshot', async () => {
   expect(screen.queryByRole('button', { name: 'Add screenshots' })).toBeNull();
 });
 
+test('says how many picked screenshots exceeded the limit', async () => {
+  const images = Array.from({ length: 5 }, (_, index) => ({
+    uri: `file:///${index}.jpg`,
+    mimeType: 'image/jpeg',
+  }));
+
+  await openForm({ phone: { pendingPickResult: { status: 'picked', images } } });
+
+  expect(await screen.findByText(/the last 2 you picked weren’t added/)).toBeOnTheScreen();
+});
+
+test('cannot be sent while picked screenshots are being converted', async () => {
+  const imagePicker = {
+    pick: () => new Promise<never>(() => {}),
+    getPendingResult: async () => null,
+  };
+  const { press } = await openForm({ services: { imagePicker } });
+
+  await press('Add screenshots');
+
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
 test('deletes the copy of a removed screenshot', async () => {
   const { press, phone } = await openForm();
   await press('Add screenshots');

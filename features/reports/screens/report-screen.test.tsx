@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildAssignment,
@@ -135,4 +135,15 @@ test('sends a reply that refers to the report', async () => {
     text: 'Thanks!',
     reportId: report.id,
   });
+});
+
+test('stops showing a report once it is removed', async () => {
+  const report = buildOpenReport();
+  const { server } = await openReport(asOwner, report);
+  server.refuse('GET /bugs/{id}', 404, 'not_found');
+
+  await act(async () => server.publish('reports'));
+
+  expect(await screen.findByText('This report is gone')).toBeOnTheScreen();
+  expect(screen.queryByText(report.title)).toBeNull();
 });

@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 
 import { ReportMenu } from '@/features/safety';
-import { QueryView, StackScreen } from '@/shared/components';
+import { isNotFoundError } from '@/shared/api';
+import { EmptyState, navigateBack, QueryView, StackScreen } from '@/shared/components';
 
 import { ReportDetails } from '../components/report-details';
 import { StatusActions } from '../components/status-actions';
@@ -15,6 +17,21 @@ export function ReportScreen() {
   const queryClient = useQueryClient();
   const query = useReport(id);
   const report = query.data;
+
+  // A cached copy must not keep removed content on the screen.
+  if (isNotFoundError(query.error)) {
+    return (
+      <StackScreen title={t('detail.title')}>
+        <EmptyState
+          icon={FileX}
+          tone="neutral"
+          title={t('detail.removed.title')}
+          message={t('detail.removed.message')}
+          action={{ label: t('detail.removed.action'), onPress: navigateBack }}
+        />
+      </StackScreen>
+    );
+  }
 
   return (
     <StackScreen

@@ -89,6 +89,9 @@ func deleteMemberData(ctx context.Context, tx *database.Tx, memberID uuid.UUID) 
 	if err := jobargs.EnqueueDeleteImages(ctx, tx.Pgx, imageKeys...); err != nil {
 		return err
 	}
+	if err := readiness.DeleteMemberData(ctx, tx, memberID); err != nil {
+		return err
+	}
 	for _, runStatement := range []func(context.Context, uuid.UUID) error{
 		tx.DeleteMemberThreads,
 		tx.DeleteMemberReports,
@@ -103,9 +106,6 @@ func deleteMemberData(ctx context.Context, tx *database.Tx, memberID uuid.UUID) 
 		}
 	}
 	if err := credit.DeleteMemberData(ctx, tx, memberID); err != nil {
-		return err
-	}
-	if err := readiness.DeleteMemberData(ctx, tx, memberID); err != nil {
 		return err
 	}
 	return notification.DeleteMemberData(ctx, tx, memberID)

@@ -66,6 +66,18 @@ func TestTakenPackageIDCanBeReportedWithTheRefusalsAppID(t *testing.T) {
 	owner.PostMultipart(t, "/apps", fields).ExpectSuccess(t)
 }
 
+func TestOwnerIsToldWhichAppAModeratorArchived(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, owner := server.CreateModerator(t), server.SignUpDeveloper(t, "Kenji", "Tide")
+
+	moderator.SendAction(t, "apps", owner.App.ID, "archive").ExpectSuccess(t)
+
+	notifications := owner.FindNotifications(t, notification.TypeAppArchivedByModerator)
+	apitest.ExpectEqual(t, "notification count", 1, len(notifications))
+	apitest.ExpectEqual(t, "appId", &owner.App.ID, notifications[0].AppID)
+}
+
 func TestRepeatedAbuseReportIsOneCaseAndOneNotification(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

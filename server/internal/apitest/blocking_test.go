@@ -9,6 +9,7 @@ import (
 
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/httpapi/contract"
+	"dozen/server/internal/notification"
 	"dozen/server/internal/pagination"
 )
 
@@ -57,6 +58,31 @@ func TestBlockingStopsMessagesInBothDirections(t *testing.T) {
 		submission := contract.MessageSubmission{ID: uuid.New(), Text: "Hello"}
 		sender.Post(t, apitest.GetThreadPath(test.ID), submission).ExpectProblem(t, http.StatusConflict, "thread_closed")
 	}
+}
+
+func TestOwnerSeesOnlyTheReportsThatATesterFiledBeforeTheBlock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.FileReport(t, apitest.ReportFields{"title": "Before"})
+	server.JumpClock(time.Minute)
+	test.Owner.Block(t, test.Tester)
+
+	test.FileReport(t, apitest.ReportFields{"title": "After"})
+
+	titles := pagination.MapItems(test.ListAppReports(t, "").Items, func(report contract.BugReport) string { return report.Title })
+	apitest.ExpectEqual(t, "titles", []string{"Before"}, titles)
+}
+
+func TestReportOfABlockedTesterDoesNotNotifyTheOwner(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.Owner.Block(t, test.Tester)
+
+	test.FileReport(t, nil)
+
+	apitest.ExpectEqual(t, "notification count", 0, len(test.Owner.FindNotifications(t, notification.TypeReportReceived)))
 }
 
 func TestBlockListHoldsOwnBlocksOnceEachLatestFirst(t *testing.T) {

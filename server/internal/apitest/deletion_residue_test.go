@@ -165,3 +165,18 @@ func TestDeletionLeavesNoStoredImage(t *testing.T) {
 
 	apitest.ExpectEqual(t, "stored image count", 0, countStoredImages(t, server))
 }
+
+func TestDeletionRemovesTheMembersReportTitlesFromAnotherOwnersKeptDrafts(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	test.FileReport(t, apitest.ReportFields{"title": residueMarker + "  <crash>"})
+	test.StartRound(t)
+	if columns := findColumns(t, server, residueMarker); !slices.Contains(columns, "applications.snapshot") {
+		t.Fatalf("expected the snapshot to quote the title before the deletion, actual columns %v", columns)
+	}
+
+	deleteAccount(t, test.Tester)
+
+	apitest.ExpectEqual(t, "columns with the marker", []string{}, findColumns(t, server, residueMarker))
+}

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/httpapi/contract"
 	"dozen/server/internal/notification"
@@ -122,6 +124,32 @@ func TestConfirmedStartFailureMakesLeavingFree(t *testing.T) {
 	moderator.DecideOldestCase(t, contract.ModerationActionTypeConfirmStartFailure)
 
 	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomeFree), test.GetAssignment(t).LeaveOutcome)
+}
+
+func TestConfirmedStartFailureLeadsTheTesterToTheAssignment(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	test.Tester.SendStartFailureReview(t, test.FileReport(t, startFailureFields).ID).ExpectSuccess(t)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeConfirmStartFailure)
+
+	confirmations := test.Tester.FindNotifications(t, notification.TypeStartFailureConfirmed)
+	targetIDs := pagination.MapItems(confirmations, func(item contract.Notification) uuid.UUID { return *item.TargetID })
+	apitest.ExpectEqual(t, "target ids", []uuid.UUID{test.ID}, targetIDs)
+}
+
+func TestConfirmingAnUndisputedStartFailureAnnouncesNoDispute(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	test.Tester.SendStartFailureReview(t, test.FileReport(t, startFailureFields).ID).ExpectSuccess(t)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeConfirmStartFailure)
+
+	apitest.ExpectEqual(t, "notification count", 0, len(test.Owner.FindNotifications(t, notification.TypeDisputeDecided)))
 }
 
 func TestRejectedDisputeOfAStartFailureConfirmsItAndSettlesItsReview(t *testing.T) {

@@ -156,7 +156,7 @@ func notifyReporterOfFix(ctx context.Context, tx *database.Tx, now time.Time, ow
 	if err != nil || slices.Contains(retestReportIDs, report.ID) {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notifyUnlessBlocked(ctx, tx, now, notification.Message{
 		MemberID: report.ReporterID, Type: notification.TypeReportFixed, ActorID: ownerID, AppID: report.AppID, TargetID: report.ID,
 	})
 }
@@ -164,7 +164,16 @@ func notifyReporterOfFix(ctx context.Context, tx *database.Tx, now time.Time, ow
 func notifyOwner(
 	ctx context.Context, tx *database.Tx, now time.Time, ownerID uuid.UUID, report db.BugReport, notificationType notification.Type,
 ) error {
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notifyUnlessBlocked(ctx, tx, now, notification.Message{
 		MemberID: ownerID, Type: notificationType, ActorID: report.ReporterID, AppID: report.AppID, TargetID: report.ID,
 	})
+}
+
+// notifyUnlessBlocked sends message unless its recipient blocked its actor.
+func notifyUnlessBlocked(ctx context.Context, tx *database.Tx, now time.Time, message notification.Message) error {
+	hasBlocked, err := tx.HasBlocked(ctx, db.HasBlockedParams{BlockerID: message.MemberID, BlockedID: message.ActorID})
+	if err != nil || hasBlocked {
+		return err
+	}
+	return notification.Send(ctx, tx, now, message)
 }

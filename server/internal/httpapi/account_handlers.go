@@ -34,7 +34,7 @@ func (h *handler) VerifyEmailCode(
 	if err != nil {
 		return nil, err
 	}
-	return contract.VerifyEmailCode200JSONResponse(ToSignInResult(result)), nil
+	return contract.VerifyEmailCode200JSONResponse(NewSignInResult(result)), nil
 }
 
 func (h *handler) SignInWithGoogle(
@@ -44,7 +44,7 @@ func (h *handler) SignInWithGoogle(
 	if err != nil {
 		return nil, err
 	}
-	return contract.SignInWithGoogle200JSONResponse(ToSignInResult(result)), nil
+	return contract.SignInWithGoogle200JSONResponse(NewSignInResult(result)), nil
 }
 
 func (h *handler) SignOut(ctx context.Context, _ contract.SignOutRequestObject) (contract.SignOutResponseObject, error) {
@@ -81,8 +81,8 @@ func (h *handler) UpdateMe(ctx context.Context, request contract.UpdateMeRequest
 	return contract.UpdateMe200JSONResponse(newMember(profile)), nil
 }
 
-// ToSignInResult converts a sign-in to the body of its response.
-func ToSignInResult(result account.SignInResult) contract.SignInResult {
+// NewSignInResult converts a sign-in to the body of its response.
+func NewSignInResult(result account.SignInResult) contract.SignInResult {
 	return contract.SignInResult{Token: result.Token, Member: newMember(result.Profile)}
 }
 

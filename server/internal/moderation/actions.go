@@ -181,5 +181,7 @@ func archiveApp(ctx context.Context, tx *database.Tx, now time.Time, ownerID, ap
 	if err := exchange.ArchiveApp(ctx, tx, now, appID, db.DropReasonAppArchived); err != nil {
 		return err
 	}
-	return notifyOfRemoval(ctx, tx, now, ownerID, &appID)
+	return notification.Send(ctx, tx, now, notification.Message{
+		MemberID: ownerID, Type: notification.TypeAppArchivedByModerator, AppID: appID,
+	})
 }

@@ -54,10 +54,7 @@ func upholdDispute(ctx context.Context, tx *database.Tx, now time.Time, reportID
 	if err := withdrawReportEffects(ctx, tx, now, locked.BugReport); err != nil {
 		return err
 	}
-	if err := setDisputeState(ctx, tx, locked, db.DisputeStateUpheld); err != nil {
-		return err
-	}
-	return notifyOfReportDecision(ctx, tx, now, locked)
+	return closeDispute(ctx, tx, now, locked, db.DisputeStateUpheld)
 }
 
 // confirmReport finds the report valid. That rejects a pending dispute, and
@@ -68,16 +65,23 @@ func confirmReport(ctx context.Context, tx *database.Tx, now time.Time, reportID
 		return err
 	}
 	if locked.BugReport.Type == db.BugReportTypeSessionFailed {
-		if err := exchange.ConfirmStartFailure(ctx, tx, now, locked.BugReport.AssignmentID); err != nil {
+		if err := confirmStartFailure(ctx, tx, now, locked.BugReport); err != nil {
 			return err
 		}
 	}
-	if locked.BugReport.DisputeState != nil {
-		if err := setDisputeState(ctx, tx, locked, db.DisputeStateRejected); err != nil {
-			return err
-		}
+	if state := locked.BugReport.DisputeState; state == nil || *state != db.DisputeStatePending {
+		return nil
 	}
-	return notifyOfReportDecision(ctx, tx, now, locked)
+	return closeDispute(ctx, tx, now, locked, db.DisputeStateRejected)
+}
+
+func confirmStartFailure(ctx context.Context, tx *database.Tx, now time.Time, report db.BugReport) error {
+	if err := exchange.ConfirmStartFailure(ctx, tx, now, report.AssignmentID); err != nil {
+		return err
+	}
+	return notification.Send(ctx, tx, now, notification.Message{
+		MemberID: report.ReporterID, Type: notification.TypeStartFailureConfirmed, AppID: report.AppID, TargetID: report.AssignmentID,
+	})
 }
 
 func deleteReport(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) error {
@@ -123,7 +127,11 @@ func withdrawReportEffects(ctx context.Context, tx *database.Tx, now time.Time, 
 	return notification.Publish(ctx, tx, notification.TopicMe, reporter.ID)
 }
 
-func notifyOfReportDecision(ctx context.Context, tx *database.Tx, now time.Time, locked lockedReport) error {
+// closeDispute stores the decided state and notifies both parties.
+func closeDispute(ctx context.Context, tx *database.Tx, now time.Time, locked lockedReport, state db.DisputeState) error {
+	if err := setDisputeState(ctx, tx, locked, state); err != nil {
+		return err
+	}
 	for _, memberID := range []uuid.UUID{locked.BugReport.ReporterID, locked.OwnerID} {
 		err := notification.Send(ctx, tx, now, notification.Message{
 			MemberID: memberID, Type: notification.TypeDisputeDecided, AppID: locked.BugReport.AppID, TargetID: locked.BugReport.ID,

@@ -39,9 +39,11 @@ const (
 	TypeReportReopened         Type = "report_reopened"           // report
 	TypeRetestRequested        Type = "retest_requested"          // report
 	TypeTrackMisconfigured     Type = "track_misconfigured"
-	TypeMessageReceived        Type = "message_received" // assignment
-	TypeDisputeDecided         Type = "dispute_decided"  // report
+	TypeMessageReceived        Type = "message_received"        // assignment
+	TypeDisputeDecided         Type = "dispute_decided"         // report
+	TypeStartFailureConfirmed  Type = "start_failure_confirmed" // assignment
 	TypeContentRemoved         Type = "content_removed"
+	TypeAppArchivedByModerator Type = "app_archived_by_moderator"
 	TypeDraftReminder          Type = "draft_reminder"
 	TypePurchaseCredited       Type = "purchase_credited"
 	TypePurchaseRefunded       Type = "purchase_refunded"
@@ -99,7 +101,9 @@ var categoryByType = map[Type]Category{
 	TypeTrackMisconfigured:     CategoryReports,
 	TypeMessageReceived:        CategoryReports,
 	TypeDisputeDecided:         CategoryReports,
+	TypeStartFailureConfirmed:  CategoryReports,
 	TypeContentRemoved:         CategoryReports,
+	TypeAppArchivedByModerator: CategoryReports,
 	TypeDraftReminder:          CategoryDrafts,
 	TypePurchaseCredited:       CategoryDeadlines,
 	TypePurchaseRefunded:       CategoryDeadlines,

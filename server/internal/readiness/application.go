@@ -75,7 +75,7 @@ func (s *Service) SaveAnswer(ctx context.Context, ownerID, appID uuid.UUID, ques
 		return err
 	}
 	return s.changeOwnApp(ctx, ownerID, appID, func(tx *database.Tx, _ time.Time, app db.App) error {
-		stored, err := loadApplication(ctx, tx, app)
+		stored, err := loadApplication(ctx, tx, app.ID, app.Round)
 		if err != nil {
 			return err
 		}
@@ -108,7 +108,7 @@ func storeSnapshot(ctx context.Context, tx *database.Tx, now time.Time, app db.A
 
 // carryOverAnswers copies the answers to appQuestions into the round after app.Round.
 func carryOverAnswers(ctx context.Context, tx *database.Tx, app db.App) error {
-	stored, err := loadApplication(ctx, tx, app)
+	stored, err := loadApplication(ctx, tx, app.ID, app.Round)
 	if err != nil {
 		return err
 	}
@@ -124,8 +124,8 @@ func buildDocuments(ctx context.Context, queries *db.Queries, now time.Time, evi
 	return Documents{Drafts: facts.BuildDrafts(), Summary: facts.BuildSummary()}, nil
 }
 
-func loadApplication(ctx context.Context, tx *database.Tx, app db.App) (storedApplication, error) {
-	row, err := tx.GetApplication(ctx, db.GetApplicationParams{AppID: app.ID, Round: app.Round})
+func loadApplication(ctx context.Context, tx *database.Tx, appID uuid.UUID, round int32) (storedApplication, error) {
+	row, err := tx.GetApplication(ctx, db.GetApplicationParams{AppID: appID, Round: round})
 	if err != nil && !database.IsNoRows(err) {
 		return storedApplication{}, err
 	}

@@ -77,13 +77,15 @@ func (d *Draft) addQuotes(label string, quotes []string) {
 		if strings.TrimSpace(quote) == "" {
 			continue
 		}
-		quoted := "“" + joinLines(quote) + "”"
+		quoted := formatQuote(quote)
 		candidate := Draft{Text: textBefore}
 		if candidate.addSentence(label + " " + strings.Join(append(included, quoted), ", ") + ".") {
 			d.Text, included = candidate.Text, append(included, quoted)
 		}
 	}
 }
+
+func formatQuote(text string) string { return "“" + joinLines(text) + "”" }
 
 // joinLines replaces each run of white space with one space.
 func joinLines(text string) string { return strings.Join(strings.Fields(text), " ") }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { FileStorage } from '../images';
 import { createUriPart, getFileExtension } from './uri-part';
@@ -18,6 +19,10 @@ export const fileStorage: FileStorage = {
   async remove(image) {
     const file = new File(image.uri);
     if (file.exists) file.delete();
+  },
+
+  async clearImageCache() {
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
   createUploadPart: async (image) => (new File(image.uri).exists ? createUriPart(image) : null),

@@ -44,6 +44,7 @@ test('converts a HEIC screenshot to JPEG', async () => {
   expect(await imagePicker.pick('screenshot', 3)).toEqual({
     status: 'picked',
     images: [{ uri: CONVERTED_URI, mimeType: 'image/jpeg' }],
+    skippedCount: 0,
   });
 });
 
@@ -76,7 +77,10 @@ test('crops an icon to its centre square', async () => {
 test('returns at most maxCount images when the picker ignores its limit', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(buildPickerResult(5));
 
-  expect(await imagePicker.pick('screenshot', 2)).toHaveProperty('images.length', 2);
+  expect(await imagePicker.pick('screenshot', 2)).toMatchObject({
+    images: { length: 2 },
+    skippedCount: 3,
+  });
 });
 
 test('reports a dismissed picker as cancelled', async () => {
@@ -103,5 +107,6 @@ test('converts a pick during which Android killed the app', async () => {
   expect(await imagePicker.getPendingResult('icon')).toEqual({
     status: 'picked',
     images: [{ uri: CONVERTED_URI, mimeType: 'image/png' }],
+    skippedCount: 0,
   });
 });

@@ -18,7 +18,7 @@ async function convertResult(
   for (const asset of result.assets.slice(0, maxCount)) {
     images.push(await convertImage(asset.uri, purpose));
   }
-  return { status: 'picked', images };
+  return { status: 'picked', images, skippedCount: result.assets.length - images.length };
 }
 
 /** The system picker needs no permission, but a work profile or a provider can still deny a read. */

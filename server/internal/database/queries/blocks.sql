@@ -4,6 +4,9 @@ INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3) ON C
 -- name: DeleteBlock :execrows
 DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2;
 
+-- name: HasBlocked :one
+SELECT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2);
+
 -- name: ListBlocks :many
 SELECT members.id, members.display_name, blocks.created_at
 FROM blocks

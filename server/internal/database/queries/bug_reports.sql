@@ -19,6 +19,7 @@ JOIN member_summaries ON member_summaries.id = bug_reports.reporter_id
 WHERE bug_reports.id = $1;
 
 -- name: ListAppBugReports :many
+-- Omits what a tester filed after the owner blocked them.
 SELECT sqlc.embed(bug_reports), sqlc.embed(apps), sqlc.embed(member_summaries)
 FROM bug_reports
 JOIN apps ON apps.id = bug_reports.app_id
@@ -28,6 +29,11 @@ WHERE bug_reports.app_id = @app_id AND apps.owner_id = @owner_id
     AND bug_reports.type = coalesce(sqlc.narg(type), bug_reports.type)
     AND bug_reports.status = coalesce(sqlc.narg(status), bug_reports.status)
     AND NOT (@unread_only::boolean AND bug_reports.is_read_by_owner)
+    AND NOT EXISTS (
+        SELECT FROM blocks
+        WHERE blocks.blocker_id = apps.owner_id AND blocks.blocked_id = bug_reports.reporter_id
+            AND blocks.created_at <= bug_reports.received_at
+    )
 ORDER BY bug_reports.created_at DESC, bug_reports.id DESC
 LIMIT @fetch_limit;
 

@@ -10,9 +10,19 @@ SELECT
         SELECT count(*) FROM handshakes
         WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND state = 'proposed' AND handshakes.expires_at > @now
     ) AS pending_proposal_count,
-    (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id) AS report_count,
-    (SELECT count(*) FROM bug_reports WHERE bug_reports.app_id = apps.id AND NOT is_read_by_owner) AS unread_report_count
+    report_counts.report_count,
+    report_counts.unread_report_count
 FROM apps
+CROSS JOIN LATERAL (
+    -- The reports that ListAppBugReports returns.
+    SELECT count(*) AS report_count, count(*) FILTER (WHERE NOT bug_reports.is_read_by_owner) AS unread_report_count
+    FROM bug_reports
+    WHERE bug_reports.app_id = apps.id AND NOT EXISTS (
+        SELECT FROM blocks
+        WHERE blocks.blocker_id = apps.owner_id AND blocks.blocked_id = bug_reports.reporter_id
+            AND blocks.created_at <= bug_reports.received_at
+    )
+) AS report_counts
 JOIN member_summaries ON member_summaries.id = apps.owner_id
 LEFT JOIN live_invites ON live_invites.app_id = apps.id AND live_invites.expires_at > @now
 WHERE apps.owner_id = @owner_id AND apps.status <> 'archived'

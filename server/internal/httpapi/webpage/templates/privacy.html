@@ -29,9 +29,9 @@
   <h2>Who sees it</h2>
   <ul>
     <li><strong>Members</strong> see your display name, rank, activity, completion rate and apps. Nobody sees your sign-in or tester email in Dozen.</li>
-    <li><strong>The owner of an app you test</strong> sees your testing days, flags, reports, notes and messages.</li>
-    <li><strong>Anyone with your invite link</strong> sees that app’s name and icon.</li>
-    <li><strong>Moderators</strong> see flags, bug reports with their screenshots, and reported or disputed content.</li>
+    <li><strong>The owner of an app you test</strong> sees your testing days, flags, reports, notes and messages, and your copy’s version and store.</li>
+    <li><strong>Anyone with your invite link</strong> sees your display name, and that app’s name, package id, icon, description and price.</li>
+    <li><strong>Moderators</strong> see your tests with their days and flags, bug reports with their screenshots, and reported or disputed content.</li>
     <li><strong>Google</strong> confirms Google sign-ins and purchases. The tester group and closed tests are Google’s services, under its own privacy policy.</li>
     <li><strong>The providers</strong> that host Dozen and deliver its email handle this data for Dozen.</li>
   </ul>
@@ -44,6 +44,7 @@
     <li>Hashes of used purchase tokens, so that a purchase is never credited twice.</li>
     <li>If you were suspended, a keyed hash of your sign-in email, so that the suspension continues.</li>
     <li>The dates and outcomes of tests and moderation decisions, without your name, addresses or text, because other members’ history depends on them.</li>
+    <li>If you were a moderator, the reasons you gave for decisions about others, without your name.</li>
   </ul>
 </section>
 
