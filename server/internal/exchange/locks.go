@@ -69,6 +69,25 @@ func LockCaller(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Member, 
 	return member, err
 }
 
+// LockMemberWithPartners is LockMember for a change that affects both the
+// member's tests and the testers of their apps. It takes all those locks at
+// once, because taking them step by step breaks the order.
+func LockMemberWithPartners(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Member, error) {
+	set, err := tx.GetPartnerLockSet(ctx, id)
+	if err != nil {
+		return db.Member{}, fmt.Errorf("list the partners of member %s: %w", id, err)
+	}
+	locked, err := Lock(ctx, tx, LockSet{MemberIDs: set.MemberIds, AppIDs: set.AppIds})
+	if err != nil {
+		return db.Member{}, err
+	}
+	member, isFound := locked.Members[id]
+	if !isFound {
+		return db.Member{}, apperror.NotFound()
+	}
+	return member, nil
+}
+
 // LockAssignments locks the testers, the apps and then the assignments with the
 // given ids, and loads the assignments. Unknown ids are skipped.
 func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*Assignment, error) {

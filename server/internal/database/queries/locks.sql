@@ -27,3 +27,23 @@ SELECT id FROM assignments WHERE app_id = $1 AND ended_at IS NULL ORDER BY id FO
 
 -- name: LockOwnApps :many
 SELECT id FROM apps WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE;
+
+-- name: GetPartnerLockSet :one
+-- The member and their apps' testers; the apps of those, and the apps that the member tests or has a proposal with.
+WITH involved AS (
+    SELECT sqlc.arg(member_id)::uuid AS id
+    UNION
+    SELECT assignments.tester_id FROM apps JOIN assignments ON assignments.app_id = apps.id
+    WHERE apps.owner_id = sqlc.arg(member_id)::uuid AND assignments.ended_at IS NULL
+)
+SELECT
+    ARRAY(SELECT involved.id FROM involved)::uuid[] AS member_ids,
+    ARRAY(
+        SELECT apps.id FROM involved JOIN apps ON apps.owner_id = involved.id
+        UNION
+        SELECT tested.app_id FROM assignments AS tested
+        WHERE tested.tester_id = sqlc.arg(member_id)::uuid AND (tested.ended_at IS NULL OR tested.drop_reason = 'tester_suspended')
+        UNION
+        SELECT pending.partner_app_id FROM member_handshakes AS pending
+        WHERE pending.member_id = sqlc.arg(member_id)::uuid AND pending.state = 'proposed'
+    )::uuid[] AS app_ids;
