@@ -45,7 +45,7 @@ func (s *Service) DeleteAccountWithCode(ctx context.Context, addressInput, codeI
 }
 
 func (s *Service) deleteMember(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID) error {
-	member, err := exchange.LockMember(ctx, tx, memberID)
+	member, err := exchange.LockMemberWithPartners(ctx, tx, memberID)
 	if err != nil || member.Status == db.MemberStatusDeleted {
 		return err
 	}

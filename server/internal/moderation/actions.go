@@ -161,7 +161,7 @@ func suspendMember(ctx context.Context, tx *database.Tx, now time.Time, memberID
 
 // changeMemberStatus returns unchangedCode if the member already has the status.
 func changeMemberStatus(ctx context.Context, tx *database.Tx, change db.SetMemberStatusParams, unchangedCode string) error {
-	member, err := exchange.LockMember(ctx, tx, change.ID)
+	member, err := exchange.LockMemberWithPartners(ctx, tx, change.ID)
 	switch {
 	case err != nil:
 		return err

@@ -77,7 +77,7 @@ LEFT JOIN apps ON apps.id = actions.app_id;
 CREATE VIEW unresolved_flags AS
 SELECT flags.id, flags.reason, flags.created_at, flags.assignment_id, assignments.tester_id, apps.owner_id
 FROM flags
-JOIN assignments ON assignments.id = flags.assignment_id AND assignments.ended_at IS NULL
+JOIN assignments ON assignments.id = flags.assignment_id AND assignments.ended_at IS NULL AND assignments.state = 'flagged'
 JOIN apps ON apps.id = assignments.app_id
 WHERE NOT flags.resolved;
 
