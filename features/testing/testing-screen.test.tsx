@@ -109,6 +109,12 @@ describe('the list', () => {
     expect(getPathname()).toBe('/');
   });
 
+  test('does not say "yet" to a member with past tests', async () => {
+    await renderTesting([buildAssignment({ state: 'completed' })]);
+
+    expect(await screen.findByText('Nothing to test right now')).toBeOnTheScreen();
+  });
+
   test('offers a retry when the list fails to load', async () => {
     let restoreRoute = () => {};
     const { press } = await renderTesting([buildAssignment()], {

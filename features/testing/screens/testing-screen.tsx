@@ -51,7 +51,9 @@ export function TestingScreen() {
   const listRef = useScrollToNextDue(rows);
   const isAllDone = totalCount > 0 && dueCount === 0 && items[0]?.status === 'done';
   const hasAssignments = items.length > 0 || endedQuery.items.length > 0;
-  const emptyState = <TestingEmptyState isExternalOnly={isExternalOnly} />;
+  const emptyState = (
+    <TestingEmptyState isExternalOnly={isExternalOnly} hasPastTests={endedQuery.items.length > 0} />
+  );
 
   function renderRow(row: TestingRow) {
     switch (row.type) {
