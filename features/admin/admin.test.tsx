@@ -114,6 +114,18 @@ describe('queue', () => {
     ]);
   });
 
+  test('clears the selection when the filter changes', async () => {
+    const { pressControl, user } = await renderAdmin('/admin', {
+      moderationCases: [buildModerationCase({ category: 'harassment' })],
+    });
+    await pressControl('button', 'Select several to dismiss');
+    await pressControl('checkbox', /Harassment/);
+
+    await user.press(screen.getByText('Disputes'));
+
+    expect(screen.queryByRole('button', { name: 'Dismiss 1' })).toBeNull();
+  });
+
   test('dismisses all flags of one tester', async () => {
     const flags = [buildFlag(), buildFlag()];
     const { pressControl, getBodies } = await renderAdmin('/admin', {

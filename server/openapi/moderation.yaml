@@ -86,7 +86,8 @@ paths:
       summary: Ask moderators to confirm the member's own `session_failed` report
       description: >-
         A confirmation makes leaving the test free. A repeat updates the open case. 409
-        `review_unavailable` for another type of report, and for one that was found invalid.
+        `review_unavailable` for another type of report, and for one that was found invalid;
+        `dispute_decided` once a moderator has decided its review.
       tags: [moderation]
       parameters:
         - $ref: '#/components/parameters/Id'

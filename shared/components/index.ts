@@ -13,6 +13,7 @@ export { DesignProvider } from './design-provider';
 export { EmptyState } from './empty-state';
 export { ErrorState } from './error-state';
 export { FilterChip } from './filter-chip';
+export { FilterChipRow } from './filter-chip-row';
 export { FormTextField } from './form-text-field';
 export { Icon, IconTile } from './icon';
 export { IconButton } from './icon-button';

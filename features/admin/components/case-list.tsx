@@ -55,7 +55,14 @@ export function CaseList({ header, selection }: { header: ReactNode; selection: 
       header={
         <>
           {header}
-          <QueueFilters options={options} value={kind} onChange={setKind} />
+          <QueueFilters
+            options={options}
+            value={kind}
+            onChange={(nextKind) => {
+              selection.clear();
+              setKind(nextKind);
+            }}
+          />
         </>
       }
       empty={

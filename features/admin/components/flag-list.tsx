@@ -94,7 +94,14 @@ export function FlagList({ header, ...controls }: FlagControls & { header: React
       header={
         <>
           {header}
-          <QueueFilters options={options} value={reason} onChange={setReason} />
+          <QueueFilters
+            options={options}
+            value={reason}
+            onChange={(nextReason) => {
+              controls.selection.clear();
+              setReason(nextReason);
+            }}
+          />
         </>
       }
       empty={

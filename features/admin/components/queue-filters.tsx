@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { FilterChip } from '@/shared/components';
-import { spacing } from '@/shared/theme';
+import { FilterChip, FilterChipRow } from '@/shared/components';
 
 interface QueueFiltersProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -15,12 +13,7 @@ export function QueueFilters<Value extends string>(props: QueueFiltersProps<Valu
   const { t } = useTranslation('admin');
   const options = [{ value: undefined, label: t('filter.all') }, ...props.options];
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <FilterChipRow>
       {options.map(({ value, label }) => (
         <FilterChip
           key={label}
@@ -29,12 +22,6 @@ export function QueueFilters<Value extends string>(props: QueueFiltersProps<Valu
           onPress={() => props.onChange(value)}
         />
       ))}
-    </ScrollView>
+    </FilterChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll across the page margins, and their touch targets space them vertically.
-  scroller: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -11,6 +11,8 @@ export function useSelection() {
     ids,
     start: () => setSelectedIds([]),
     stop: () => setSelectedIds(undefined),
+    /** For a change of filter, so that no item that it hides is dismissed. */
+    clear: () => setSelectedIds(selectedIds && []),
     toggle: (id: string) =>
       setSelectedIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]),
   };

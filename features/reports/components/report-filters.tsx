@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { BugReportStatus, BugReportType } from '@/shared/api';
-import { Column, FilterChip, SegmentedControl } from '@/shared/components';
-import { spacing } from '@/shared/theme';
+import { Column, FilterChip, FilterChipRow, SegmentedControl } from '@/shared/components';
 
 import type { AppReportFilter } from '../queries';
 
@@ -17,18 +15,13 @@ interface ReportFiltersProps {
 export function ReportFilters({ filter, onChange }: ReportFiltersProps) {
   const { t } = useTranslation('reports');
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SegmentedControl
         options={TYPE_OPTIONS.map((value) => ({ value, label: t(`typeFilter.${value}`) }))}
         value={filter.type ?? 'all'}
         onChange={(type) => onChange({ ...filter, type: type === 'all' ? undefined : type })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <FilterChipRow>
         <FilterChip
           label={t('unread')}
           selected={filter.unreadOnly ?? false}
@@ -44,13 +37,7 @@ export function ReportFilters({ filter, onChange }: ReportFiltersProps) {
             }
           />
         ))}
-      </ScrollView>
+      </FilterChipRow>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll across the page margins, to the edge of the screen.
-  scroller: { marginHorizontal: -spacing.lg, marginBottom: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -74,6 +74,21 @@ func TestOwnerSeesOnlyTheReportsThatATesterFiledBeforeTheBlock(t *testing.T) {
 	apitest.ExpectEqual(t, "titles", []string{"Before"}, titles)
 }
 
+func TestOverviewCountsOnlyTheReportsThatATesterFiledBeforeTheBlock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.FileReport(t, nil)
+	server.JumpClock(time.Minute)
+	test.Owner.Block(t, test.Tester)
+
+	test.FileReport(t, nil)
+
+	overview := test.Owner.ListOwnApps(t)[0]
+	apitest.ExpectEqual(t, "reportCount", new(1), overview.ReportCount)
+	apitest.ExpectEqual(t, "unreadReportCount", new(1), overview.UnreadReportCount)
+}
+
 func TestReportOfABlockedTesterDoesNotNotifyTheOwner(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -72,17 +72,28 @@ func TestRemovingAnInvalidReportTakesBackNoSecondPoint(t *testing.T) {
 	apitest.ExpectEqual(t, "activityScore", scoreBefore, test.Tester.GetProfile(t).ActivityScore)
 }
 
-func TestRejectedDisputeKeepsThePointAndCannotBeRepeated(t *testing.T) {
+func TestRejectedDisputeKeepsThePoint(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	moderator := server.CreateModerator(t)
 	test := server.CreateActiveTest(t)
-	report := fileDisputedReport(t, test, nil)
+	fileDisputedReport(t, test, nil)
 	scoreBefore := test.Tester.GetProfile(t).ActivityScore
 
 	moderator.DecideOldestCase(t, contract.ModerationActionTypeRejectDispute)
 
 	apitest.ExpectEqual(t, "activityScore", scoreBefore, test.Tester.GetProfile(t).ActivityScore)
+}
+
+func TestRejectedDisputeCannotBeRepeated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	report := fileDisputedReport(t, test, nil)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeRejectDispute)
+
 	test.Owner.SendDispute(t, report.ID).ExpectProblem(t, http.StatusConflict, "dispute_decided")
 }
 
@@ -164,6 +175,19 @@ func TestRejectedDisputeOfAStartFailureConfirmsItAndSettlesItsReview(t *testing.
 
 	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomeFree), test.GetAssignment(t).LeaveOutcome)
 	apitest.ExpectEqual(t, "open case count", 0, len(moderator.ListCases(t, "")))
+}
+
+func TestDecidedStartFailureReviewCannotBeRepeated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	test := server.CreateActiveTest(t)
+	report := test.FileReport(t, startFailureFields)
+	test.Tester.SendStartFailureReview(t, report.ID).ExpectSuccess(t)
+
+	moderator.DecideOldestCase(t, contract.ModerationActionTypeDismissCase)
+
+	test.Tester.SendStartFailureReview(t, report.ID).ExpectProblem(t, http.StatusConflict, "dispute_decided")
 }
 
 func TestOnlyASessionFailedReportCanBeConfirmed(t *testing.T) {

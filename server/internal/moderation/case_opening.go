@@ -97,7 +97,7 @@ func (s *Service) DisputeReport(ctx context.Context, ownerID, reportID uuid.UUID
 }
 
 // RequestStartFailureReview asks moderators to confirm a session_failed report.
-// Errors: NotFound unless testerID filed the report, CodeReviewUnavailable.
+// Errors: NotFound unless testerID filed the report, CodeReviewUnavailable, CodeDisputeDecided.
 func (s *Service) RequestStartFailureReview(ctx context.Context, testerID, reportID uuid.UUID, note string) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
@@ -111,6 +111,13 @@ func (s *Service) RequestStartFailureReview(ctx context.Context, testerID, repor
 		}
 		if report.Type != db.BugReportTypeSessionFailed || isInvalidReport(report) {
 			return apperror.Conflict(CodeReviewUnavailable)
+		}
+		isDecided, err := tx.HasDecidedCase(ctx, db.HasDecidedCaseParams{ReporterID: testerID, SubjectID: reportID, Kind: db.CaseKindStartFailure})
+		if err != nil {
+			return fmt.Errorf("find a decided review of report %s: %w", reportID, err)
+		}
+		if isDecided {
+			return apperror.Conflict(CodeDisputeDecided)
 		}
 		return openCase(ctx, tx, now, newCase{
 			kind: db.CaseKindStartFailure, reporterID: testerID, accusedID: locked.OwnerID, subject: newReportSubject(report), note: note,

@@ -11,6 +11,11 @@ RETURNING id;
 SELECT count(*) FROM moderation_cases
 WHERE reporter_id = @reporter_id AND subject_id <> @subject_id AND kind = 'abuse' AND action_id IS NULL;
 
+-- name: HasDecidedCase :one
+SELECT EXISTS (
+    SELECT FROM moderation_cases WHERE reporter_id = $1 AND subject_id = $2 AND kind = $3 AND action_id IS NOT NULL
+);
+
 -- name: GetMessageWithParties :one
 SELECT messages.sender_id, messages.text, assignments.app_id, assignments.tester_id, apps.owner_id
 FROM messages
