@@ -43,10 +43,12 @@ func (a *Application) Serve(ctx context.Context, endpoints ...Endpoint) error {
 		return err
 	}
 	group, ctx := errgroup.WithContext(ctx)
+	// Start fails without PostgreSQL. It precedes the endpoints, so that an
+	// instance that has answered a request never exits because of an outage.
+	if err := jobClient.Start(ctx); err != nil && ctx.Err() == nil {
+		return fmt.Errorf("start background jobs: %w", err)
+	}
 	group.Go(func() error {
-		if err := jobClient.Start(ctx); err != nil {
-			return fmt.Errorf("start background jobs: %w", err)
-		}
 		<-jobClient.Stopped()
 		return nil
 	})
