@@ -104,6 +104,13 @@ describe('the setup checklist', () => {
     expect(screen.queryByText('Before testers arrive')).toBeNull();
   });
 
+  test('is hidden once the test has started', async () => {
+    await renderMyApp({ status: 'testing', dayNumber: 6 });
+    await screen.findByText('Day 6 of 14');
+
+    expect(screen.queryByText('Before testers arrive')).toBeNull();
+  });
+
   test('removes a tick that could not be saved', async () => {
     const { user, server } = await renderMyApp();
     server.refuse('PATCH /apps/{id}', 409, 'app_archived');
@@ -113,6 +120,13 @@ describe('the setup checklist', () => {
     await screen.findByText('This app is archived.');
     expect(screen.getByRole('checkbox', { name: /Countries are set/ })).not.toBeChecked();
   });
+});
+
+test('omits "Opened today" once every tester of a completed app has finished', async () => {
+  await renderMyApp({ status: 'completed', dayNumber: 14 }, { activeCount: 0 });
+  await screen.findByText('Day 14 of 14');
+
+  expect(screen.queryByText('Opened today')).toBeNull();
 });
 
 test('opens the reports from the tile that counts unread ones', async () => {

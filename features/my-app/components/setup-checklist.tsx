@@ -12,19 +12,21 @@ import {
   useOpenUrl,
   useShowError,
 } from '@/shared/components';
-import { isLiveApp } from '@/shared/queries';
 
 import { useSaveSetupSteps } from '../queries';
 
 const SETUP_STEPS = Object.values(SetupStep);
 
-/** What must be true in Play Console before anyone can install. Hidden once all of it is ticked. */
+/**
+ * What must be true in Play Console before anyone can install. Hidden once all of it is ticked, or
+ * the test has started.
+ */
 export function SetupChecklist({ app }: { app: App }) {
   const { t } = useTranslation('my-app');
   const openUrl = useOpenUrl();
   const showError = useShowError();
   const { mutate, isPending, variables } = useSaveSetupSteps(app.id);
-  if (!app.settings || !isLiveApp(app)) return null;
+  if (!app.settings || app.status !== 'recruiting') return null;
 
   const { completedSetupSteps: savedSteps, optInUrl } = app.settings;
   if (savedSteps.length === SETUP_STEPS.length) return null;

@@ -10,14 +10,17 @@ export function StatTiles({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
   const { app, openedTodayCount, activeCount, reportCount = 0, unreadReportCount = 0 } = overview;
   const hasUnread = unreadReportCount > 0;
+  const isTestingOver = app.status === 'completed' && activeCount === 0;
   return (
     <Row wrap align="stretch">
-      <StatTile
-        icon={CircleCheck}
-        value={`${openedTodayCount}/${activeCount}`}
-        label={t('stats.openedToday')}
-        onPress={() => router.push(`/my-apps/${app.id}/testers`)}
-      />
+      {!isTestingOver && (
+        <StatTile
+          icon={CircleCheck}
+          value={`${openedTodayCount}/${activeCount}`}
+          label={t('stats.openedToday')}
+          onPress={() => router.push(`/my-apps/${app.id}/testers`)}
+        />
+      )}
       <StatTile
         icon={Bug}
         tone={hasUnread ? 'warning' : undefined}
