@@ -21,8 +21,6 @@ interface PagedQueryOptions<Item> {
   keepsPreviousItems?: boolean;
 }
 
-export type PagedQuery<Item extends { id: string }> = ReturnType<typeof usePagedQuery<Item>>;
-
 /** An infinite query over a cursor-paginated list, with its pages flattened into `items`. */
 export function usePagedQuery<Item extends { id: string }>(options: PagedQueryOptions<Item>) {
   const query = useInfiniteQuery({

@@ -1,3 +1,3 @@
 export * from './offline-queue';
 export * from './queue-filters';
-export type { BugReportFields, QueueEntry, QueueItem } from './queue-item';
+export type { QueueEntry, QueueItem } from './queue-item';

@@ -4,5 +4,4 @@ export * from './auth-hooks';
 export * from './background-work';
 export { createRuntime, type Runtime } from './runtime';
 export * from './runtime-provider';
-export type { ServerClock } from './server-clock';
 export * from './state-hooks';
