@@ -29,6 +29,7 @@ test('a reported message leads to a suspension, whose notice gives the reason', 
   await page.getByRole('button', { name: 'Message from Omar' }).click();
   await page.getByRole('button', { name: 'Suspend member' }).click();
   await confirmAction(page, 'Spam or selling reviews', 'Suspend');
+  await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByText('No open cases')).toBeVisible();
   await expect(testerApp.page.getByText('Spam or selling reviews')).toBeVisible();

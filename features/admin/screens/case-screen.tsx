@@ -98,12 +98,17 @@ export function CaseScreen() {
   const { t } = useTranslation('admin');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCase(id);
-  const { requestAction, actionSheet } = useActionSheet(navigateBack);
+  const { requestAction, actionSheet } = useActionSheet();
 
   return (
     <StackScreen
       title={t('case.title')}
       onRefresh={query.refetch}
+      footer={
+        query.data?.decision && (
+          <Button size="large" label={t('case.done')} onPress={navigateBack} />
+        )
+      }
       right={
         query.data &&
         (query.data.decision ? (
