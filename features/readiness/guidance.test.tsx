@@ -106,6 +106,16 @@ test('thanks a completed tester after an approval', async () => {
   expect(await screen.findByText('Google approved it. Thank you!')).toBeOnTheScreen();
 });
 
+test('offers a new round on the Testing tab', async () => {
+  await renderGuidance(
+    'list',
+    { followUp: 'new_round_offered' },
+    { state: 'completed', endedAt: getTimeInHours(-1) },
+  );
+
+  expect(await screen.findByRole('button', { name: 'Join the new round' })).toBeOnTheScreen();
+});
+
 test('explains why a new round cannot be joined', async () => {
   const { server, pressButton } = await renderCompleted({ followUp: 'new_round_offered' });
   server.refuse('POST /assignments/{id}/next-round', 409, 'country_mismatch');

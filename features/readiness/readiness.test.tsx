@@ -55,6 +55,11 @@ describe('My App', () => {
       { spareTesterCount: 3, eligibleAfterDropoutAt: ELIGIBLE_AT },
       /3 spare testers, one dropout wouldn’t move that date\. An estimate/,
     ],
+    [
+      'keep the date, without counting a flagged tester as a spare',
+      { spareTesterCount: 2, flaggedTesterCount: 1, eligibleAfterDropoutAt: ELIGIBLE_AT },
+      /^One dropout wouldn’t move that date\. That counts 1 flagged tester/,
+    ],
   ])('shows the estimated date, and that a dropout would %s', async (_, overrides, expected) => {
     const estimate = buildEstimate({ outlook: 'on_track', eligibleAt: ELIGIBLE_AT, ...overrides });
 
@@ -74,6 +79,28 @@ describe('My App', () => {
     await renderOwnApp('my-app', { estimate });
 
     expect(await screen.findByText(/That counts 1 flagged tester/)).toBeOnTheScreen();
+  });
+
+  test('names the flagged testers as the risk while a spare tester is left', async () => {
+    const estimate = buildEstimate({
+      outlook: 'at_risk',
+      eligibleAt: ELIGIBLE_AT,
+      eligibleAfterDropoutAt: ELIGIBLE_AT,
+      spareTesterCount: 1,
+      flaggedTesterCount: 1,
+    });
+
+    await renderOwnApp('my-app', { estimate });
+
+    expect(await screen.findByText(/unless the flagged ones return/)).toBeOnTheScreen();
+  });
+
+  test('calls the date after a rejection an estimate', async () => {
+    const estimate = buildEstimate({ outlook: 'rejected', eligibleAt: ELIGIBLE_AT });
+
+    await renderOwnApp('my-app', { status: 'completed', estimate });
+
+    expect(await screen.findByText(/at the earliest\. An estimate/)).toBeOnTheScreen();
   });
 
   test('suggests publishing an update', async () => {

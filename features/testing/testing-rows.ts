@@ -4,17 +4,27 @@ import { isDue, type TodayItem } from './today';
 
 export type TestingRow =
   | { id: string; type: 'open'; item: TodayItem }
-  | { id: string; type: 'past'; assignment: Assignment }
+  | { id: string; type: 'past' | 'roundOffer'; assignment: Assignment }
   | { id: string; type: 'empty' | 'hint' | 'pastHeading' };
 
 function createOpenRow(item: TodayItem): TestingRow {
   return { id: item.assignment.id, type: 'open', item };
 }
 
-function buildOpenRows(items: TodayItem[]): TestingRow[] {
-  if (items.length === 0) return [{ id: 'empty', type: 'empty' }];
+function buildRoundOfferRows(endedAssignments: Assignment[]): TestingRow[] {
+  return endedAssignments
+    .filter(({ guidance }) => guidance?.followUp === 'new_round_offered')
+    .map((assignment) => ({ id: `roundOffer-${assignment.id}`, type: 'roundOffer', assignment }));
+}
+
+/** `offerRows` follow what is due today, so that they are at the top once that is done. */
+function buildOpenRows(items: TodayItem[], offerRows: TestingRow[]): TestingRow[] {
+  if (items.length === 0) {
+    return offerRows.length > 0 ? offerRows : [{ id: 'empty', type: 'empty' }];
+  }
   return [
     ...items.filter(({ status }) => status !== 'done').map(createOpenRow),
+    ...offerRows,
     { id: 'hint', type: 'hint' },
     ...items.filter(({ status }) => status === 'done').map(createOpenRow),
   ];
@@ -27,9 +37,10 @@ export function buildTestingRows(items: TodayItem[], endedAssignments: Assignmen
   const pastRows = endedAssignments
     .filter(({ id }) => !openIds.has(id))
     .map((assignment): TestingRow => ({ id: assignment.id, type: 'past', assignment }));
+  const openRows = buildOpenRows(items, buildRoundOfferRows(endedAssignments));
 
-  if (pastRows.length === 0) return items.length === 0 ? [] : buildOpenRows(items);
-  return [...buildOpenRows(items), { id: 'pastHeading', type: 'pastHeading' }, ...pastRows];
+  if (pastRows.length === 0) return items.length === 0 ? [] : openRows;
+  return [...openRows, { id: 'pastHeading', type: 'pastHeading' }, ...pastRows];
 }
 
 /** The index of the first app that one tap opens, which skips those to reinstall; otherwise 0. */

@@ -140,8 +140,9 @@ components:
       type: string
       enum: [uninstalled, inactive]
     DayState:
+      description: '`paused` is a past day without a Session that a `session_failed` report excuses.'
       type: string
-      enum: [counted, missed, today, future]
+      enum: [counted, missed, paused, today, future]
     LeaveOutcome:
       description: What leaving does now. `completion` means that the commitment is met.
       type: string

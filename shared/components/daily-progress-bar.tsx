@@ -19,7 +19,10 @@ interface DailyProgressBarProps {
   accessibilityLabel?: string;
 }
 
-/** Shape repeats the colour: counted is solid, missed is dashed, today is taller, future is lower. */
+/**
+ * Shape repeats the colour: counted is solid, missed is dashed, paused is outlined, today is taller,
+ * future is lower.
+ */
 export function DailyProgressBar({
   days,
   size = 'regular',
@@ -33,6 +36,7 @@ export function DailyProgressBar({
   const heights = {
     counted: height,
     missed: height,
+    paused: height,
     today: height + HEIGHT_STEP,
     future: height - HEIGHT_STEP / 2,
   };
@@ -61,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: { flex: 1, borderRadius: radius.full, borderWidth: 1 },
   counted: { borderColor: colors.primary, backgroundColor: colors.primary },
   missed: { borderColor: colors.error, borderStyle: 'dashed' },
+  paused: { borderColor: colors.textSecondary },
   today: { borderColor: colors.accent, backgroundColor: colors.accent },
   future: { borderColor: colors.outline, backgroundColor: colors.outline },
 }));

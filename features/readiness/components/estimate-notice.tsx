@@ -19,11 +19,21 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
   const { formatDate } = useFormatters();
   const { outlook, testerCount, spareTesterCount, eligibleAt, eligibleAfterDropoutAt } = estimate;
   const date = eligibleAt && formatDate(eligibleAt);
-  const messageKey = outlook === 'rejected' && date ? 'rejectedWithDate' : outlook;
+
+  function getMessageKey() {
+    if (outlook === 'rejected' && date) return 'rejectedWithDate';
+    return outlook === 'at_risk' && spareTesterCount > 0 ? 'atRiskWithSpares' : outlook;
+  }
 
   function describeDropout(): string {
     if (!eligibleAfterDropoutAt) return t('estimate.dropoutRestarts');
     const laterDate = formatDate(eligibleAfterDropoutAt);
+    // The progress card's spare count excludes flagged testers, so a second count would contradict it.
+    if (estimate.flaggedTesterCount > 0) {
+      return laterDate === date
+        ? t('estimate.dropoutKeepsWithFlagged')
+        : t('estimate.dropoutMovesWithFlagged', { date: laterDate });
+    }
     return laterDate === date
       ? t('estimate.dropoutKeeps', { count: spareTesterCount })
       : t('estimate.dropoutMoves', { count: spareTesterCount, date: laterDate });
@@ -40,7 +50,7 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
     <Column gap="sm">
       <Notice
         tone={OUTLOOK_TONES[outlook]}
-        message={t(`estimate.${messageKey}`, { date, testerCount })}
+        message={t(`estimate.${getMessageKey()}`, { date, testerCount })}
         emphasis={date}
       />
       {(outlook === 'on_track' || outlook === 'at_risk') && (

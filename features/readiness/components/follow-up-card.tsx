@@ -34,7 +34,7 @@ function NewRoundOffer({ assignment: { id, app } }: { assignment: Assignment }) 
     if (!(await ensureConsent())) return;
     await mutation
       .mutateAsync()
-      .then((next) => router.replace(`/assignments/${next.id}/setup`), showError);
+      .then((next) => router.push(`/assignments/${next.id}/setup`), showError);
   }
 
   return (

@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FollowUpCard } from '@/features/readiness';
 import { useFixedReports } from '@/features/reports';
 import {
   ListGroup,
@@ -66,6 +67,8 @@ export function TestingScreen() {
             onExpand={setExpandedId}
           />
         );
+      case 'roundOffer':
+        return <FollowUpCard key={row.id} assignment={row.assignment} />;
       case 'past':
         return <PastAssignmentCard assignment={row.assignment} />;
       case 'pastHeading':

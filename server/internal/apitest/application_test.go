@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"dozen/server/internal/apitest"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 )
 
@@ -36,6 +37,17 @@ func TestDraftsSaySevenOfTwelveAndClaimNoFix(t *testing.T) {
 		Question: contract.ApplicationQuestionChanges,
 		Gaps:     []contract.ApplicationGap{contract.ApplicationGapNoUpdates, contract.ApplicationGapNoFixes},
 	}, findDraft(tests[0].GetApplication(t, ""), contract.ApplicationQuestionChanges))
+}
+
+func TestDraftDoesNotClaimPausedDaysAsEngagement(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	mustApplyToID(t, server, exchange.PauseAssignment, test.ID)
+
+	server.SkipTime(t, pauseDuration)
+
+	expectDraftText(t, test, contract.ApplicationQuestionEngagement, new("0 of 1 tester opened the app on most days."))
 }
 
 func TestAppWithoutFactsHasOnlyGaps(t *testing.T) {

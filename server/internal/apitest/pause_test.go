@@ -68,6 +68,23 @@ func TestCountedSessionEndsThePause(t *testing.T) {
 	apitest.ExpectEqual(t, "inactiveFlagAt", new(server.Now().Add(untilInactiveFlag)), assignment.InactiveFlagAt)
 }
 
+func TestOnlyTheDaysOfAPauseArePaused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	server.SkipTime(t, 2*apitest.Day)
+	mustApplyToID(t, server, exchange.PauseAssignment, test.ID)
+	server.OpenAppsDaily(t, 1, test)
+
+	server.SkipTime(t, 2*apitest.Day)
+
+	expected := []contract.DayState{
+		contract.DayStateCounted, contract.DayStateMissed, contract.DayStatePaused,
+		contract.DayStateCounted, contract.DayStateMissed, contract.DayStateToday,
+	}
+	apitest.ExpectEqual(t, "days", expected, test.GetAssignment(t).Days[:len(expected)])
+}
+
 func TestUncountedSessionDoesNotEndThePause(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

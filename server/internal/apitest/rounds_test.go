@@ -53,6 +53,17 @@ func TestApprovalReplacesARejectionButNotTheReverse(t *testing.T) {
 	test.SendOutcome(t, contract.OutcomeRejected).ExpectProblem(t, http.StatusConflict, "already_approved")
 }
 
+func TestApprovalWithdrawsTheWaitingPeriodOfARejection(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	test.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+
+	test.SendOutcome(t, contract.OutcomeApproved).ExpectSuccess(t)
+
+	expectEligibleAt(t, test, new(server.Now()))
+}
+
 func TestOutcomeAndNewRoundNeedACompletedApp(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -96,6 +107,20 @@ func TestNewRoundAfterARejectionKeepsTestersAndAnswers(t *testing.T) {
 	application := lateTest.GetApplication(t, "")
 	apitest.ExpectEqual(t, "answer", new("Sailors"), findDraft(application, contract.ApplicationQuestionAudience).Answer)
 	apitest.ExpectEqual(t, "last question", contract.ApplicationQuestionDifferences, application.Drafts[len(application.Drafts)-1].Question)
+}
+
+func TestDraftClaimsNoNewRoundBeforeItsTestStarts(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	server.AddActiveTesters(t, test.Owner, test.App, 1)
+	test.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+
+	test.StartRound(t)
+
+	apitest.ExpectEqual(t, "draft of differences", contract.ApplicationDraft{
+		Question: contract.ApplicationQuestionDifferences, Gaps: []contract.ApplicationGap{contract.ApplicationGapTestNotStarted},
+	}, findDraft(test.GetApplication(t, ""), contract.ApplicationQuestionDifferences))
 }
 
 func TestNewRoundRecruitsAgainAndIsOfferedToCompletedTesters(t *testing.T) {

@@ -129,6 +129,7 @@ func newAssignmentUpdate(a *Assignment) db.UpdateAssignmentParams {
 		WasFoundMissing:         a.WasFoundMissing,
 		InstallerPackageName:    a.InstallerPackageName,
 		VersionCode:             a.VersionCode,
+		PausedAt:                a.PausedAt,
 		PausedUntil:             a.PausedUntil,
 		StartFailureCount:       a.StartFailureCount,
 		StartFailureReportedAt:  a.StartFailureReportedAt,

@@ -21,6 +21,7 @@ type DayState string
 const (
 	DayStateCounted DayState = "counted"
 	DayStateMissed  DayState = "missed"
+	DayStatePaused  DayState = "paused"
 	DayStateToday   DayState = "today"
 	DayStateFuture  DayState = "future"
 )
@@ -199,7 +200,11 @@ func (a *Assignment) listDayStates(now time.Time) []DayState {
 			states[index] = DayStateCounted
 		case day.Equal(lastDay) && a.IsOpen():
 			states[index] = DayStateToday
-		case !day.After(lastDay):
+		case day.After(lastDay):
+			states[index] = DayStateFuture
+		case a.isDayPaused(day):
+			states[index] = DayStatePaused
+		default:
 			states[index] = DayStateMissed
 		}
 	}

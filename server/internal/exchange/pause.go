@@ -57,7 +57,7 @@ func InvalidateStartFailure(ctx context.Context, tx *database.Tx, now time.Time,
 
 // startPause postpones the stored deadlines. That of the inactive flag follows from PausedUntil.
 func startPause(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
-	assignment.PausedUntil = new(now.Add(pauseDuration))
+	assignment.PausedAt, assignment.PausedUntil = &now, new(now.Add(pauseDuration))
 	assignment.OptInDeadlineAt = assignment.OptInDeadlineAt.Add(pauseDuration)
 	if assignment.isFlaggedFor(db.FlagReasonInactive) {
 		return setFlagDropTime(ctx, tx, assignment, assignment.FlagDropAt.Add(pauseDuration))
@@ -73,7 +73,12 @@ func (a *Assignment) endPause(openedAt time.Time) {
 }
 
 func (a *Assignment) isWithinPause(instant time.Time) bool {
-	return a.isPausedByReport(instant) && !instant.Before(a.PausedUntil.Add(-pauseDuration))
+	return a.isPausedByReport(instant) && !instant.Before(*a.PausedAt)
+}
+
+// isDayPaused reports whether any part of the tester's calendar day lies within the pause.
+func (a *Assignment) isDayPaused(day time.Time) bool {
+	return a.PausedAt != nil && !day.Before(a.GetTesterDay(*a.PausedAt)) && !day.After(a.GetTesterDay(*a.PausedUntil))
 }
 
 // warnOfMisconfiguredTrack tells the owner if the assignment's tester is the

@@ -112,6 +112,11 @@ func (f *Facts) buildDifferencesDraft() Draft {
 		draft.Gaps = []MissingFact{MissingTesters}
 		return draft
 	}
+	// Before the round's test starts, its testers may all be carried over, with the days of the rejected round.
+	if f.RecruitingDayCount == 0 {
+		draft.Gaps = []MissingFact{MissingTestStart}
+		return draft
+	}
 	draft.addSentence("After the last decision I ran a new round of testing.")
 	draft.addSentence(f.describeEngagement())
 	draft.addFact(f.describeUpdates(), MissingUpdates)

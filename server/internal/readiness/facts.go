@@ -132,7 +132,8 @@ func (f *Facts) addTester(assignment *exchange.AssignmentView, now time.Time) {
 	if now.Sub(*assignment.Row.JoinedAt) >= exchange.TestDuration {
 		f.FullTermTesterCount++
 	}
-	if dayCounts[exchange.DayStateCounted] > dayCounts[exchange.DayStateMissed] {
+	// A pause excuses the tester, but the drafts state on how many days the app was opened.
+	if dayCounts[exchange.DayStateCounted] > dayCounts[exchange.DayStateMissed]+dayCounts[exchange.DayStatePaused] {
 		f.EngagedTesterCount++
 	}
 }

@@ -36,7 +36,8 @@ CREATE TABLE assignments (
     was_found_missing boolean NOT NULL DEFAULT false,
     installer_package_name text,
     version_code bigint,
-    -- Stays set after the pause, because an assignment is paused only once.
+    -- Both stay set after the pause, because an assignment is paused only once.
+    paused_at timestamptz,
     paused_until timestamptz,
     -- The session_failed reports that were not upheld as invalid, and the time of the latest.
     start_failure_count integer NOT NULL DEFAULT 0,

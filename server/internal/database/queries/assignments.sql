@@ -22,6 +22,7 @@ UPDATE assignments SET
     was_found_missing = @was_found_missing,
     installer_package_name = @installer_package_name,
     version_code = @version_code,
+    paused_at = @paused_at,
     paused_until = @paused_until,
     start_failure_count = @start_failure_count,
     start_failure_reported_at = @start_failure_reported_at,

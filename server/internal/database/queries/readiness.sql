@@ -80,9 +80,10 @@ WHERE assignments.app_id = @app_id AND assignments.state::text = ANY(@states::te
 ORDER BY assignments.tester_id, assignments.created_at DESC;
 
 -- name: SetAppOutcome :exec
+-- An approval clears rejected_at, because no later round is a reapplication.
 UPDATE apps
 SET outcome = @outcome::round_outcome, outcome_at = @now::timestamptz,
-    rejected_at = CASE WHEN @outcome::round_outcome = 'rejected' THEN @now::timestamptz ELSE rejected_at END
+    rejected_at = CASE WHEN @outcome::round_outcome = 'rejected' THEN @now::timestamptz END
 WHERE id = @id;
 
 -- name: StartAppRound :exec
