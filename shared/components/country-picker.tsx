@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { getCountryName, searchCountries, type Country } from '@/shared/i18n';
 
@@ -24,12 +24,11 @@ function CountrySheet({ title, onClose, renderCountry, footer }: CountrySheetPro
   return (
     <BottomSheet visible onClose={onClose} title={title} body="list" footer={footer}>
       <SearchField placeholder={t('country.search')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <FlatList
         data={searchCountries(query)}
         keyExtractor={(country) => country.code}
         renderItem={({ item }) => renderCountry(item)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Text color="textSecondary">{t('country.noMatch', { query })}</Text>}
       />
     </BottomSheet>

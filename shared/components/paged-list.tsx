@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
@@ -23,7 +22,6 @@ interface PagedQueryStatus<Item> extends QueryStatus {
 interface PagedListProps<Item> {
   /** To show other rows than the fetched ones, pass `{ ...query, items: rows }`. */
   query: PagedQueryStatus<Item>;
-  /** Rows are recycled: a row's own state must depend on the item's id. */
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Usually an `EmptyState`. */
   empty: ReactElement;
@@ -34,9 +32,8 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** Replaces `query.refetch`, for a screen that shows more than one query. */
   onRefresh?: () => Promise<unknown>;
-  /** Separates the recycling pools of rows with different layouts. */
-  getItemType?: (item: Item) => string;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: Ref<FlatList<Item>>;
+  onScrollToIndexFailed?: FlatListProps<Item>['onScrollToIndexFailed'];
 }
 
 /** The body of a screen with `body="list"`: skeleton, empty state, error, refresh and paging. */
@@ -48,8 +45,8 @@ export function PagedList<Item extends { id: string }>({
   footer,
   skeleton = <Skeleton />,
   onRefresh = query.refetch,
-  getItemType,
   ref,
+  onScrollToIndexFailed,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const contentStyle = useScreenContentStyle();
@@ -67,12 +64,12 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
+  // Not FlashList: version 2 throws when its data shrinks (Shopify/flash-list#2291 and #2440).
   return (
-    <FlashList
+    <FlatList
       ref={ref}
       data={query.items}
       keyExtractor={(item) => item.id}
-      getItemType={getItemType}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
       ListEmptyComponent={
@@ -82,8 +79,9 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      // Anchoring would keep a row that moves to the top out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onScrollToIndexFailed={onScrollToIndexFailed}
+      // On Android, clipping takes the focus from a text field in the header.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Growing centres the empty and error states, as on a screen without a list.

@@ -42,8 +42,7 @@ export function HandshakesScreen() {
   function renderHandshake(handshake: Handshake) {
     if (handshake.state !== 'proposed') return <PastHandshakeCard handshake={handshake} />;
     return (
-      // The key keeps a recycled row from showing another proposal's pending request.
-      <Card key={handshake.id}>
+      <Card>
         <HandshakeSummary handshake={handshake} />
         <ProposalActions
           handshake={handshake}

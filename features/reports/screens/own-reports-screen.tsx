@@ -27,7 +27,6 @@ export function OwnReportsScreen() {
     <StackScreen title={t('own.title')} body="list">
       <PagedList
         query={{ ...query, items: [...queuedReports, ...query.items] }}
-        getItemType={(item) => ('kind' in item ? 'queued' : 'stored')}
         renderItem={(item) =>
           'kind' in item ? (
             <QueuedReportCard key={item.id} item={item} />

@@ -50,10 +50,8 @@ export const AssignmentCard = memo(function AssignmentCard({
       )}
       <AssignmentNotices item={item} />
       <UnreadMessagesNotice assignment={assignment} />
-      {/* The key keeps a recycled row from inheriting another app's pending launch. */}
       {!isCollapsed && (
         <AssignmentActions
-          key={assignment.id}
           item={item}
           sideButton={isDone ? { label: t('actions.details'), onPress: openDetails } : undefined}
         />

@@ -49,7 +49,7 @@ export function TestingScreen() {
   useFixedReports();
 
   const rows = query.data ? buildTestingRows(items, endedQuery.items) : [];
-  const listRef = useScrollToNextDue(rows);
+  const scrollProps = useScrollToNextDue(rows);
   const isAllDone = totalCount > 0 && dueCount === 0 && items[0]?.status === 'done';
   const hasAssignments = items.length > 0 || endedQuery.items.length > 0;
   const emptyState = (
@@ -87,7 +87,7 @@ export function TestingScreen() {
       body="list"
     >
       <PagedList
-        ref={listRef}
+        {...scrollProps}
         // The open assignments decide the list's state, and the ended ones its paging.
         query={{
           ...endedQuery,
@@ -97,7 +97,6 @@ export function TestingScreen() {
           items: rows,
           refetch: () => Promise.all([query.refetch(), endedQuery.refetch()]),
         }}
-        getItemType={(row) => row.type}
         renderItem={renderRow}
         skeleton={<Skeleton variant="card" count={3} />}
         empty={emptyState}
