@@ -62,9 +62,7 @@ func (s *Service) deleteMember(ctx context.Context, tx *database.Tx, now time.Ti
 	if err != nil {
 		return fmt.Errorf("list the partners of member %s: %w", memberID, err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicResync, partnerIDs...); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicResync, partnerIDs...)
 	return moderation.PublishQueueChange(ctx, tx)
 }
 

@@ -25,7 +25,10 @@ func connectLiveMember(t *testing.T) (*apitest.Server, *apitest.Member, *apitest
 
 func publishTopic(t *testing.T, server *apitest.Server, topic notification.Topic, member *apitest.Member) {
 	t.Helper()
-	server.RunTransaction(t, func(tx *database.Tx) error { return notification.Publish(t.Context(), tx, topic, member.ID) })
+	server.RunTransaction(t, func(tx *database.Tx) error {
+		notification.Publish(tx, topic, member.ID)
+		return nil
+	})
 }
 
 // expectNoEarlierEvent relies on events arriving in commit order: a marker must be the next message.
@@ -51,7 +54,8 @@ func TestLiveEventReachesEveryPhoneOfEveryRecipient(t *testing.T) {
 	clients := []*apitest.LiveClient{live.Connect(t, mara), live.Connect(t, server.SignIn(t, mara.Email)), live.Connect(t, sam)}
 
 	server.RunTransaction(t, func(tx *database.Tx) error {
-		return notification.Publish(t.Context(), tx, notification.TopicHandshakes, mara.ID, sam.ID)
+		notification.Publish(tx, notification.TopicHandshakes, mara.ID, sam.ID)
+		return nil
 	})
 
 	for _, client := range clients {
@@ -74,7 +78,8 @@ func TestLiveEventOfARolledBackTransactionIsNotSent(t *testing.T) {
 	errRollback := errors.New("roll back")
 
 	err := database.InTransaction(t.Context(), server.Pool, func(tx *database.Tx) error {
-		return errors.Join(notification.Publish(t.Context(), tx, notification.TopicHandshakes, member.ID), errRollback)
+		notification.Publish(tx, notification.TopicHandshakes, member.ID)
+		return errRollback
 	})
 
 	apitest.ExpectEqual(t, "error", errRollback.Error(), err.Error())

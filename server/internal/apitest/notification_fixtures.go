@@ -19,7 +19,7 @@ func (s *Server) RunTransaction(t testing.TB, operation func(tx *database.Tx) er
 // SendNotification adds message to its recipient's inbox.
 func (s *Server) SendNotification(t testing.TB, message notification.Message) {
 	t.Helper()
-	s.RunTransaction(t, func(tx *database.Tx) error { return notification.Send(t.Context(), tx, s.Now(), message) })
+	s.RunTransaction(t, func(tx *database.Tx) error { return notification.Send(tx, s.Now(), message) })
 }
 
 // GetInbox returns the member's latest 100 notifications, newest first.

@@ -80,7 +80,7 @@ func TestSendRefusesAnUnknownNotificationType(t *testing.T) {
 	message := notification.Message{MemberID: server.SignUp(t, "Mara").ID, Type: "unknown"}
 
 	err := database.InTransaction(t.Context(), server.Pool, func(tx *database.Tx) error {
-		return notification.Send(t.Context(), tx, server.Now(), message)
+		return notification.Send(tx, server.Now(), message)
 	})
 
 	if err == nil {

@@ -188,9 +188,7 @@ func applyNewReport(ctx context.Context, tx *database.Tx, now time.Time, reporte
 	if err := exchange.RecordActivity(ctx, tx, now, reporter, report.Day, 0, 1); err != nil {
 		return fmt.Errorf("record the activity of report %s: %w", report.ID, err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicMe, reporter.ID); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicMe, reporter.ID)
 	if err := notifyOwner(ctx, tx, now, report.App.OwnerID, report.BugReport, notification.TypeReportReceived); err != nil {
 		return err
 	}

@@ -104,8 +104,7 @@ func loadReport(ctx context.Context, queries *db.Queries, viewerID, reportID uui
 
 // publishChange refreshes both members' reports, and the counts on the owner's My App.
 func publishChange(ctx context.Context, tx *database.Tx, reporterID, ownerID uuid.UUID) error {
-	if err := notification.Publish(ctx, tx, notification.TopicReports, reporterID, ownerID); err != nil {
-		return err
-	}
-	return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+	notification.Publish(tx, notification.TopicReports, reporterID, ownerID)
+	notification.Publish(tx, notification.TopicApps, ownerID)
+	return nil
 }

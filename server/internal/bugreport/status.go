@@ -175,5 +175,5 @@ func notifyUnlessBlocked(ctx context.Context, tx *database.Tx, now time.Time, me
 	if err != nil || hasBlocked {
 		return err
 	}
-	return notification.Send(ctx, tx, now, message)
+	return notification.Send(tx, now, message)
 }

@@ -105,7 +105,7 @@ func (s *Service) RetryPurchase(ctx context.Context, unsettledPurchaseID uuid.UU
 		if err != nil || !isGranted {
 			return result.State, err
 		}
-		return result.State, notification.Send(ctx, tx, now, notification.Message{
+		return result.State, notification.Send(tx, now, notification.Message{
 			MemberID: stored.memberID, Type: notification.TypePurchaseCredited, Amount: result.Credits,
 		})
 	})
@@ -214,7 +214,8 @@ func storeUnsettled(ctx context.Context, tx *database.Tx, now time.Time, submitt
 			return err
 		}
 	}
-	return notification.Publish(ctx, tx, notification.TopicCredits, submitted.memberID)
+	notification.Publish(tx, notification.TopicCredits, submitted.memberID)
+	return nil
 }
 
 func deleteUnsettled(ctx context.Context, tx *database.Tx, submitted receipt) error {
@@ -227,7 +228,8 @@ func deleteUnsettled(ctx context.Context, tx *database.Tx, submitted receipt) er
 	if rowCount == 0 {
 		return nil
 	}
-	return notification.Publish(ctx, tx, notification.TopicCredits, submitted.memberID)
+	notification.Publish(tx, notification.TopicCredits, submitted.memberID)
+	return nil
 }
 
 func hashToken(token string) []byte {

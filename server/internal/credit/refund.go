@@ -49,7 +49,7 @@ func refundPurchase(ctx context.Context, tx *database.Tx, now time.Time, token s
 	if err != nil {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: *purchase.MemberID, Type: notification.TypePurchaseRefunded, Amount: deducted,
 	})
 }

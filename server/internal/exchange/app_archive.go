@@ -47,5 +47,6 @@ func ArchiveApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 	if err := EndAppAssignments(ctx, tx, now, appID, reason); err != nil {
 		return err
 	}
-	return publishTopics(ctx, tx, []uuid.UUID{app.OwnerID}, notification.TopicApps, notification.TopicMe)
+	publishTopics(tx, []uuid.UUID{app.OwnerID}, notification.TopicApps, notification.TopicMe)
+	return nil
 }

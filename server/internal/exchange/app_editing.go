@@ -114,7 +114,8 @@ func (s *Service) editApp(
 		if err != nil {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicAssignments, testerIDs...)
+		notification.Publish(tx, notification.TopicAssignments, testerIDs...)
+		return nil
 	})
 }
 
@@ -141,9 +142,7 @@ func (s *Service) changeOwnApp(
 		if err := change(tx, now, app); err != nil {
 			return AppView{}, err
 		}
-		if err := notification.Publish(ctx, tx, notification.TopicApps, ownerID); err != nil {
-			return AppView{}, err
-		}
+		notification.Publish(tx, notification.TopicApps, ownerID)
 		return LoadAppView(ctx, tx.Queries, now, ownerID, appID)
 	})
 }

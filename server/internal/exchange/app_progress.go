@@ -22,9 +22,7 @@ func RefreshApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 	if err != nil {
 		return fmt.Errorf("recount app %s: %w", appID, err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicApps, app.OwnerID)
 	if !needsTesters(app.Status, app.TesterCount) {
 		if err := closeAppRequests(ctx, tx, now, appID); err != nil {
 			return err
@@ -43,7 +41,7 @@ func RefreshApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.
 	default:
 		return nil
 	}
-	return notification.Send(ctx, tx, now, message)
+	return notification.Send(tx, now, message)
 }
 
 // CarryOverAssignments moves the open assignments of an app into its new round.
@@ -88,7 +86,7 @@ func completeAppTest(ctx context.Context, tx *database.Tx, now time.Time, appID 
 	if err := RefreshApp(ctx, tx, now, appID); err != nil {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: app.OwnerID, Type: notification.TypeTestCompleted, AppID: appID, Amount: app.TesterCount,
 	})
 }

@@ -82,11 +82,10 @@ func saveAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 	if err := saveTestCounts(ctx, tx, assignment); err != nil {
 		return err
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicAssignments, assignment.TesterID, assignment.OwnerID); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicAssignments, assignment.TesterID, assignment.OwnerID)
 	if assignment.State == assignment.storedState {
-		return notification.Publish(ctx, tx, notification.TopicApps, assignment.OwnerID)
+		notification.Publish(tx, notification.TopicApps, assignment.OwnerID)
+		return nil
 	}
 	assignment.storedState = assignment.State
 	if err := RefreshApp(ctx, tx, now, assignment.AppID); err != nil {
@@ -109,7 +108,8 @@ func saveTestCounts(ctx context.Context, tx *database.Tx, assignment *Assignment
 	if err != nil {
 		return fmt.Errorf("update the completion rate of member %s: %w", assignment.TesterID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicMe, assignment.TesterID)
+	notification.Publish(tx, notification.TopicMe, assignment.TesterID)
+	return nil
 }
 
 func newAssignmentUpdate(a *Assignment) db.UpdateAssignmentParams {
@@ -149,12 +149,12 @@ func newAssignmentUpdate(a *Assignment) db.UpdateAssignmentParams {
 func notifyTester(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
 	message.MemberID, message.ActorID = assignment.TesterID, assignment.OwnerID
 	message.AppID, message.TargetID = assignment.AppID, assignment.ID
-	return notification.Send(ctx, tx, now, message)
+	return notification.Send(tx, now, message)
 }
 
 // notifyOwner sends message to the app's owner, about the assignment.
 func notifyOwner(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
 	message.MemberID, message.ActorID = assignment.OwnerID, assignment.TesterID
 	message.AppID, message.TargetID = assignment.AppID, assignment.ID
-	return notification.Send(ctx, tx, now, message)
+	return notification.Send(tx, now, message)
 }

@@ -139,15 +139,13 @@ func announceApp(ctx context.Context, tx *database.Tx, now time.Time, app db.App
 		return err
 	}
 	for _, subscriberID := range subscriberIDs {
-		err := notification.Send(ctx, tx, now, notification.Message{
+		err := notification.Send(tx, now, notification.Message{
 			MemberID: subscriberID, Type: notification.TypeAppRegistered, ActorID: app.OwnerID, AppID: app.ID,
 		})
 		if err != nil {
 			return err
 		}
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicApps, subscriberIDs...); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicApps, subscriberIDs...)
 	return subscribeToNextApp(ctx, tx.Queries, now, app.OwnerID)
 }

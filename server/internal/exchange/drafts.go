@@ -131,7 +131,7 @@ func sendDraftReminder(ctx context.Context, tx *database.Tx, now time.Time, memb
 	if err != nil || markedCount == 0 {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{MemberID: memberID, Type: notification.TypeDraftReminder})
+	return notification.Send(tx, now, notification.Message{MemberID: memberID, Type: notification.TypeDraftReminder})
 }
 
 func isDraftClosed(row db.Draft) bool { return row.Fields == nil }

@@ -97,7 +97,8 @@ func assignHandshakeTester(ctx context.Context, tx *database.Tx, now time.Time, 
 		return err
 	}
 	if linkedCount > 0 {
-		return notification.Publish(ctx, tx, notification.TopicAssignments, testerID)
+		notification.Publish(tx, notification.TopicAssignments, testerID)
+		return nil
 	}
 	_, err = CreateAssignment(ctx, tx, now, NewAssignment{
 		AppID: appID, TesterID: testerID, Origin: db.AssignmentOriginHandshake, HandshakeID: &handshakeID,

@@ -89,7 +89,7 @@ func closeProposal(ctx context.Context, tx *database.Tx, now time.Time, proposal
 		return err
 	}
 	if notificationType, ok := proposerNotificationTypes[state]; ok {
-		err := notification.Send(ctx, tx, now, notification.Message{
+		err := notification.Send(tx, now, notification.Message{
 			MemberID: proposal.FromMemberID,
 			Type:     notificationType,
 			ActorID:  proposal.ToMemberID,

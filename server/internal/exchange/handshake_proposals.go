@@ -94,7 +94,7 @@ func createProposal(
 	if err != nil {
 		return uuid.Nil, err
 	}
-	err = notification.Send(ctx, tx, now, notification.Message{
+	err = notification.Send(tx, now, notification.Message{
 		MemberID:   proposal.ToMemberID,
 		Type:       notification.TypeHandshakeReceived,
 		ActorID:    proposerID,
@@ -147,5 +147,6 @@ func refreshHandshakeSides(ctx context.Context, tx *database.Tx, now time.Time, 
 		}
 	}
 	memberIDs := []uuid.UUID{handshake.FromMemberID, handshake.ToMemberID}
-	return publishTopics(ctx, tx, memberIDs, notification.TopicHandshakes, notification.TopicApps, notification.TopicMe)
+	publishTopics(tx, memberIDs, notification.TopicHandshakes, notification.TopicApps, notification.TopicMe)
+	return nil
 }

@@ -48,7 +48,8 @@ func (s *Service) RevokeInvite(ctx context.Context, ownerID, appID uuid.UUID) er
 		if err := tx.DeleteAppInvite(ctx, appID); err != nil {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+		notification.Publish(tx, notification.TopicApps, ownerID)
+		return nil
 	})
 }
 
@@ -75,9 +76,7 @@ func replaceInvite(ctx context.Context, tx *database.Tx, now time.Time, app db.A
 	if err != nil {
 		return db.LiveInvite{}, err
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID); err != nil {
-		return db.LiveInvite{}, err
-	}
+	notification.Publish(tx, notification.TopicApps, app.OwnerID)
 	return tx.GetAppInvite(ctx, db.GetAppInviteParams{AppID: app.ID, Now: now})
 }
 

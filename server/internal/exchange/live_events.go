@@ -1,8 +1,6 @@
 package exchange
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
@@ -10,11 +8,8 @@ import (
 )
 
 // publishTopics tells the open apps of memberIDs to refetch each of topics.
-func publishTopics(ctx context.Context, tx *database.Tx, memberIDs []uuid.UUID, topics ...notification.Topic) error {
+func publishTopics(tx *database.Tx, memberIDs []uuid.UUID, topics ...notification.Topic) {
 	for _, topic := range topics {
-		if err := notification.Publish(ctx, tx, topic, memberIDs...); err != nil {
-			return err
-		}
+		notification.Publish(tx, topic, memberIDs...)
 	}
-	return nil
 }

@@ -38,5 +38,6 @@ func WithdrawMemberOffers(ctx context.Context, tx *database.Tx, memberID uuid.UU
 	if err != nil {
 		return fmt.Errorf("withdraw the offers of member %s: %w", memberID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicApps, ownerIDs...)
+	notification.Publish(tx, notification.TopicApps, ownerIDs...)
+	return nil
 }

@@ -94,7 +94,7 @@ func warnOfMisconfiguredTrack(ctx context.Context, tx *database.Tx, now time.Tim
 	if err != nil || otherReporterCount != 1 {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: assignment.OwnerID, Type: notification.TypeTrackMisconfigured, AppID: assignment.AppID,
 	})
 }

@@ -121,7 +121,8 @@ func createApp(ctx context.Context, tx *database.Tx, now time.Time, owner db.Mem
 	if err := announceApp(ctx, tx, now, app); err != nil {
 		return db.App{}, err
 	}
-	return app, publishTopics(ctx, tx, []uuid.UUID{owner.ID}, notification.TopicApps, notification.TopicMe)
+	publishTopics(tx, []uuid.UUID{owner.ID}, notification.TopicApps, notification.TopicMe)
+	return app, nil
 }
 
 // IsProfileComplete reports whether member has finished the first sign-in.

@@ -120,7 +120,7 @@ func fillRequest(ctx context.Context, tx *database.Tx, now time.Time, offer lock
 	if err != nil {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: offer.app.OwnerID, Type: notification.TypeReplacementFilled,
 		ActorID: offer.MemberID, AppID: offer.AppID, TargetID: offer.RequestID,
 	})
@@ -141,8 +141,7 @@ func answerOffer(ctx context.Context, tx *database.Tx, offer lockedOffer, state 
 	if err := tx.AnswerReplacementOffer(ctx, db.AnswerReplacementOfferParams{ID: offer.ID, State: state}); err != nil {
 		return err
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicOffers, offer.MemberID); err != nil {
-		return err
-	}
-	return notification.Publish(ctx, tx, notification.TopicApps, offer.app.OwnerID)
+	notification.Publish(tx, notification.TopicOffers, offer.MemberID)
+	notification.Publish(tx, notification.TopicApps, offer.app.OwnerID)
+	return nil
 }

@@ -63,7 +63,8 @@ func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.
 	if err := tx.ScheduleReplacementRequest(ctx, schedule); err != nil {
 		return fmt.Errorf("schedule replacement request %s: %w", request.ID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicApps, app.OwnerID)
+	notification.Publish(tx, notification.TopicApps, app.OwnerID)
+	return nil
 }
 
 // getAllowance returns how many open replacement assignments the owner's apps may hold together.
@@ -80,10 +81,8 @@ func createOffer(
 	if err := tx.InsertReplacementOffer(ctx, offer); err != nil {
 		return fmt.Errorf("offer request %s to member %s: %w", request.ID, memberID, err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicOffers, memberID); err != nil {
-		return err
-	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	notification.Publish(tx, notification.TopicOffers, memberID)
+	return notification.Send(tx, now, notification.Message{
 		MemberID: memberID, Type: notification.TypeReplacementOffered,
 		ActorID: app.OwnerID, AppID: app.ID, TargetID: offer.ID,
 	})
@@ -94,7 +93,8 @@ func withdrawRequestOffers(ctx context.Context, tx *database.Tx, requestIDs ...u
 	if err != nil {
 		return fmt.Errorf("withdraw the offers of requests %v: %w", requestIDs, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicOffers, memberIDs...)
+	notification.Publish(tx, notification.TopicOffers, memberIDs...)
+	return nil
 }
 
 // withdrawStaleOffers withdraws a locked app's offers to members who can no longer accept them.
@@ -103,5 +103,6 @@ func withdrawStaleOffers(ctx context.Context, tx *database.Tx, appID uuid.UUID) 
 	if err != nil {
 		return fmt.Errorf("withdraw the stale offers of app %s: %w", appID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicOffers, memberIDs...)
+	notification.Publish(tx, notification.TopicOffers, memberIDs...)
+	return nil
 }

@@ -57,7 +57,8 @@ func (s *Service) CancelReplacementRequest(ctx context.Context, ownerID, request
 		if err := expediteRequestsAtAllowance(ctx, tx, now, ownerID); err != nil {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+		notification.Publish(tx, notification.TopicApps, ownerID)
+		return nil
 	})
 }
 
@@ -113,7 +114,7 @@ func requestReplacement(ctx context.Context, tx *database.Tx, now time.Time, ass
 	if err != nil {
 		return fmt.Errorf("request a replacement for assignment %s: %w", assignment.ID, err)
 	}
-	err = notification.Send(ctx, tx, now, notification.Message{
+	err = notification.Send(tx, now, notification.Message{
 		MemberID: app.OwnerID, Type: notification.TypeReplacementRequested,
 		ActorID: assignment.TesterID, AppID: app.ID, TargetID: request.ID,
 	})

@@ -24,12 +24,13 @@ func RequestRetests(ctx context.Context, tx *database.Tx, now time.Time, testerI
 		return nil, nil
 	}
 	for _, reportID := range reportIDs {
-		err := notification.Send(ctx, tx, now, notification.Message{
+		err := notification.Send(tx, now, notification.Message{
 			MemberID: testerID, Type: notification.TypeRetestRequested, AppID: appID, TargetID: reportID,
 		})
 		if err != nil {
 			return nil, err
 		}
 	}
-	return reportIDs, notification.Publish(ctx, tx, notification.TopicReports, testerID)
+	notification.Publish(tx, notification.TopicReports, testerID)
+	return reportIDs, nil
 }

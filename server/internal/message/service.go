@@ -159,9 +159,7 @@ func insertMessage(ctx context.Context, tx *database.Tx, now time.Time, senderID
 	if err != nil {
 		return fmt.Errorf("insert message: %w", err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicMessages, senderID, thread.Counterpart.ID); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicMessages, senderID, thread.Counterpart.ID)
 	return publishUnreadCounts(ctx, tx, thread.Counterpart.ID)
 }
 
@@ -188,7 +186,7 @@ func notifyOfFirstUnreadMessage(
 	if err != nil || hasUnread {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: thread.Counterpart.ID, Type: notification.TypeMessageReceived,
 		ActorID: senderID, AppID: thread.App.ID, TargetID: assignmentID,
 	})
@@ -197,9 +195,7 @@ func notifyOfFirstUnreadMessage(
 // publishUnreadCounts refreshes the lists that show a member's number of unread messages.
 func publishUnreadCounts(ctx context.Context, tx *database.Tx, memberID uuid.UUID) error {
 	for _, topic := range []notification.Topic{notification.TopicAssignments, notification.TopicApps, notification.TopicReports} {
-		if err := notification.Publish(ctx, tx, topic, memberID); err != nil {
-			return err
-		}
+		notification.Publish(tx, topic, memberID)
 	}
 	return nil
 }

@@ -174,14 +174,15 @@ func changeMemberStatus(ctx context.Context, tx *database.Tx, change db.SetMembe
 		return fmt.Errorf("set the status of member %s: %w", change.ID, err)
 	}
 	// A resync makes the member's WebSockets authenticate again, which closes those of a suspended member.
-	return notification.Publish(ctx, tx, notification.TopicResync, change.ID)
+	notification.Publish(tx, notification.TopicResync, change.ID)
+	return nil
 }
 
 func archiveApp(ctx context.Context, tx *database.Tx, now time.Time, ownerID, appID uuid.UUID) error {
 	if err := exchange.ArchiveApp(ctx, tx, now, appID, db.DropReasonAppArchived); err != nil {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: ownerID, Type: notification.TypeAppArchivedByModerator, AppID: appID,
 	})
 }

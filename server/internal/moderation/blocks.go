@@ -34,7 +34,8 @@ func (s *Service) BlockMember(ctx context.Context, blockerID, blockedID uuid.UUI
 		if err := exchange.CancelProposalsBetween(ctx, tx, now, blockerID, blockedID); err != nil {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicResync, blockerID, blockedID)
+		notification.Publish(tx, notification.TopicResync, blockerID, blockedID)
+		return nil
 	})
 }
 
@@ -45,7 +46,8 @@ func (s *Service) UnblockMember(ctx context.Context, blockerID, blockedID uuid.U
 		if err != nil || deletedCount == 0 {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicResync, blockerID, blockedID)
+		notification.Publish(tx, notification.TopicResync, blockerID, blockedID)
+		return nil
 	})
 }
 

@@ -149,7 +149,7 @@ func openCase(ctx context.Context, tx *database.Tx, now time.Time, opened newCas
 			continue
 		}
 		message := notification.Message{MemberID: moderatorID, Type: notification.TypeModerationCaseOpened, TargetID: id}
-		if err := notification.Send(ctx, tx, now, message); err != nil {
+		if err := notification.Send(tx, now, message); err != nil {
 			return err
 		}
 	}

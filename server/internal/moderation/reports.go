@@ -38,7 +38,8 @@ func setDisputeState(ctx context.Context, tx *database.Tx, locked lockedReport, 
 	if err := tx.SetDisputeState(ctx, db.SetDisputeStateParams{ID: locked.BugReport.ID, DisputeState: state}); err != nil {
 		return fmt.Errorf("set the dispute state of report %s: %w", locked.BugReport.ID, err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicReports, locked.BugReport.ReporterID, locked.OwnerID)
+	notification.Publish(tx, notification.TopicReports, locked.BugReport.ReporterID, locked.OwnerID)
+	return nil
 }
 
 // upholdDispute closes the report as invalid and withdraws its effects.
@@ -79,7 +80,7 @@ func confirmStartFailure(ctx context.Context, tx *database.Tx, now time.Time, re
 	if err := exchange.ConfirmStartFailure(ctx, tx, now, report.AssignmentID); err != nil {
 		return err
 	}
-	return notification.Send(ctx, tx, now, notification.Message{
+	return notification.Send(tx, now, notification.Message{
 		MemberID: report.ReporterID, Type: notification.TypeStartFailureConfirmed, AppID: report.AppID, TargetID: report.AssignmentID,
 	})
 }
@@ -124,7 +125,8 @@ func withdrawReportEffects(ctx context.Context, tx *database.Tx, now time.Time, 
 			return err
 		}
 	}
-	return notification.Publish(ctx, tx, notification.TopicMe, reporter.ID)
+	notification.Publish(tx, notification.TopicMe, reporter.ID)
+	return nil
 }
 
 // closeDispute stores the decided state and notifies both parties.
@@ -133,7 +135,7 @@ func closeDispute(ctx context.Context, tx *database.Tx, now time.Time, locked lo
 		return err
 	}
 	for _, memberID := range []uuid.UUID{locked.BugReport.ReporterID, locked.OwnerID} {
-		err := notification.Send(ctx, tx, now, notification.Message{
+		err := notification.Send(tx, now, notification.Message{
 			MemberID: memberID, Type: notification.TypeDisputeDecided, AppID: locked.BugReport.AppID, TargetID: locked.BugReport.ID,
 		})
 		if err != nil {

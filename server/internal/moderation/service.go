@@ -69,7 +69,8 @@ func PublishQueueChange(ctx context.Context, tx *database.Tx) error {
 	if err != nil {
 		return fmt.Errorf("list moderators: %w", err)
 	}
-	return notification.Publish(ctx, tx, notification.TopicModeration, moderatorIDs...)
+	notification.Publish(tx, notification.TopicModeration, moderatorIDs...)
+	return nil
 }
 
 // checkImpartial returns CodeOwnCase if moderatorID is one of partyIDs.

@@ -87,9 +87,7 @@ func removeContent(ctx context.Context, tx *database.Tx, now time.Time, decided 
 	if err != nil {
 		return fmt.Errorf("remove %s %s: %w", decided.SubjectType, decided.SubjectID, err)
 	}
-	if err := notification.Publish(ctx, tx, notification.TopicResync, decided.AccusedID, decided.ReporterID); err != nil {
-		return err
-	}
+	notification.Publish(tx, notification.TopicResync, decided.AccusedID, decided.ReporterID)
 	return notifyOfRemoval(ctx, tx, now, decided.AccusedID, decided.AppID)
 }
 
@@ -98,7 +96,7 @@ func notifyOfRemoval(ctx context.Context, tx *database.Tx, now time.Time, author
 	if appID != nil {
 		message.AppID = *appID
 	}
-	return notification.Send(ctx, tx, now, message)
+	return notification.Send(tx, now, message)
 }
 
 func clearAppContent(ctx context.Context, tx *database.Tx, appID uuid.UUID) error {

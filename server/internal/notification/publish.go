@@ -1,8 +1,6 @@
 package notification
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
@@ -27,9 +25,8 @@ const (
 )
 
 // Publish tells the open apps of memberIDs to refetch topic, if and when tx commits.
-func Publish(_ context.Context, tx *database.Tx, topic Topic, memberIDs ...uuid.UUID) error {
+func Publish(tx *database.Tx, topic Topic, memberIDs ...uuid.UUID) {
 	for _, memberID := range memberIDs {
 		tx.QueueLiveEvent(string(topic), memberID)
 	}
-	return nil
 }

@@ -28,7 +28,7 @@ type Message struct {
 
 // Send adds message to its recipient's inbox and publishes TopicNotifications, when
 // tx commits. It does nothing if the recipient is deleted by then.
-func Send(_ context.Context, tx *database.Tx, now time.Time, message Message) error {
+func Send(tx *database.Tx, now time.Time, message Message) error {
 	if message.Type.Category() == "" {
 		return fmt.Errorf("notification type %q has no category", message.Type)
 	}

@@ -72,7 +72,8 @@ func (s *Service) markRead(ctx context.Context, params db.MarkNotificationsReadP
 		if rowCount == 0 {
 			return nil
 		}
-		return Publish(ctx, tx, TopicNotifications, params.MemberID)
+		Publish(tx, TopicNotifications, params.MemberID)
+		return nil
 	})
 }
 

@@ -69,7 +69,8 @@ func (s *Service) StartRound(ctx context.Context, ownerID, appID uuid.UUID) erro
 		if err := exchange.CarryOverAssignments(ctx, tx, now, appID); err != nil {
 			return err
 		}
-		return notification.Publish(ctx, tx, notification.TopicMe, ownerID)
+		notification.Publish(tx, notification.TopicMe, ownerID)
+		return nil
 	})
 }
 

@@ -61,10 +61,9 @@ func (s *Service) changeOwnApp(
 		if err != nil {
 			return err
 		}
-		if err := notification.Publish(ctx, tx, notification.TopicAssignments, testerIDs...); err != nil {
-			return err
-		}
-		return notification.Publish(ctx, tx, notification.TopicApps, ownerID)
+		notification.Publish(tx, notification.TopicAssignments, testerIDs...)
+		notification.Publish(tx, notification.TopicApps, ownerID)
+		return nil
 	})
 }
 
@@ -83,7 +82,7 @@ func notifyTesters(
 	ctx context.Context, tx *database.Tx, now time.Time, app db.App, testers []db.ListRoundTestersRow, messageType notification.Type,
 ) error {
 	for _, tester := range testers {
-		err := notification.Send(ctx, tx, now, notification.Message{
+		err := notification.Send(tx, now, notification.Message{
 			MemberID: tester.TesterID, Type: messageType, ActorID: app.OwnerID, AppID: app.ID, TargetID: tester.ID,
 		})
 		if err != nil {
@@ -99,7 +98,8 @@ func refreshTesters(ctx context.Context, tx *database.Tx, testers []db.ListRound
 	for index, tester := range testers {
 		testerIDs[index] = tester.TesterID
 	}
-	return notification.Publish(ctx, tx, notification.TopicAssignments, testerIDs...)
+	notification.Publish(tx, notification.TopicAssignments, testerIDs...)
+	return nil
 }
 
 // getRoundStart returns the time from which evidence counts for the app's current round.

@@ -128,10 +128,9 @@ func (s *Service) changeTick(
 		if err := change(tx, assignment); err != nil {
 			return err
 		}
-		if err := notification.Publish(ctx, tx, notification.TopicAssignments, testerID); err != nil {
-			return err
-		}
-		return notification.Publish(ctx, tx, notification.TopicApps, assignment.OwnerID)
+		notification.Publish(tx, notification.TopicAssignments, testerID)
+		notification.Publish(tx, notification.TopicApps, assignment.OwnerID)
+		return nil
 	})
 }
 
