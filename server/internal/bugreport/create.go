@@ -197,7 +197,8 @@ func applyNewReport(ctx context.Context, tx *database.Tx, now time.Time, reporte
 			return err
 		}
 	}
-	return publishChange(ctx, tx, reporter.ID, report.App.OwnerID)
+	publishChange(tx, reporter.ID, report.App.OwnerID)
+	return nil
 }
 
 func clampTime(instant, earliest, latest time.Time) time.Time {

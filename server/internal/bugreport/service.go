@@ -103,8 +103,7 @@ func loadReport(ctx context.Context, queries *db.Queries, viewerID, reportID uui
 }
 
 // publishChange refreshes both members' reports, and the counts on the owner's My App.
-func publishChange(ctx context.Context, tx *database.Tx, reporterID, ownerID uuid.UUID) error {
+func publishChange(tx *database.Tx, reporterID, ownerID uuid.UUID) {
 	notification.Publish(tx, notification.TopicReports, reporterID, ownerID)
 	notification.Publish(tx, notification.TopicApps, ownerID)
-	return nil
 }

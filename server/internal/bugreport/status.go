@@ -134,9 +134,7 @@ func applyStatusChange(
 	if err := tx.UpdateBugReportStatus(ctx, update); err != nil {
 		return fmt.Errorf("update status of report %s: %w", report.ID, err)
 	}
-	if err := publishChange(ctx, tx, report.ReporterID, ownerID); err != nil {
-		return err
-	}
+	publishChange(tx, report.ReporterID, ownerID)
 
 	switch {
 	case isNewFix:

@@ -146,14 +146,14 @@ func newAssignmentUpdate(a *Assignment) db.UpdateAssignmentParams {
 }
 
 // notifyTester sends message to the tester, about the assignment.
-func notifyTester(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
+func notifyTester(tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
 	message.MemberID, message.ActorID = assignment.TesterID, assignment.OwnerID
 	message.AppID, message.TargetID = assignment.AppID, assignment.ID
 	return notification.Send(tx, now, message)
 }
 
 // notifyOwner sends message to the app's owner, about the assignment.
-func notifyOwner(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
+func notifyOwner(tx *database.Tx, now time.Time, assignment *Assignment, message notification.Message) error {
 	message.MemberID, message.ActorID = assignment.OwnerID, assignment.TesterID
 	message.AppID, message.TargetID = assignment.AppID, assignment.ID
 	return notification.Send(tx, now, message)

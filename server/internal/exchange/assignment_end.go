@@ -99,24 +99,24 @@ func dropAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 		}
 		assignment.PenaltyCredits = deductedCredits
 	}
-	if err := notifyOfDrop(ctx, tx, now, assignment); err != nil {
+	if err := notifyOfDrop(tx, now, assignment); err != nil {
 		return err
 	}
 	return saveAssignment(ctx, tx, now, assignment)
 }
 
 // notifyOfDrop tells each side, except one that caused the drop by its own request.
-func notifyOfDrop(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
+func notifyOfDrop(tx *database.Tx, now time.Time, assignment *Assignment) error {
 	if assignment.AppStatus == db.AppStatusArchived {
-		return notifyTester(ctx, tx, now, assignment, notification.Message{Type: notification.TypeAssignmentEnded})
+		return notifyTester(tx, now, assignment, notification.Message{Type: notification.TypeAssignmentEnded})
 	}
 	if !assignment.wasDroppedFor(db.DropReasonLeft) {
 		message := notification.Message{Type: notification.TypeAssignmentDropped, Amount: assignment.PenaltyCredits}
-		if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+		if err := notifyTester(tx, now, assignment, message); err != nil {
 			return err
 		}
 	}
-	return notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterDropped})
+	return notifyOwner(tx, now, assignment, notification.Message{Type: notification.TypeTesterDropped})
 }
 
 // completeAssignment is the only transition to the state completed.
@@ -130,12 +130,12 @@ func completeAssignment(ctx context.Context, tx *database.Tx, now time.Time, ass
 		return err
 	}
 	message := notification.Message{Type: notification.TypeAssignmentCompleted, Amount: completionCredits}
-	if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+	if err := notifyTester(tx, now, assignment, message); err != nil {
 		return err
 	}
 	if assignment.AppOutcome == nil && assignment.AppStatus != db.AppStatusArchived {
 		message := notification.Message{Type: notification.TypeStayOptedIn, DeadlineAt: now.Add(StayOptedInDuration)}
-		if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+		if err := notifyTester(tx, now, assignment, message); err != nil {
 			return err
 		}
 	}

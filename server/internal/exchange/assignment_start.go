@@ -92,7 +92,7 @@ func (s *Service) ConfirmOptIn(ctx context.Context, testerID, id uuid.UUID) (Ass
 		}
 		assignment.OptedInAt = &now
 		if assignment.LastSessionAt != nil {
-			if err := activateAssignment(ctx, tx, now, assignment, now); err != nil {
+			if err := activateAssignment(tx, now, assignment, now); err != nil {
 				return err
 			}
 			if err := countStoredSessions(ctx, tx, now, assignment); err != nil {
@@ -104,11 +104,11 @@ func (s *Service) ConfirmOptIn(ctx context.Context, testerID, id uuid.UUID) (Ass
 }
 
 // activateAssignment makes a pending assignment active as of activatedAt. The caller saves it.
-func activateAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, activatedAt time.Time) error {
+func activateAssignment(tx *database.Tx, now time.Time, assignment *Assignment, activatedAt time.Time) error {
 	assignment.State = db.AssignmentStateActive
 	assignment.JoinedAt = cmp.Or(assignment.PreviousJoinedAt, &activatedAt)
 	assignment.MissedDaysResetAt = &activatedAt
-	return notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterJoined})
+	return notifyOwner(tx, now, assignment, notification.Message{Type: notification.TypeTesterJoined})
 }
 
 func sendOptInReminder(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
@@ -116,7 +116,7 @@ func sendOptInReminder(ctx context.Context, tx *database.Tx, now time.Time, assi
 	if err := saveAssignment(ctx, tx, now, assignment); err != nil {
 		return err
 	}
-	return notifyTester(ctx, tx, now, assignment, notification.Message{
+	return notifyTester(tx, now, assignment, notification.Message{
 		Type: notification.TypeOptInReminder, DeadlineAt: assignment.OptInDeadlineAt,
 	})
 }

@@ -54,11 +54,11 @@ func raiseFlag(
 	assignment.FlagDetectedAt, assignment.FlagDropAt, assignment.FlagCreatedAt = &flag.DetectedAt, &flag.DropAt, &flag.CreatedAt
 
 	message := notification.Message{Type: notification.TypeAssignmentFlagged, DeadlineAt: flag.DropAt}
-	if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+	if err := notifyTester(tx, now, assignment, message); err != nil {
 		return err
 	}
 	message.Type = notification.TypeTesterFlagged
-	if err := notifyOwner(ctx, tx, now, assignment, message); err != nil {
+	if err := notifyOwner(tx, now, assignment, message); err != nil {
 		return err
 	}
 	return saveAssignment(ctx, tx, now, assignment)
@@ -70,7 +70,7 @@ func resolveFlag(ctx context.Context, tx *database.Tx, now time.Time, assignment
 		return err
 	}
 	assignment.State = db.AssignmentStateActive
-	if err := notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterRecovered}); err != nil {
+	if err := notifyOwner(tx, now, assignment, notification.Message{Type: notification.TypeTesterRecovered}); err != nil {
 		return err
 	}
 	return saveAssignment(ctx, tx, now, assignment)

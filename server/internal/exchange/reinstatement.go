@@ -63,7 +63,7 @@ func applySessionAfterDrop(ctx context.Context, tx *database.Tx, now time.Time, 
 	if err := saveAssignment(ctx, tx, now, assignment); err != nil {
 		return err
 	}
-	return notifyTester(ctx, tx, now, assignment, notification.Message{Type: notification.TypeReinstatementRefused})
+	return notifyTester(tx, now, assignment, notification.Message{Type: notification.TypeReinstatementRefused})
 }
 
 // getReinstatementRefusal returns nil if session reinstates the dropped assignment.
@@ -111,10 +111,10 @@ func reinstateAssignment(ctx context.Context, tx *database.Tx, now time.Time, as
 	if err := countStoredSessions(ctx, tx, now, assignment); err != nil {
 		return err
 	}
-	if err := notifyTester(ctx, tx, now, assignment, message); err != nil {
+	if err := notifyTester(tx, now, assignment, message); err != nil {
 		return err
 	}
-	if err := restoreActivation(ctx, tx, now, assignment); err != nil {
+	if err := restoreActivation(tx, now, assignment); err != nil {
 		return err
 	}
 	return saveAssignment(ctx, tx, now, assignment)
@@ -122,11 +122,11 @@ func reinstateAssignment(ctx context.Context, tx *database.Tx, now time.Time, as
 
 // restoreActivation makes a reopened assignment active if it was so before, or
 // if a Session that arrived after the drop completed its steps. It tells the owner.
-func restoreActivation(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
+func restoreActivation(tx *database.Tx, now time.Time, assignment *Assignment) error {
 	if assignment.JoinedAt != nil {
 		assignment.State = db.AssignmentStateActive
 	} else if assignment.OptedInAt != nil && assignment.LastSessionAt != nil {
-		return activateAssignment(ctx, tx, now, assignment, now)
+		return activateAssignment(tx, now, assignment, now)
 	}
-	return notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterRecovered})
+	return notifyOwner(tx, now, assignment, notification.Message{Type: notification.TypeTesterRecovered})
 }

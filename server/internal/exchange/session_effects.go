@@ -20,7 +20,7 @@ func applyInstalledSession(
 ) error {
 	if assignment.isPending() && assignment.OptedInAt != nil {
 		activatedAt := getLaterTime(*assignment.OptedInAt, getEarlierTime(session.OpenedAt, now))
-		if err := activateAssignment(ctx, tx, now, assignment, activatedAt); err != nil {
+		if err := activateAssignment(tx, now, assignment, activatedAt); err != nil {
 			return err
 		}
 	}
@@ -123,10 +123,10 @@ func recordInstalledCopy(ctx context.Context, tx *database.Tx, now time.Time, as
 	if wasReported {
 		return nil
 	}
-	if err := notifyTester(ctx, tx, now, assignment, notification.Message{Type: notification.TypeInstallerNotPlay}); err != nil {
+	if err := notifyTester(tx, now, assignment, notification.Message{Type: notification.TypeInstallerNotPlay}); err != nil {
 		return err
 	}
-	return notifyOwner(ctx, tx, now, assignment, notification.Message{Type: notification.TypeTesterInstallerNotPlay})
+	return notifyOwner(tx, now, assignment, notification.Message{Type: notification.TypeTesterInstallerNotPlay})
 }
 
 // recordRelease skips the write if the Session has no version or has recordedVersionCode, as most do.

@@ -120,7 +120,8 @@ func (s *Service) MarkRead(ctx context.Context, readerID, assignmentID, lastMess
 		if err != nil || markedCount == 0 {
 			return err
 		}
-		return publishUnreadCounts(ctx, tx, readerID)
+		publishUnreadCounts(tx, readerID)
+		return nil
 	})
 }
 
@@ -160,7 +161,8 @@ func insertMessage(ctx context.Context, tx *database.Tx, now time.Time, senderID
 		return fmt.Errorf("insert message: %w", err)
 	}
 	notification.Publish(tx, notification.TopicMessages, senderID, thread.Counterpart.ID)
-	return publishUnreadCounts(ctx, tx, thread.Counterpart.ID)
+	publishUnreadCounts(tx, thread.Counterpart.ID)
+	return nil
 }
 
 // checkReport refuses a ReportID that is not a report of the same assignment.
@@ -193,9 +195,8 @@ func notifyOfFirstUnreadMessage(
 }
 
 // publishUnreadCounts refreshes the lists that show a member's number of unread messages.
-func publishUnreadCounts(ctx context.Context, tx *database.Tx, memberID uuid.UUID) error {
+func publishUnreadCounts(tx *database.Tx, memberID uuid.UUID) {
 	for _, topic := range []notification.Topic{notification.TopicAssignments, notification.TopicApps, notification.TopicReports} {
 		notification.Publish(tx, topic, memberID)
 	}
-	return nil
 }

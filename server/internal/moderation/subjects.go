@@ -88,10 +88,10 @@ func removeContent(ctx context.Context, tx *database.Tx, now time.Time, decided 
 		return fmt.Errorf("remove %s %s: %w", decided.SubjectType, decided.SubjectID, err)
 	}
 	notification.Publish(tx, notification.TopicResync, decided.AccusedID, decided.ReporterID)
-	return notifyOfRemoval(ctx, tx, now, decided.AccusedID, decided.AppID)
+	return notifyOfRemoval(tx, now, decided.AccusedID, decided.AppID)
 }
 
-func notifyOfRemoval(ctx context.Context, tx *database.Tx, now time.Time, authorID uuid.UUID, appID *uuid.UUID) error {
+func notifyOfRemoval(tx *database.Tx, now time.Time, authorID uuid.UUID, appID *uuid.UUID) error {
 	message := notification.Message{MemberID: authorID, Type: notification.TypeContentRemoved}
 	if appID != nil {
 		message.AppID = *appID

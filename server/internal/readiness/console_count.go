@@ -46,5 +46,5 @@ func requestOptInRechecks(ctx context.Context, tx *database.Tx, now time.Time, a
 	if err != nil {
 		return err
 	}
-	return notifyTesters(ctx, tx, now, app, testers, notification.TypeOptInRecheck)
+	return notifyTesters(tx, now, app, testers, notification.TypeOptInRecheck)
 }

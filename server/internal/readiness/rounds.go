@@ -43,9 +43,10 @@ func (s *Service) RecordOutcome(ctx context.Context, ownerID, appID uuid.UUID, o
 			return err
 		}
 		if outcome == db.RoundOutcomeApproved {
-			return notifyTesters(ctx, tx, now, app, testers, notification.TypeAppApproved)
+			return notifyTesters(tx, now, app, testers, notification.TypeAppApproved)
 		}
-		return refreshTesters(ctx, tx, testers)
+		refreshTesters(tx, testers)
+		return nil
 	})
 }
 
@@ -86,7 +87,7 @@ func closeRound(ctx context.Context, tx *database.Tx, now time.Time, app db.App)
 	if err != nil {
 		return err
 	}
-	return notifyTesters(ctx, tx, now, app, testers, notification.TypeNewRoundOffered)
+	return notifyTesters(tx, now, app, testers, notification.TypeNewRoundOffered)
 }
 
 // AcceptNewRound gives the tester of a completed assignment a pending_optin one

@@ -79,7 +79,7 @@ func listRoundTesters(ctx context.Context, tx *database.Tx, app db.App, states .
 
 // notifyTesters sends each tester a notification about their assignment on app.
 func notifyTesters(
-	ctx context.Context, tx *database.Tx, now time.Time, app db.App, testers []db.ListRoundTestersRow, messageType notification.Type,
+	tx *database.Tx, now time.Time, app db.App, testers []db.ListRoundTestersRow, messageType notification.Type,
 ) error {
 	for _, tester := range testers {
 		err := notification.Send(tx, now, notification.Message{
@@ -89,17 +89,17 @@ func notifyTesters(
 			return err
 		}
 	}
-	return refreshTesters(ctx, tx, testers)
+	refreshTesters(tx, testers)
+	return nil
 }
 
 // refreshTesters tells the testers' open apps to refetch their assignments.
-func refreshTesters(ctx context.Context, tx *database.Tx, testers []db.ListRoundTestersRow) error {
+func refreshTesters(tx *database.Tx, testers []db.ListRoundTestersRow) {
 	testerIDs := make([]uuid.UUID, len(testers))
 	for index, tester := range testers {
 		testerIDs[index] = tester.TesterID
 	}
 	notification.Publish(tx, notification.TopicAssignments, testerIDs...)
-	return nil
 }
 
 // getRoundStart returns the time from which evidence counts for the app's current round.
