@@ -1,5 +1,5 @@
-import { Redirect, usePathname, useSegments } from 'expo-router';
-import { useState } from 'react';
+import { router, usePathname, useSegments } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { useMe } from '@/shared/runtime';
 
@@ -11,10 +11,15 @@ export function StartTabRedirect() {
   const { data: member } = useMe();
   const pathname = usePathname();
   const segments: string[] = useSegments();
-  const [hasStarted, setHasStarted] = useState(false);
+  const hasStarted = useRef(false);
+  const isExternalMemberOnTabs = member?.isExternalOnly === true && segments.includes('(tabs)');
 
-  if (hasStarted || !member?.isExternalOnly || !segments.includes('(tabs)')) return null;
-  if (pathname === '/') return <Redirect href="/testing" />;
-  setHasStarted(true);
+  // <Redirect> navigates later, and would replace the screen that a cold-start notification opened.
+  useEffect(() => {
+    if (hasStarted.current || !isExternalMemberOnTabs) return;
+    hasStarted.current = true;
+    if (pathname === '/') router.replace('/testing');
+  }, [isExternalMemberOnTabs, pathname]);
+
   return null;
 }

@@ -1,6 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, buildApp, buildMemberSummary, buildOwnApp, renderApp } from '@/dev/testing';
+import {
+  advanceTime,
+  buildApp,
+  buildMemberSummary,
+  buildOwnApp,
+  renderApp,
+  showEndOfList,
+} from '@/dev/testing';
 
 import { SEARCH_DELAY_MS } from './discovery-screen';
 
@@ -71,8 +78,9 @@ test('returns from a search without results to all apps', async () => {
 test('loads the next page at the end of the list', async () => {
   const apps = Array.from({ length: 21 }, (_, index) => buildApp({ name: `App ${index}` }));
   await renderApp('/', { data: { apps } });
+  await screen.findByText('App 0');
 
-  fireEvent(await screen.findByText('App 0'), 'endReached');
+  await showEndOfList();
 
   expect(await screen.findByText('App 20')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildNotification, renderApp } from '@/dev/testing';
+import { advanceTime, buildNotification, renderApp, showEndOfList } from '@/dev/testing';
 import type { Notification, NotificationType } from '@/shared/api';
 
 function renderInbox(notifications: Notification[]) {
@@ -54,6 +54,9 @@ test('keeps notifications unread when marking fails', async () => {
 
 test('loads the next page', async () => {
   const { server } = await renderInbox(Array.from({ length: 21 }, () => buildNotification()));
+  await advanceTime(0);
+
+  await showEndOfList();
 
   await waitFor(() =>
     expect(server.getRequests('GET /notifications').at(-1)?.query.cursor).toBe('20'),
