@@ -25,6 +25,19 @@ test('ranks the app of the more active owner first', async ({ server, openApp })
   ]);
 });
 
+test('loads the second page on scrolling to the end', async ({ server, openApp }) => {
+  for (let number = 1; number <= 21; number += 1) {
+    await signUpOwner(server, `Owner ${number}`, `App ${number}`);
+  }
+  const { page } = await openApp(await server.signUp('Sam'));
+  await page.getByText('App 1', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(page.getByText('App 21', { exact: true })).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
+});
+
 test('searches for text as it was typed', async ({ server, openApp }) => {
   await signUpOwner(server, 'Mara', 'All 100%_done');
   await signUpOwner(server, 'Idris', 'All 100 undone');

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTime, buildNotification, renderApp, showEndOfList } from '@/dev/testing';
+import { buildNotification, renderApp } from '@/dev/testing';
 import type { Notification, NotificationType } from '@/shared/api';
 
 function renderInbox(notifications: Notification[]) {
@@ -53,10 +53,10 @@ test('keeps notifications unread when marking fails', async () => {
 });
 
 test('loads the next page', async () => {
-  const { server } = await renderInbox(Array.from({ length: 21 }, () => buildNotification()));
-  await advanceTime(0);
+  const notifications = Array.from({ length: 21 }, () => buildNotification({ actorName: 'Mara' }));
+  const { server } = await renderInbox(notifications);
 
-  await showEndOfList();
+  fireEvent((await screen.findAllByText(/Mara/))[0]!, 'endReached');
 
   await waitFor(() =>
     expect(server.getRequests('GET /notifications').at(-1)?.query.cursor).toBe('20'),
