@@ -36,11 +36,13 @@ func TestRegistrationWithoutDescriptionCreatesRecruitingApp(t *testing.T) {
 		Status:         contract.AppStatusRecruiting,
 		IsOwn:          true,
 		CreatedAt:      apitest.StartTime,
+		Estimate:       &contract.EligibilityEstimate{Outlook: "too_few_testers"},
 		Detail: &contract.AppDetail{
 			Testers: []contract.MemberSummary{}, Countries: []string{}, OfferRefusalCode: new("own_app"),
 		},
 		Settings: &contract.AppSettings{
 			Round:               1,
+			BoostCost:           10,
 			OptInURL:            "https://play.google.com/apps/testing/com.example.tide",
 			CompletedSetupSteps: []contract.SetupStep{},
 			Requirements:        contract.AppRequirements{Countries: []string{}},
