@@ -57,7 +57,7 @@ test('a test from its first day to a dropout', async ({ server, openApp }) => {
     await reportMissingApp(server, tester, tester.assignmentId);
   }
   await restart('/my-app');
-  await page.getByText('Flagged').waitFor();
+  await page.getByText('Flagged', { exact: true }).waitFor();
   await captureScreen(page, 'my-app');
 
   await page.getByRole('button', { name: 'See all' }).click();
