@@ -5,10 +5,13 @@ interface LoadFailureScene {
   name: string;
   route: string;
   /** Matches the request that first stays unanswered and then fails. */
-  urlPattern: string;
+  urlPattern: string | RegExp;
 }
 
-/** Captures `<name>-loading` and `<name>-error` of a screen that has no cached data. */
+/**
+ * Captures `<name>-loading` and `<name>-error` of a screen that has no cached data.
+ * One `app` can capture several scenes in turn. Each later restart of it discards its stored data.
+ */
 export async function captureLoadFailure(app: AppDriver, scene: LoadFailureScene) {
   const { page } = app;
   let failRequests = () => {};
@@ -16,11 +19,14 @@ export async function captureLoadFailure(app: AppDriver, scene: LoadFailureScene
   await page.route(scene.urlPattern, (request) => failure.then(() => request.abort()));
   await page.addInitScript(() => localStorage.clear());
 
+  const blockedRequest = page.waitForRequest(scene.urlPattern);
   await app.restart(scene.route);
-  await page.getByRole('button', { name: /^Inbox|^Back/ }).waitFor();
+  await blockedRequest;
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, `${scene.name}-loading`, { isLoading: true });
 
   failRequests();
-  await page.getByText('We couldn’t load this').waitFor();
+  await page.getByText('We couldn’t load this').last().waitFor();
   await captureScreen(page, `${scene.name}-error`);
+  await page.unroute(scene.urlPattern);
 }
