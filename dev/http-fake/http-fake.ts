@@ -86,6 +86,10 @@ export function createHttpFake() {
     return () => void routes.splice(routes.indexOf(route), 1);
   }
 
+  function getRequests<Body = unknown>(pattern: RoutePattern): FakeRequest<Body>[] {
+    return requests.filter((request) => matchRoute(pattern, request)) as FakeRequest<Body>[];
+  }
+
   return {
     apiUrl: 'https://api.dozen.test',
     httpAdapter,
@@ -93,6 +97,7 @@ export function createHttpFake() {
     requests,
     sockets,
     override,
+    getRequests,
 
     createWebSocket(url: string): FakeSocket {
       const socket = createFakeSocket(url);
@@ -107,8 +112,8 @@ export function createHttpFake() {
       });
     },
 
-    getRequests<Body = unknown>(pattern: RoutePattern): FakeRequest<Body>[] {
-      return requests.filter((request) => matchRoute(pattern, request)) as FakeRequest<Body>[];
+    getRequestBodies<Body = unknown>(pattern: RoutePattern): Body[] {
+      return getRequests<Body>(pattern).map(({ body }) => body);
     },
 
     /** Sends a live event to every open socket. */

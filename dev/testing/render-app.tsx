@@ -39,18 +39,34 @@ export async function renderApp(route: string, options?: TestOptions) {
   }
 
   let mounted = await mountApp(route);
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+
+  async function pressElement(element: Parameters<typeof user.press>[0]) {
+    await user.press(element);
+    await advanceTime(0);
+  }
 
   return {
     server,
     phone,
-    user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
+    user,
     getRuntime: () => mounted.runtime,
     getPathname: () => mounted.view.getPathname(),
     getSearchParams: () => mounted.view.getSearchParams(),
 
     setOffline: (isOffline: boolean) => act(async () => phone.setState({ isOffline })),
 
-    /** Leaves for another app and comes back. */
+    /** Waits for the button, presses it, and flushes the promises that the press starts. */
+    async pressButton(name: string | RegExp) {
+      await pressElement(await screen.findByRole('button', { name }));
+    },
+
+    /** For a dialog's button whose name is also on the screen below. The dialog renders last. */
+    async pressDialogButton(name: string | RegExp) {
+      await pressElement((await screen.findAllByRole('button', { name })).at(-1)!);
+    },
+
+    /** Moves the app to the background and back to the foreground. */
     async returnToForeground() {
       await act(async () => setAppState('background'));
       await act(async () => setAppState('active'));
