@@ -17,11 +17,9 @@ async function renderAdmin(route: string, data: Partial<FakeData>) {
   const app = await renderApp(route, { member: { isModerator: true }, data });
   return {
     ...app,
-    async pressControl(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
+    async pressControl(role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
       await app.user.press(await screen.findByRole(role, { name }));
     },
-    getBodies: (pattern: Parameters<typeof app.server.getRequests>[0]) =>
-      app.server.getRequests(pattern).map(({ body }) => body),
   };
 }
 
@@ -32,45 +30,45 @@ async function renderCase() {
 
 describe('case', () => {
   test('opens from the queue with its evidence and note', async () => {
-    const { pressControl } = await renderAdmin('/admin', {
+    const { pressButton } = await renderAdmin('/admin', {
       moderationCases: [buildModerationCase()],
     });
 
-    await pressControl('button', /Message from Omar/);
+    await pressButton(/Message from Omar/);
 
     expect(await screen.findByText('He sends this to everyone.')).toBeOnTheScreen();
     expect(screen.getByText('I sell 5-star reviews.')).toBeOnTheScreen();
   });
 
   test('is decided with a preset reason', async () => {
-    const { pressControl, getBodies } = await renderCase();
+    const { pressButton, pressControl, server } = await renderCase();
 
-    await pressControl('button', /Remove content/);
+    await pressButton(/Remove content/);
     await pressControl('radio', 'Spam or scam');
-    await pressControl('button', 'Remove');
+    await pressButton('Remove');
 
-    expect(getBodies(DECISION_ROUTE)).toEqual([
+    expect(server.getRequestBodies(DECISION_ROUTE)).toEqual([
       { action: 'remove_content', reason: 'Spam or scam' },
     ]);
   });
 
   test('is not decided without a reason', async () => {
-    const { pressControl, getBodies } = await renderCase();
+    const { pressButton, server } = await renderCase();
 
-    await pressControl('button', /Dismiss case/);
-    await pressControl('button', 'Dismiss');
+    await pressButton(/Dismiss case/);
+    await pressButton('Dismiss');
 
     expect(await screen.findByText('Pick a reason, or write your own.')).toBeOnTheScreen();
-    expect(getBodies(DECISION_ROUTE)).toEqual([]);
+    expect(server.getRequestBodies(DECISION_ROUTE)).toEqual([]);
   });
 
   test('keeps the typed reason when the decision is refused', async () => {
-    const { pressControl, server, user } = await renderCase();
+    const { pressButton, server, user } = await renderCase();
     server.refuse(DECISION_ROUTE, 409, 'case_closed');
 
-    await pressControl('button', /Dismiss case/);
+    await pressButton(/Dismiss case/);
     await user.paste(screen.getByLabelText('Reason'), 'A joke between friends');
-    await pressControl('button', 'Dismiss');
+    await pressButton('Dismiss');
 
     expect(await screen.findByText(/already decided this case/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('A joke between friends');
@@ -99,26 +97,26 @@ describe('queue', () => {
 
   test('dismisses only the selected cases', async () => {
     const selected = buildModerationCase({ category: 'harassment' });
-    const { pressControl, getBodies } = await renderAdmin('/admin', {
+    const { pressButton, pressControl, server } = await renderAdmin('/admin', {
       moderationCases: [buildModerationCase(), selected],
     });
 
-    await pressControl('button', 'Select several to dismiss');
+    await pressButton('Select several to dismiss');
     await pressControl('checkbox', /Harassment/);
-    await pressControl('button', 'Dismiss 1');
+    await pressButton('Dismiss 1');
     await pressControl('radio', 'Already handled');
-    await pressControl('button', 'Dismiss');
+    await pressButton('Dismiss');
 
-    expect(getBodies(DISMISSAL_ROUTE)).toEqual([
+    expect(server.getRequestBodies(DISMISSAL_ROUTE)).toEqual([
       { caseIds: [selected.id], reason: 'Already handled' },
     ]);
   });
 
   test('clears the selection when the filter changes', async () => {
-    const { pressControl, user } = await renderAdmin('/admin', {
+    const { pressButton, pressControl, user } = await renderAdmin('/admin', {
       moderationCases: [buildModerationCase({ category: 'harassment' })],
     });
-    await pressControl('button', 'Select several to dismiss');
+    await pressButton('Select several to dismiss');
     await pressControl('checkbox', /Harassment/);
 
     await user.press(screen.getByText('Disputes'));
@@ -128,30 +126,32 @@ describe('queue', () => {
 
   test('dismisses all flags of one tester', async () => {
     const flags = [buildFlag(), buildFlag()];
-    const { pressControl, getBodies } = await renderAdmin('/admin', {
+    const { pressButton, pressControl, server } = await renderAdmin('/admin', {
       assignments: flags.map((flag) => buildAssignment({ tester, state: 'flagged', flag })),
     });
 
     await pressControl('tab', 'Flags · 2');
-    await pressControl('button', 'Dismiss all 2: Elif');
+    await pressButton('Dismiss all 2: Elif');
     await pressControl('radio', 'The owner agreed');
-    await pressControl('button', 'Dismiss');
+    await pressButton('Dismiss');
 
-    expect(getBodies(DISMISSAL_ROUTE)).toEqual([
+    expect(server.getRequestBodies(DISMISSAL_ROUTE)).toEqual([
       { flagIds: flags.map(({ id }) => id), reason: 'The owner agreed' },
     ]);
   });
 
   test('reinstates a dropped test', async () => {
     const dropped = buildAssignment({ tester, state: 'dropped', dropReason: 'inactive' });
-    const { pressControl, getBodies } = await renderAdmin('/admin', { assignments: [dropped] });
+    const { pressButton, pressControl, server } = await renderAdmin('/admin', {
+      assignments: [dropped],
+    });
 
     await pressControl('tab', 'Dropped');
-    await pressControl('button', /Reinstate test: Elif/);
+    await pressButton(/Reinstate test: Elif/);
     await pressControl('radio', 'Dropped by mistake');
-    await pressControl('button', 'Reinstate');
+    await pressButton('Reinstate');
 
-    expect(getBodies(`POST /admin/assignments/${dropped.id}/reinstate`)).toEqual([
+    expect(server.getRequestBodies(`POST /admin/assignments/${dropped.id}/reinstate`)).toEqual([
       { reason: 'Dropped by mistake' },
     ]);
   });
@@ -166,16 +166,16 @@ describe('queue', () => {
 });
 
 test('lifts a suspension from the list of suspended members', async () => {
-  const { pressControl, getBodies } = await renderAdmin('/admin/suspended', {
+  const { pressButton, pressControl, server } = await renderAdmin('/admin/suspended', {
     suspendedMembers: [{ id: tester.id, displayName: 'Elif', reason: 'Faking test activity' }],
   });
 
-  await pressControl('button', /Elif/);
-  await pressControl('button', 'Lift suspension');
+  await pressButton(/Elif/);
+  await pressButton('Lift suspension');
   await pressControl('radio', 'Appeal accepted');
-  await pressControl('button', 'Unsuspend');
+  await pressButton('Unsuspend');
 
-  expect(getBodies(`POST /admin/members/${tester.id}/unsuspend`)).toEqual([
+  expect(server.getRequestBodies(`POST /admin/members/${tester.id}/unsuspend`)).toEqual([
     { reason: 'Appeal accepted' },
   ]);
 });

@@ -17,22 +17,21 @@ async function fillInProfile(displayName: string) {
   });
   await app.user.paste(await screen.findByLabelText('Display name'), displayName);
 
-  const pressContinue = () => app.user.press(screen.getByRole('button', { name: 'Continue' }));
   async function acceptTermsAndContinue() {
     await app.user.press(screen.getByRole('checkbox', { name: 'I accept the terms' }));
-    await pressContinue();
+    await app.pressButton('Continue');
   }
-  return { ...app, pressContinue, acceptTermsAndContinue };
+  return { ...app, acceptTermsAndContinue };
 }
 
 describe('profile setup', () => {
-  it('saves the profile with the phone’s time zone, country and API level', async () => {
+  test('saves the profile with the phone’s time zone, country and API level', async () => {
     const { server, acceptTermsAndContinue } = await fillInProfile(' Marée 🌊 ');
 
     await acceptTermsAndContinue();
 
     await screen.findByRole('tab', { name: 'Discovery' });
-    expect(server.getRequests('PATCH /me').map(({ body }) => body)).toEqual([
+    expect(server.getRequestBodies('PATCH /me')).toEqual([
       {
         displayName: 'Marée 🌊',
         testerEmail: 'sam.tests@gmail.com',
@@ -44,15 +43,15 @@ describe('profile setup', () => {
     ]);
   });
 
-  it('requires the terms', async () => {
-    const { pressContinue } = await fillInProfile('Sam');
+  test('requires the terms', async () => {
+    const { pressButton } = await fillInProfile('Sam');
 
-    await pressContinue();
+    await pressButton('Continue');
 
     expect(await screen.findByText('Accept the terms to continue.')).toBeOnTheScreen();
   });
 
-  it('refuses a name of 41 characters and keeps it', async () => {
+  test('refuses a name of 41 characters and keeps it', async () => {
     const { acceptTermsAndContinue } = await fillInProfile('a'.repeat(41));
 
     await acceptTermsAndContinue();
@@ -61,7 +60,7 @@ describe('profile setup', () => {
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('a'.repeat(41));
   });
 
-  it('shows a field error of the server in place of the field’s hint', async () => {
+  test('shows a field error of the server in place of the field’s hint', async () => {
     const { server, acceptTermsAndContinue } = await fillInProfile('Sam');
     server.refuse('PATCH /me', 400, 'invalid_request', {
       errors: [{ field: 'testerEmail', code: 'invalid_email' }],
@@ -73,7 +72,7 @@ describe('profile setup', () => {
     expect(screen.queryByText(/The account your Play Store uses/)).toBeNull();
   });
 
-  it('changes the country through the searchable list', async () => {
+  test('changes the country through the searchable list', async () => {
     const { user } = await fillInProfile('Sam');
 
     await user.press(screen.getByRole('button', { name: 'Country, Nepal' }));
@@ -83,7 +82,7 @@ describe('profile setup', () => {
     expect(screen.getByRole('button', { name: 'Country, France' })).toBeOnTheScreen();
   });
 
-  it('opens the server’s terms page', async () => {
+  test('opens the server’s terms page', async () => {
     const { user, phone } = await fillInProfile('Sam');
 
     await user.press(screen.getByRole('button', { name: 'Terms' }));

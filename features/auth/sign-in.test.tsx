@@ -15,7 +15,7 @@ async function enterCode(code: string) {
 }
 
 describe('the email step', () => {
-  it('requests a code for the trimmed address', async () => {
+  test('requests a code for the trimmed address', async () => {
     const { server } = await submitEmail(' Sam@Example.COM ');
 
     expect(await screen.findByText('Check your email')).toBeOnTheScreen();
@@ -24,7 +24,7 @@ describe('the email step', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['  ', 'Enter your email address.'],
     ['sam@example', 'Enter a whole email address, like you@example.com.'],
   ])('refuses %j without a request', async (email, expectedMessage) => {
@@ -34,7 +34,7 @@ describe('the email step', () => {
     expect(server.getRequests('POST /auth/email/request')).toEqual([]);
   });
 
-  it('explains a rate limit and keeps the address', async () => {
+  test('explains a rate limit and keeps the address', async () => {
     await submitEmail('sam@example.com', {
       setUp: (server) => server.refuse('POST /auth/email/request', 429, 'rate_limited'),
     });
@@ -43,7 +43,7 @@ describe('the email step', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
   });
 
-  it('explains that the server is unreachable while offline', async () => {
+  test('explains that the server is unreachable while offline', async () => {
     await submitEmail('sam@example.com', { phone: { isOffline: true } });
 
     expect(await screen.findByText(/We can’t reach Dozen/)).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe('the email step', () => {
 });
 
 describe('the code step', () => {
-  it('submits the digits of a pasted code', async () => {
+  test('submits the digits of a pasted code', async () => {
     const { server } = await submitEmail('sam@example.com');
 
     await enterCode('012 345');
@@ -61,7 +61,7 @@ describe('the code step', () => {
     ]);
   });
 
-  it('opens Discovery after the right code', async () => {
+  test('opens Discovery after the right code', async () => {
     await submitEmail('sam@example.com');
 
     await enterCode('012345');
@@ -69,7 +69,7 @@ describe('the code step', () => {
     expect(await screen.findByRole('tab', { name: 'Discovery' })).toBeSelected();
   });
 
-  it('opens Testing for an external-only member', async () => {
+  test('opens Testing for an external-only member', async () => {
     await submitEmail('sam@example.com', { member: { isExternalOnly: true } });
 
     await enterCode('012345');
@@ -77,7 +77,7 @@ describe('the code step', () => {
     expect(await screen.findByRole('tab', { name: 'Testing', selected: true })).toBeOnTheScreen();
   });
 
-  it('shows a wrong code beside the field', async () => {
+  test('shows a wrong code beside the field', async () => {
     const { server } = await submitEmail('sam@example.com');
     server.refuse('POST /auth/email/verify', 400, 'invalid_code');
 
@@ -86,7 +86,7 @@ describe('the code step', () => {
     expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   });
 
-  it('spends no attempt on an incomplete code', async () => {
+  test('spends no attempt on an incomplete code', async () => {
     const { server, user } = await submitEmail('sam@example.com');
 
     await enterCode('012');
@@ -96,7 +96,7 @@ describe('the code step', () => {
     expect(server.getRequests('POST /auth/email/verify')).toEqual([]);
   });
 
-  it('counts the time without timers, as in the background, toward the cooldown', async () => {
+  test('counts the time without timers, as in the background, toward the cooldown', async () => {
     await submitEmail('sam@example.com');
     await screen.findByText('Send a new code in 30 s');
 
@@ -106,7 +106,7 @@ describe('the code step', () => {
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
   });
 
-  it('sends a new code once the cooldown has passed', async () => {
+  test('sends a new code once the cooldown has passed', async () => {
     const { server, user } = await submitEmail('sam@example.com');
     await screen.findByText('Send a new code in 30 s');
 
@@ -125,13 +125,13 @@ describe('Google sign-in', () => {
     return app;
   }
 
-  it('signs in with the ID token', async () => {
+  test('signs in with the ID token', async () => {
     await continueWithGoogle();
 
     expect(await screen.findByRole('tab', { name: 'Discovery' })).toBeOnTheScreen();
   });
 
-  it('sends the ID token with the code when the address needs confirming', async () => {
+  test('sends the ID token with the code when the address needs confirming', async () => {
     const { server } = await continueWithGoogle({
       phone: { googleEmail: 'sam@example.com' },
       setUp: (fake) =>
@@ -147,14 +147,14 @@ describe('Google sign-in', () => {
     ]);
   });
 
-  it('sends nothing when the member cancels', async () => {
+  test('sends nothing when the member cancels', async () => {
     const { server, getPathname } = await continueWithGoogle({ phone: { googleEmail: null } });
 
     expect(server.getRequests('POST /auth/google')).toEqual([]);
     expect(getPathname()).toBe('/sign-in');
   });
 
-  it('explains a failure on the phone', async () => {
+  test('explains a failure on the phone', async () => {
     await continueWithGoogle({
       services: { googleSignIn: { signIn: async () => ({ status: 'failed' }) } },
     });
@@ -162,7 +162,7 @@ describe('Google sign-in', () => {
     expect(await screen.findByText(/Google sign-in didn’t finish/)).toBeOnTheScreen();
   });
 
-  it.each<[string, TestOptions]>([
+  test.each<[string, TestOptions]>([
     ['the build', { services: { googleSignIn: undefined } }],
     ['the server', { setUp: (server) => void (server.data.config.googleSignInEnabled = false) }],
   ])('is not offered when %s lacks it', async (_, options) => {

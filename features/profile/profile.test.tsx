@@ -6,14 +6,13 @@ import { themes } from '@/shared/theme';
 async function openProfile(options?: TestOptions) {
   const app = await renderApp('/profile', options);
   await screen.findByText('Sam Rivera');
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
+
   const pressSwitch = (name: string) => app.user.press(screen.getByRole('switch', { name }));
-  return { ...app, pressButton, pressSwitch };
+  return { ...app, pressSwitch };
 }
 
 describe('Profile', () => {
-  it('shows the rank, score, completion rate and tester email', async () => {
+  test('shows the rank, score, completion rate and tester email', async () => {
     await openProfile({
       member: { rank: 7, activityScore: 84, completedTestCount: 5, endedTestCount: 6 },
     });
@@ -23,7 +22,7 @@ describe('Profile', () => {
     }
   });
 
-  it('explains how the score is computed', async () => {
+  test('explains how the score is computed', async () => {
     const { pressButton } = await openProfile();
 
     await pressButton('How ranking works');
@@ -31,14 +30,14 @@ describe('Profile', () => {
     expect(screen.getByText(/2 points for each app you opened/)).toBeOnTheScreen();
   });
 
-  it('shows no rank, credits or offers to an external-only member', async () => {
+  test('shows no rank, credits or offers to an external-only member', async () => {
     await openProfile({ member: { isExternalOnly: true } });
 
     expect(screen.queryByText(/rank|credit|replacement/i)).toBeNull();
     expect(screen.queryByLabelText(/credit/i)).toBeNull();
   });
 
-  it.each([
+  test.each([
     [true, 1],
     [false, 0],
   ])('with isModerator %s has %d Admin rows', async (isModerator, expectedCount) => {
@@ -47,7 +46,7 @@ describe('Profile', () => {
     expect(screen.queryAllByRole('button', { name: 'Admin' })).toHaveLength(expectedCount);
   });
 
-  it('applies the dark theme', async () => {
+  test('applies the dark theme', async () => {
     const { user, pressButton } = await openProfile();
 
     await pressButton(/Theme/);
@@ -56,7 +55,7 @@ describe('Profile', () => {
     expect(screen.getByText('Sam Rivera')).toHaveStyle({ color: themes.dark.colors.text });
   });
 
-  it('reveals a help answer', async () => {
+  test('reveals a help answer', async () => {
     const { pressButton } = await openProfile();
 
     await pressButton('Help');
@@ -65,18 +64,18 @@ describe('Profile', () => {
     expect(screen.getByText(/A replacement starts at day zero/)).toBeOnTheScreen();
   });
 
-  it('signs out after confirmation', async () => {
-    const { user, pressButton } = await openProfile();
+  test('signs out after confirmation', async () => {
+    const { pressButton, pressDialogButton } = await openProfile();
 
     await pressButton('Sign out');
-    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await pressDialogButton('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   });
 });
 
 describe('the replacement offers switch', () => {
-  it('saves the change', async () => {
+  test('saves the change', async () => {
     const { server, pressSwitch } = await openProfile();
 
     await pressSwitch('Replacement offers');
@@ -84,7 +83,7 @@ describe('the replacement offers switch', () => {
     expect(server.data.member.replacementOffersEnabled).toBe(false);
   });
 
-  it('moves back and explains when saving fails', async () => {
+  test('moves back and explains when saving fails', async () => {
     const { setOffline, pressSwitch } = await openProfile();
     await setOffline(true);
 
@@ -97,7 +96,7 @@ describe('the replacement offers switch', () => {
 });
 
 describe('the installed check switch', () => {
-  it('grants consent through the disclosure', async () => {
+  test('grants consent through the disclosure', async () => {
     const { pressButton, pressSwitch } = await openProfile({
       member: { installCheckConsent: false },
     });
@@ -108,7 +107,7 @@ describe('the installed check switch', () => {
     expect(await screen.findByRole('switch', { name: 'Installed check' })).toBeChecked();
   });
 
-  it('saves nothing when the disclosure is declined', async () => {
+  test('saves nothing when the disclosure is declined', async () => {
     const { server, pressButton, pressSwitch } = await openProfile({
       member: { installCheckConsent: false },
     });
@@ -120,7 +119,7 @@ describe('the installed check switch', () => {
     expect(server.getRequests('PATCH /me')).toEqual([]);
   });
 
-  it('withdraws consent after confirmation', async () => {
+  test('withdraws consent after confirmation', async () => {
     const { server, pressButton, pressSwitch } = await openProfile();
 
     await pressSwitch('Installed check');
@@ -138,7 +137,7 @@ describe('editing the profile', () => {
     return app;
   }
 
-  it('shows the saved name on Profile', async () => {
+  test('shows the saved name on Profile', async () => {
     const { pressButton, getPathname } = await changeName('<b>O’Brien</b>');
 
     await pressButton('Save');
@@ -147,7 +146,7 @@ describe('editing the profile', () => {
     expect(getPathname()).toBe('/profile');
   });
 
-  it('keeps the typed name when the member decides not to leave', async () => {
+  test('keeps the typed name when the member decides not to leave', async () => {
     const { pressButton } = await changeName('Samuel');
 
     await pressButton('Back');
@@ -156,7 +155,7 @@ describe('editing the profile', () => {
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Samuel');
   });
 
-  it('leaves when the member discards the changes', async () => {
+  test('leaves when the member discards the changes', async () => {
     const { pressButton, getPathname } = await changeName('Samuel');
 
     await pressButton('Back');
@@ -166,7 +165,7 @@ describe('editing the profile', () => {
   });
 });
 
-it('shows a saved name on the own app in Discovery', async () => {
+test('shows a saved name on the own app in Discovery', async () => {
   const ownApp = buildOwnApp();
   const { user } = await renderApp('/', { data: { apps: [ownApp] } });
   await screen.findByText(/^Sam Rivera · Rank/);

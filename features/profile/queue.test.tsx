@@ -24,13 +24,12 @@ async function openApp(route: string) {
     );
     await advanceTime(0);
   }
-  const pressButton = async (name: string) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, assignment, enqueueSession, pressButton };
+
+  return { ...app, assignment, enqueueSession };
 }
 
 describe('the offline bar', () => {
-  it('says only "Offline" while nothing is queued', async () => {
+  test('says only "Offline" while nothing is queued', async () => {
     const { setOffline } = await openApp('/profile');
 
     await setOffline(true);
@@ -38,7 +37,7 @@ describe('the offline bar', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
-  it('counts the pending items and opens the queue', async () => {
+  test('counts the pending items and opens the queue', async () => {
     const { setOffline, enqueueSession, pressButton } = await openApp('/profile');
     await setOffline(true);
     await enqueueSession();
@@ -49,7 +48,7 @@ describe('the offline bar', () => {
     expect(await screen.findAllByText('Waiting')).toHaveLength(2);
   });
 
-  it('points to a refused item while online', async () => {
+  test('points to a refused item while online', async () => {
     const { server, enqueueSession } = await openApp('/profile');
     server.refuse('POST /sessions', 404, 'not_found');
 
@@ -62,20 +61,20 @@ describe('the offline bar', () => {
 describe('the queue screen', () => {
   async function openWithRefusedItem() {
     const app = await openApp('/queue');
-    const stopRefusing = app.server.refuse('POST /sessions', 404, 'not_found');
+    const restoreRoute = app.server.refuse('POST /sessions', 404, 'not_found');
     await app.enqueueSession();
-    return { ...app, stopRefusing };
+    return { ...app, restoreRoute };
   }
 
-  it('says why an item was refused', async () => {
+  test('says why an item was refused', async () => {
     await openWithRefusedItem();
 
     expect(await screen.findByText(/This no longer exists/)).toBeOnTheScreen();
   });
 
-  it('sends a refused item again', async () => {
-    const { server, stopRefusing, pressButton } = await openWithRefusedItem();
-    stopRefusing();
+  test('sends a refused item again', async () => {
+    const { server, restoreRoute, pressButton } = await openWithRefusedItem();
+    restoreRoute();
 
     await pressButton('Try again');
 
@@ -83,7 +82,7 @@ describe('the queue screen', () => {
     expect(server.getRequests('POST /sessions')).toHaveLength(2);
   });
 
-  it('discards a refused item after confirmation', async () => {
+  test('discards a refused item after confirmation', async () => {
     const { pressButton } = await openWithRefusedItem();
 
     await pressButton('Discard');
@@ -92,7 +91,7 @@ describe('the queue screen', () => {
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
-  it('opens a refused report in the form', async () => {
+  test('opens a refused report in the form', async () => {
     const { server, assignment, getRuntime, pressButton } = await openApp('/queue');
     server.refuse('POST /bugs', 400, 'invalid_request');
     const body = {
@@ -112,7 +111,7 @@ describe('the queue screen', () => {
     expect(await screen.findByDisplayValue('Crash on save')).toBeOnTheScreen();
   });
 
-  it('says when sending now left items pending', async () => {
+  test('says when sending now left items pending', async () => {
     const { setOffline, enqueueSession, pressButton } = await openApp('/queue');
     await setOffline(true);
     await enqueueSession();
@@ -123,7 +122,7 @@ describe('the queue screen', () => {
   });
 });
 
-it('warns about unsent items before signing out', async () => {
+test('warns about unsent items before signing out', async () => {
   const { setOffline, enqueueSession, pressButton } = await openApp('/profile');
   await setOffline(true);
   await enqueueSession();
@@ -143,7 +142,7 @@ describe('an unsent installed check', () => {
     return app;
   }
 
-  it('causes no warning before signing out', async () => {
+  test('causes no warning before signing out', async () => {
     const { pressButton } = await openWithUnsentCheck('/profile');
 
     await pressButton('Sign out');
@@ -151,13 +150,13 @@ describe('an unsent installed check', () => {
     expect(screen.getByText(/Your tests go on while you are signed out/)).toBeOnTheScreen();
   });
 
-  it('is not counted in Profile', async () => {
+  test('is not counted in Profile', async () => {
     await openWithUnsentCheck('/profile');
 
     expect(screen.queryByText('Unsent items')).toBeNull();
   });
 
-  it('is not listed on the queue screen', async () => {
+  test('is not listed on the queue screen', async () => {
     await openWithUnsentCheck('/queue');
 
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();

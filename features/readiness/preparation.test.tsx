@@ -19,14 +19,12 @@ async function renderScreen(screenName: string, data?: Partial<FakeData>) {
   const view = await renderApp(`/my-apps/${app.id}/${screenName}`, {
     data: { overviews: [buildAppOverview({ app })], ...data },
   });
-  async function pressButton(name: string | RegExp) {
-    await view.user.press(await screen.findByRole('button', { name }));
-  }
+
   async function saveText(label: string | RegExp, text: string) {
     await view.user.paste(await screen.findByLabelText(label), text);
-    await pressButton('Save');
+    await view.pressButton('Save');
   }
-  return { ...view, app, pressButton, saveText };
+  return { ...view, app, saveText };
 }
 
 describe('the test plan', () => {

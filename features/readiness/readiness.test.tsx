@@ -28,10 +28,8 @@ async function renderOwnApp(
       },
     },
   );
-  async function pressButton(name: string | RegExp) {
-    await view.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...view, app, pressButton };
+
+  return { ...view, app };
 }
 
 function buildGapChecks(kind: ReadinessCheck['kind'], gap: ReadinessGap): ReadinessCheck[] {

@@ -10,24 +10,13 @@ import {
   buildOwnApp,
   getTimeInHours,
   renderApp,
-  type TestOptions,
 } from '@/dev/testing';
 
 const ABUSE_REPORT_ROUTE = 'POST /abuse-reports';
 
-async function renderScreen(route: string, options: TestOptions) {
-  const app = await renderApp(route, options);
-  return {
-    ...app,
-    async pressButton(name: string | RegExp) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    },
-  };
-}
-
 async function renderAppDetail() {
   const app = buildApp({ owner: buildMemberSummary({ displayName: 'Omar' }) });
-  const view = await renderScreen(`/apps/${app.id}`, { data: { apps: [app] } });
+  const view = await renderApp(`/apps/${app.id}`, { data: { apps: [app] } });
   await view.pressButton('More actions');
   return { ...view, app };
 }
@@ -62,7 +51,7 @@ describe('reporting', () => {
   test('is offered on a received message only', async () => {
     const assignment = buildAssignment();
     const received = buildMessage(assignment, { isOwn: false });
-    const { pressButton, getSearchParams } = await renderScreen(
+    const { pressButton, getSearchParams } = await renderApp(
       `/assignments/${assignment.id}/thread`,
       {
         data: {
@@ -101,7 +90,7 @@ describe('blocking', () => {
 
   test('unblocking removes the member from the list', async () => {
     const blockedMembers = [{ id: 'omar', displayName: 'Omar', blockedAt: getTimeInHours(-1) }];
-    const { pressButton } = await renderScreen('/settings/blocked', { data: { blockedMembers } });
+    const { pressButton } = await renderApp('/settings/blocked', { data: { blockedMembers } });
 
     await pressButton('Unblock Omar');
 
@@ -117,7 +106,7 @@ describe('a bug report’s menu', () => {
 
   async function openReportMenu(...[assignment, fields]: Parameters<typeof buildBugReport>) {
     const report = buildBugReport(assignment, fields);
-    const view = await renderScreen(`/reports/${report.id}`, {
+    const view = await renderApp(`/reports/${report.id}`, {
       data: { assignments: [assignment], reports: [report] },
     });
     await view.pressButton('More actions');

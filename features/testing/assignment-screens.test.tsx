@@ -20,11 +20,8 @@ async function renderAssignment(
     ...options,
     data: { assignments: [assignment] },
   });
-  /** Presses the last match, which is the dialog's while one is open. */
-  async function press(name: string | RegExp) {
-    await app.user.press((await screen.findAllByRole('button', { name })).at(-1)!);
-  }
-  return { ...app, assignment, press };
+
+  return { ...app, assignment };
 }
 
 describe('the detail screen', () => {
@@ -42,38 +39,38 @@ describe('the detail screen', () => {
     ['free', 'Stop testing', /Stopping is free/],
     ['completion', 'Finish testing', /the test counts as completed/],
   ] as const)('states the %s outcome before leaving', async (leaveOutcome, label, expectedText) => {
-    const { press } = await renderDetail({ leaveOutcome });
+    const { pressButton } = await renderDetail({ leaveOutcome });
 
-    await press(label);
+    await pressButton(label);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('keeps the test when the dialog is cancelled', async () => {
-    const { press, server } = await renderDetail({});
+    const { pressButton, server } = await renderDetail({});
 
-    await press('Stop testing');
-    await press('Keep testing');
+    await pressButton('Stop testing');
+    await pressButton('Keep testing');
 
     expect(server.getRequests('POST /assignments/{id}/leave')).toEqual([]);
   });
 
   test('shows the ended test after leaving', async () => {
-    const { press } = await renderDetail({});
+    const { pressButton, pressDialogButton } = await renderDetail({});
 
-    await press('Stop testing');
-    await press('Stop testing');
+    await pressButton('Stop testing');
+    await pressDialogButton('Stop testing');
 
     expect(await screen.findByText(/Ended on/)).toBeOnTheScreen();
     expect(screen.queryByText('Open app')).toBeNull();
   });
 
   test('explains a refusal to leave', async () => {
-    const { press, server } = await renderDetail({});
+    const { pressButton, pressDialogButton, server } = await renderDetail({});
     server.refuse('POST /assignments/{id}/leave', 409, 'assignment_ended');
 
-    await press('Stop testing');
-    await press('Stop testing');
+    await pressButton('Stop testing');
+    await pressDialogButton('Stop testing');
 
     expect(await screen.findByText('This test has already ended.')).toBeOnTheScreen();
   });
@@ -108,44 +105,44 @@ describe('the setup screen', () => {
     );
 
   test('saves that the member joined the group', async () => {
-    const { press, server } = await renderSetup({ member: { groupJoined: false } });
+    const { pressButton, server } = await renderSetup({ member: { groupJoined: false } });
 
-    await press('I joined the group');
+    await pressButton('I joined the group');
 
     expect(await screen.findByRole('button', { name: 'Opt-in link' })).toBeOnTheScreen();
     expect(server.data.member.groupJoined).toBe(true);
   });
 
   test('starts at the opt-in for a member of the group', async () => {
-    const { press, phone, assignment } = await renderSetup();
+    const { pressButton, phone, assignment } = await renderSetup();
 
-    await press('Opt-in link');
+    await pressButton('Opt-in link');
 
     expect(phone.getState().openedUrls).toEqual([assignment.optInUrl]);
   });
 
   test.each([1, 2, 3])('shows the tester email in step %i', async (stepNumber) => {
-    const { press } = await renderSetup();
+    const { pressButton } = await renderSetup();
 
-    await press(new RegExp(`^Step ${stepNumber}`));
+    await pressButton(new RegExp(`^Step ${stepNumber}`));
 
     expect(screen.getByText(/Use your Google account sam\.tests@gmail\.com/)).toBeOnTheScreen();
   });
 
   test('finishes after "I opted in" and opening the app', async () => {
-    const { press } = await renderSetup();
+    const { pressButton } = await renderSetup();
 
-    await press('Opt-in link');
-    await press('I opted in');
-    await press('Open app');
+    await pressButton('Opt-in link');
+    await pressButton('I opted in');
+    await pressButton('Open app');
 
     expect(await screen.findByText('You’re testing Tide Notes')).toBeOnTheScreen();
   });
 
   test('leads to troubleshooting', async () => {
-    const { press, getPathname, assignment } = await renderSetup();
+    const { pressButton, getPathname, assignment } = await renderSetup();
 
-    await press(/Can’t install or open it/);
+    await pressButton(/Can’t install or open it/);
 
     expect(getPathname()).toBe(`/assignments/${assignment.id}/troubleshoot`);
   });

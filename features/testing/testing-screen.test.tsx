@@ -22,7 +22,7 @@ function buildNamedAssignment(name: string, overrides?: Partial<Assignment>) {
   return buildAssignment({ app, ...overrides });
 }
 
-function buildFlagged(overrides?: Partial<Assignment>) {
+function buildFlaggedAssignment(overrides?: Partial<Assignment>) {
   return buildAssignment({ state: 'flagged', flag: buildFlag(), earnedCredits: 6, ...overrides });
 }
 
@@ -31,12 +31,7 @@ async function renderTesting(assignments: Assignment[], options?: TestOptions) {
   await advanceTime(0);
   return {
     ...app,
-    getSessions: () =>
-      app.server.getRequests<SessionReport>('POST /sessions').map(({ body }) => body),
-    async press(name: string | RegExp) {
-      await app.user.press(await screen.findByRole('button', { name }));
-      await advanceTime(0);
-    },
+    getSessions: () => app.server.getRequestBodies<SessionReport>('POST /sessions'),
   };
 }
 
@@ -66,7 +61,7 @@ describe('the list', () => {
 
   test('counts only started, unpaused tests in the header and the tab badge', async () => {
     await renderTesting([
-      buildFlagged(),
+      buildFlaggedAssignment(),
       buildAssignment(),
       buildAssignment({ isTodayCounted: true }),
       buildAssignment({ isPaused: true }),
@@ -78,12 +73,12 @@ describe('the list', () => {
   });
 
   test('collapses a done card until it is tapped', async () => {
-    const { press, phone } = await renderTesting([buildAssignment({ isTodayCounted: true })]);
+    const { pressButton, phone } = await renderTesting([buildAssignment({ isTodayCounted: true })]);
     await screen.findByText('Day 3/14 · +1 credit');
     expect(screen.queryByText('Opt-in link')).toBeNull();
 
-    await press(/Tide Notes/);
-    await press(/Opt-in link/);
+    await pressButton(/Tide Notes/);
+    await pressButton(/Opt-in link/);
 
     expect(phone.getState().openedUrls).toEqual([
       `https://play.google.com/apps/testing/${PACKAGE_ID}`,
@@ -102,9 +97,9 @@ describe('the list', () => {
   });
 
   test('leads to Discovery when there is nothing to test', async () => {
-    const { press, getPathname } = await renderTesting([]);
+    const { pressButton, getPathname } = await renderTesting([]);
 
-    await press('Find apps to test');
+    await pressButton('Find apps to test');
 
     expect(getPathname()).toBe('/');
   });
@@ -117,20 +112,20 @@ describe('the list', () => {
 
   test('offers a retry when the list fails to load', async () => {
     let restoreRoute = () => {};
-    const { press } = await renderTesting([buildAssignment()], {
+    const { pressButton } = await renderTesting([buildAssignment()], {
       setUp: (server) =>
         void (restoreRoute = server.refuse('GET /assignments', 429, 'rate_limited')),
     });
     await screen.findByText('We couldn’t load this');
 
     restoreRoute();
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Due today')).toBeOnTheScreen();
   });
 
   test('does not mention credits to an external-only member', async () => {
-    await renderTesting([buildFlagged(), buildAssignment({ isTodayCounted: true })], {
+    await renderTesting([buildFlaggedAssignment(), buildAssignment({ isTodayCounted: true })], {
       member: { isExternalOnly: true, credits: 8 },
     });
 
@@ -154,7 +149,7 @@ describe('the list', () => {
 
 describe('a flag', () => {
   test('names the time left and the credits at stake, limited to the balance', async () => {
-    await renderTesting([buildFlagged()], { member: { credits: 4 }, phone: MISSING });
+    await renderTesting([buildFlaggedAssignment()], { member: { credits: 4 }, phone: MISSING });
 
     expect(
       await screen.findByText(/Reinstall and open it within 21 h to keep your 4 credits/),
@@ -162,7 +157,9 @@ describe('a flag', () => {
   });
 
   test('stops offering a reinstall once the app is back', async () => {
-    const { phone, returnToForeground } = await renderTesting([buildFlagged()], { phone: MISSING });
+    const { phone, returnToForeground } = await renderTesting([buildFlaggedAssignment()], {
+      phone: MISSING,
+    });
     await screen.findByText('Reinstall from Play');
 
     phone.setState({ packages: { [PACKAGE_ID]: { status: 'installed', versionCode: 1 } } });
@@ -173,24 +170,31 @@ describe('a flag', () => {
   });
 
   test('stays visible while the Session that resolves it is queued', async () => {
-    const { press, setOffline } = await renderTesting([buildFlagged()]);
+    const { pressButton, setOffline } = await renderTesting([buildFlaggedAssignment()]);
     await screen.findByText('Flagged');
     await setOffline(true);
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(await screen.findByText(/Get back online within 21 h/)).toBeOnTheScreen();
   });
 });
 
 describe('"Open app"', () => {
-  test('launches the app and sends a Session with its installer and version', async () => {
-    const assignment = buildAssignment();
-    const { press, phone, getSessions } = await renderTesting([assignment]);
+  test('launches the app', async () => {
+    const { pressButton, phone } = await renderTesting([buildAssignment()]);
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(phone.getState().launchedPackageIds).toEqual([PACKAGE_ID]);
+  });
+
+  test('sends a Session with the installer and the version', async () => {
+    const assignment = buildAssignment();
+    const { pressButton, getSessions } = await renderTesting([assignment]);
+
+    await pressButton(/Open app/);
+
     expect(getSessions()).toMatchObject([
       {
         assignmentId: assignment.id,
@@ -201,25 +205,34 @@ describe('"Open app"', () => {
     ]);
   });
 
-  test('stamps the corrected time and the time zone of the phone', async () => {
-    const { press, phone, getSessions } = await renderTesting([buildAssignment()], {
+  test('stamps the server’s time on a phone whose clock is 5 h ahead', async () => {
+    const { pressButton, getSessions } = await renderTesting([buildAssignment()], {
       phone: { clockOffsetMs: 5 * HOUR_MS },
     });
+
+    await pressButton(/Open app/);
+
+    const openedAtMs = Date.parse(getSessions()[0]!.openedAt);
+    expect(Math.abs(openedAtMs - Date.now())).toBeLessThan(1_000);
+  });
+
+  test('sends the current time zone of the phone', async () => {
+    const { pressButton, phone, getSessions } = await renderTesting([buildAssignment()]);
     phone.setState(({ deviceInfo }) => ({
       deviceInfo: { ...deviceInfo, timeZone: 'Asia/Kathmandu' },
     }));
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
-    const [session] = getSessions();
-    expect(session?.timeZone).toBe('Asia/Kathmandu');
-    expect(Math.round((Date.parse(session?.openedAt ?? '') - Date.now()) / HOUR_MS)).toBeCloseTo(0);
+    expect(getSessions()).toMatchObject([{ timeZone: 'Asia/Kathmandu' }]);
   });
 
   test('reports a missing app and leaves the day due', async () => {
-    const { press, getSessions } = await renderTesting([buildAssignment()], { phone: MISSING });
+    const { pressButton, getSessions } = await renderTesting([buildAssignment()], {
+      phone: MISSING,
+    });
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(getSessions()).toMatchObject([{ installed: false }]);
     expect(screen.getByText('Tide Notes isn’t on this phone.')).toBeOnTheScreen();
@@ -227,43 +240,43 @@ describe('"Open app"', () => {
   });
 
   test('counts a successful launch when the install status is unknown', async () => {
-    const { press, getSessions } = await renderTesting([buildAssignment()], {
+    const { pressButton, getSessions } = await renderTesting([buildAssignment()], {
       phone: { defaultInstallStatus: { status: 'unknown' } },
     });
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(getSessions()).toMatchObject([{ installed: true }]);
   });
 
   test('sends no Session when the launch fails', async () => {
-    const { press, getSessions } = await renderTesting([buildAssignment()], {
+    const { pressButton, getSessions } = await renderTesting([buildAssignment()], {
       phone: { defaultInstallStatus: { status: 'unknown' }, unlaunchablePackageIds: [PACKAGE_ID] },
     });
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(screen.getByText(/Tide Notes didn’t start/)).toBeOnTheScreen();
     expect(getSessions()).toEqual([]);
   });
 
   test('asks for consent before it checks or launches', async () => {
-    const { press, phone, getPathname } = await renderTesting([buildAssignment()], {
+    const { pressButton, phone, getPathname } = await renderTesting([buildAssignment()], {
       member: { installCheckConsent: false },
     });
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
 
     expect(getPathname()).toBe('/consent');
     expect(phone.getState().launchedPackageIds).toEqual([]);
   });
 
   test('shows the card as done offline, also after a restart', async () => {
-    const { press, setOffline, restart } = await renderTesting([buildAssignment()]);
+    const { pressButton, setOffline, restart } = await renderTesting([buildAssignment()]);
     await screen.findByText('Due today');
     await setOffline(true);
 
-    await press(/Open app/);
+    await pressButton(/Open app/);
     await restart('/testing');
 
     expect(await screen.findByText('Day 3/14 · not sent yet')).toBeOnTheScreen();
@@ -271,11 +284,11 @@ describe('"Open app"', () => {
 
   test('confirms the counted day with a haptic on return', async () => {
     const play = jest.fn();
-    const { press, returnToForeground } = await renderTesting(
+    const { pressButton, returnToForeground } = await renderTesting(
       [buildNamedAssignment('First'), buildNamedAssignment('Second')],
       { services: { haptics: { play } } },
     );
-    await press('Open app: First');
+    await pressButton('Open app: First');
 
     await returnToForeground();
 
@@ -286,13 +299,13 @@ describe('"Open app"', () => {
 
   test('renders only the card of the opened app again', async () => {
     const heading = jest.spyOn(headingModule, 'AssignmentHeading');
-    const { press } = await renderTesting(
+    const { pressButton } = await renderTesting(
       ['First', 'Second', 'Third'].map((name) => buildNamedAssignment(name)),
     );
     await screen.findByText('0 of 3 apps opened today');
     heading.mockClear();
 
-    await press('Open app: First');
+    await pressButton('Open app: First');
     await screen.findByText('Day 3/14 · +1 credit');
 
     const renderedNames = heading.mock.calls.map(([{ item }]) => item.assignment.app.name);

@@ -8,10 +8,8 @@ async function renderHandshake(overrides?: Partial<Handshake>) {
   const view = await renderApp(`/handshakes/${handshake.id}`, {
     data: { handshakes: [handshake] },
   });
-  async function pressButton(name: string) {
-    await view.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...view, handshake, pressButton };
+
+  return { ...view, handshake };
 }
 
 test('offers both opt-in links after accepting', async () => {

@@ -43,9 +43,9 @@ test('shows the time left to answer a proposal', async () => {
 
 test('shows the commitment and the price before it accepts', async () => {
   const handshakes = [buildHandshake({ partnerApp: buildAppSummary({ price: '2.99 USD' }) })];
-  const { user, server } = await renderApp('/handshakes', { data: { handshakes } });
+  const { pressButton, server } = await renderApp('/handshakes', { data: { handshakes } });
 
-  await user.press(await findButton('Accept'));
+  await pressButton('Accept');
 
   expect(await screen.findByText('Open it daily, for 14 to 21 days')).toBeOnTheScreen();
   expect(screen.getByText(/This app costs 2.99 USD/)).toBeOnTheScreen();
@@ -53,51 +53,51 @@ test('shows the commitment and the price before it accepts', async () => {
 });
 
 test('keeps the commitment open until the acceptance is answered', async () => {
-  const { user, server } = await renderApp('/handshakes', {
+  const { pressButton, server } = await renderApp('/handshakes', {
     data: { handshakes: [buildHandshake()] },
   });
   server.override('POST /handshakes/{id}/accept', () => new Promise(() => {}));
-  await user.press(await findButton('Accept'));
-  await user.press(await findButton('Accept and commit'));
+  await pressButton('Accept');
+  await pressButton('Accept and commit');
 
-  await user.press(await findButton('Close'));
+  await pressButton('Close');
 
   expect(screen.getByRole('button', { name: 'Accept and commit' })).toBeBusy();
 });
 
 test('confirms an acceptance with a haptic and the handshake’s screen', async () => {
   const haptics = { play: jest.fn() };
-  const { user } = await renderApp('/handshakes', {
+  const { pressButton } = await renderApp('/handshakes', {
     data: { handshakes: [buildHandshake()] },
     services: { haptics },
   });
 
-  await user.press(await findButton('Accept'));
-  await user.press(await findButton('Accept and commit'));
+  await pressButton('Accept');
+  await pressButton('Accept and commit');
 
   expect(await screen.findByText('It’s a handshake')).toBeOnTheScreen();
   expect(haptics.play).toHaveBeenCalledWith('success');
 });
 
 test('asks for consent before showing the commitment', async () => {
-  const { user, getPathname } = await renderApp('/handshakes', {
+  const { pressButton, getPathname } = await renderApp('/handshakes', {
     member: { installCheckConsent: false },
     data: { handshakes: [buildHandshake()] },
   });
 
-  await user.press(await findButton('Accept'));
+  await pressButton('Accept');
 
   expect(getPathname()).toBe('/consent');
 });
 
 test('says why an acceptance was refused', async () => {
-  const { user, server } = await renderApp('/handshakes', {
+  const { pressButton, server } = await renderApp('/handshakes', {
     data: { handshakes: [buildHandshake()] },
   });
   server.refuse('POST /handshakes/{id}/accept', 409, 'partner_country_mismatch');
 
-  await user.press(await findButton('Accept'));
-  await user.press(await findButton('Accept and commit'));
+  await pressButton('Accept');
+  await pressButton('Accept and commit');
 
   const message = 'Your app’s test isn’t open to this developer’s country.';
   expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -108,10 +108,10 @@ test.each([
   ['outgoing', 'Cancel offer', 'Yes, cancel it', /Cancelled/],
 ])('moves an %s proposal to Past after %s', async (box, action, confirmation, expectedState) => {
   const handshakes = [buildHandshake({ isIncoming: box === 'incoming' })];
-  const { user } = await renderApp(`/handshakes?box=${box}`, { data: { handshakes } });
+  const { user, pressButton } = await renderApp(`/handshakes?box=${box}`, { data: { handshakes } });
 
-  await user.press(await findButton(action));
-  await user.press(await findButton(confirmation));
+  await pressButton(action);
+  await pressButton(confirmation);
   await user.press(screen.getByRole('tab', { name: 'Past' }));
 
   expect(await findButton(/Tide Notes/)).toHaveTextContent(expectedState);
@@ -129,37 +129,39 @@ test('names a deleted partner and their app', async () => {
 });
 
 test('leads from an accepted replacement offer to its setup', async () => {
-  const { user, server, getPathname } = await renderApp('/handshakes', {
+  const { pressButton, server, getPathname } = await renderApp('/handshakes', {
     data: { replacementOffers: [buildOffer()] },
   });
 
-  await user.press(await findButton('Accept'));
-  await user.press(await findButton('Accept and commit'));
+  await pressButton('Accept');
+  await pressButton('Accept and commit');
 
   expect(getPathname()).toBe(`/assignments/${server.data.assignments[0]?.id}/setup`);
 });
 
 test('removes a declined replacement offer', async () => {
-  const { user } = await renderApp('/handshakes', { data: { replacementOffers: [buildOffer()] } });
+  const { pressButton } = await renderApp('/handshakes', {
+    data: { replacementOffers: [buildOffer()] },
+  });
 
-  await user.press(await findButton('Decline'));
+  await pressButton('Decline');
 
   expect(await screen.findByText('No offers to answer')).toBeOnTheScreen();
 });
 
 test('leads from an empty list to the partners of the app with the fewest testers', async () => {
   const overviews = [9, 2].map((openAssignmentCount) => buildAppOverview({ openAssignmentCount }));
-  const { user, getPathname } = await renderApp('/handshakes', { data: { overviews } });
+  const { pressButton, getPathname } = await renderApp('/handshakes', { data: { overviews } });
 
-  await user.press(await findButton('Find partners'));
+  await pressButton('Find partners');
 
   expect(getPathname()).toBe(`/my-apps/${overviews[1]?.app.id}/partners`);
 });
 
 test('leads a member without an app from an empty list to Register App', async () => {
-  const { user, getPathname } = await renderApp('/handshakes');
+  const { pressButton, getPathname } = await renderApp('/handshakes');
 
-  await user.press(await findButton('Register App'));
+  await pressButton('Register App');
 
   expect(getPathname()).toBe('/register');
 });

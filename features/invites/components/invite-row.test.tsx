@@ -17,9 +17,7 @@ async function openMyApp(invite?: Partial<Invite>) {
   overview.invite = invite && buildInvite(overview.app.id, invite);
   const app = await renderApp('/my-app', { data: { overviews: [overview] } });
   await screen.findByRole('button', { name: 'Share invite' });
-  const pressButton = async (name: string) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, pressButton };
+  return app;
 }
 
 test('the first share creates the invite', async () => {

@@ -18,49 +18,44 @@ function openInvite(options?: TestOptions, invite = buildReceivedInvite(), route
   return renderApp(route, { ...options, data: { receivedInvites: [invite], ...options?.data } });
 }
 
-async function pressButton({ user }: RenderedApp, name: string) {
-  await user.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
-
 async function signIn(app: RenderedApp) {
   await app.user.paste(await screen.findByLabelText('Email'), 'sam@example.com');
-  await pressButton(app, 'Email me a code');
+  await app.pressButton('Email me a code');
   fireEvent.changeText(await screen.findByLabelText('Code'), '012345');
   await advanceTime(0);
 }
 
 describe('a member', () => {
-  it('joins and reaches the steps', async () => {
+  test('joins and reaches the steps', async () => {
     const app = await openInvite();
 
-    await pressButton(app, 'Join the test');
+    await app.pressButton('Join the test');
 
     expect(app.getPathname()).toBe(`/assignments/${app.server.data.assignments[0]?.id}/setup`);
   });
 
-  it('who became external-only by joining goes back from the steps to Testing', async () => {
+  test('who became external-only by joining goes back from the steps to Testing', async () => {
     const app = await openInvite();
     await screen.findByRole('button', { name: 'Join the test' });
     app.server.data.member.isExternalOnly = true;
-    await pressButton(app, 'Join the test');
+    await app.pressButton('Join the test');
 
-    await pressButton(app, 'Back');
+    await app.pressButton('Back');
 
     expect(app.getPathname()).toBe('/testing');
   });
 
-  it('does not join after declining the installed check', async () => {
+  test('does not join after declining the installed check', async () => {
     const app = await openInvite({ member: { installCheckConsent: false } });
-    await pressButton(app, 'Join the test');
+    await app.pressButton('Join the test');
 
-    await pressButton(app, 'Not now');
+    await app.pressButton('Not now');
 
     expect(app.getPathname()).toBe(INVITE_ROUTE);
     expect(app.server.getRequests(ACCEPT_ROUTE)).toEqual([]);
   });
 
-  it('sees the price before joining', async () => {
+  test('sees the price before joining', async () => {
     const invite = buildReceivedInvite();
     invite.preview.app.price = '2.99 USD';
 
@@ -69,54 +64,54 @@ describe('a member', () => {
     expect(await screen.findByText(/This app costs 2.99 USD/)).toBeOnTheScreen();
   });
 
-  it('is warned of a mismatch and can still join', async () => {
+  test('is warned of a mismatch and can still join', async () => {
     await openInvite({}, buildReceivedInvite({ mismatches: ['country_mismatch'] }));
 
     expect(await screen.findByText(/isn’t open to your country/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join the test' })).toBeEnabled();
   });
 
-  it('is told why joining is refused', async () => {
+  test('is told why joining is refused', async () => {
     await openInvite({}, buildReceivedInvite({ refusalCode: 'external_tester_limit_reached' }));
 
     expect(await screen.findByText(/all the invited testers it can take/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join the test' })).toBeDisabled();
   });
 
-  it('who already joined is led to their test', async () => {
+  test('who already joined is led to their test', async () => {
     const assignment = buildAssignment();
     const invite = buildReceivedInvite({ assignmentId: assignment.id });
     const app = await openInvite({ data: { assignments: [assignment] } }, invite);
 
-    await pressButton(app, 'Open your test');
+    await app.pressButton('Open your test');
 
     expect(app.getPathname()).toBe(`/assignments/${assignment.id}`);
   });
 
-  it('who owns the app is led to My App', async () => {
+  test('who owns the app is led to My App', async () => {
     const app = await openInvite({}, buildReceivedInvite({ refusalCode: 'own_app' }));
 
-    await pressButton(app, 'Go to My App');
+    await app.pressButton('Go to My App');
 
     expect(app.getPathname()).toBe('/my-app');
   });
 
-  it('learns that the invite was revoked while it was open', async () => {
+  test('learns that the invite was revoked while it was open', async () => {
     const app = await openInvite();
     await screen.findByRole('button', { name: 'Join the test' });
     app.server.data.receivedInvites = [];
 
-    await pressButton(app, 'Join the test');
+    await app.pressButton('Join the test');
 
     expect(await screen.findByText('Invite no longer valid')).toBeOnTheScreen();
   });
 
-  it('can try again after joining failed offline', async () => {
+  test('can try again after joining failed offline', async () => {
     const app = await openInvite();
     await screen.findByRole('button', { name: 'Join the test' });
     await app.setOffline(true);
 
-    await pressButton(app, 'Join the test');
+    await app.pressButton('Join the test');
 
     expect(await screen.findByText(/We can’t reach Dozen/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join the test' })).toBeEnabled();
@@ -124,9 +119,9 @@ describe('a member', () => {
 });
 
 describe('a signed-out visitor', () => {
-  it('returns to the invite after a restart and sign-in', async () => {
+  test('returns to the invite after a restart and sign-in', async () => {
     const app = await openInvite({ signedOut: true });
-    await pressButton(app, 'Sign in to join');
+    await app.pressButton('Sign in to join');
     await app.restart();
     await screen.findByText(/Sign in to test Trail Log/);
 
@@ -135,27 +130,27 @@ describe('a signed-out visitor', () => {
     expect(await screen.findByRole('button', { name: 'Join the test' })).toBeOnTheScreen();
   });
 
-  it('is not shown a pending invite again after leaving it as a member', async () => {
+  test('is not shown a pending invite again after leaving it as a member', async () => {
     const app = await openInvite({ signedOut: true });
-    await pressButton(app, 'Sign in to join');
+    await app.pressButton('Sign in to join');
     await signIn(app);
     await screen.findByRole('button', { name: 'Join the test' });
-    await pressButton(app, 'Back');
+    await app.pressButton('Back');
 
     await app.restart();
 
     expect(app.getPathname()).toBe('/');
   });
 
-  it('goes back to sign-in when the link started the app', async () => {
+  test('goes back to sign-in when the link started the app', async () => {
     const app = await openInvite({ signedOut: true });
 
-    await pressButton(app, 'Back');
+    await app.pressButton('Back');
 
     expect(app.getPathname()).toBe('/sign-in');
   });
 
-  it('sees the invite once a connection returns', async () => {
+  test('sees the invite once a connection returns', async () => {
     const app = await openInvite({ signedOut: true, phone: { isOffline: true } });
     await screen.findByRole('button', { name: 'Try again' });
 
@@ -164,10 +159,10 @@ describe('a signed-out visitor', () => {
     expect(await screen.findByRole('heading', { name: 'Trail Log' })).toBeOnTheScreen();
   });
 
-  it('signs in without an invalid invite', async () => {
+  test('signs in without an invalid invite', async () => {
     const app = await renderApp(INVITE_ROUTE, { signedOut: true });
     await screen.findByText('Invite no longer valid');
-    await pressButton(app, 'Continue without one');
+    await app.pressButton('Continue without one');
 
     await signIn(app);
 
@@ -180,7 +175,7 @@ describe('the install referrer', () => {
     return openInvite({ signedOut: true, phone: { installReferrer } }, buildReceivedInvite(), '/');
   }
 
-  it('opens its invite at the first start only', async () => {
+  test('opens its invite at the first start only', async () => {
     const app = await installFromPlay(FAKE_INVITE_TOKEN);
     await screen.findByRole('button', { name: 'Sign in to join' });
 
@@ -189,7 +184,7 @@ describe('the install referrer', () => {
     expect(app.getPathname()).toBe('/sign-in');
   });
 
-  it('of an ordinary install opens nothing', async () => {
+  test('of an ordinary install opens nothing', async () => {
     const app = await installFromPlay('utm_source=google-play&utm_medium=organic');
 
     await screen.findByRole('button', { name: 'Join with an invite' });

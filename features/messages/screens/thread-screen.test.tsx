@@ -10,43 +10,51 @@ const SEND_ROUTE = 'POST /assignments/{id}/messages';
 async function openThread(messages: Message[] = []) {
   const app = await renderApp(ROUTE, { data: { assignments: [assignment], messages } });
   await screen.findByLabelText('Message');
-  return { ...app, pressSend: () => app.user.press(screen.getByRole('button', { name: 'Send' })) };
+  return app;
 }
 
 function enterText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-test('shows a sent message as typed, and empties the field', async () => {
-  const { pressSend } = await openThread();
+test('shows a sent message as typed', async () => {
+  const { pressButton } = await openThread();
   enterText('<b>hi</b> {{count}} $t(x)');
 
-  await pressSend();
+  await pressButton('Send');
 
   expect(await screen.findByLabelText('You: <b>hi</b> {{count}} $t(x)')).toBeOnTheScreen();
+});
+
+test('empties the field after sending', async () => {
+  const { pressButton } = await openThread();
+  enterText('Hello');
+
+  await pressButton('Send');
+
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 });
 
 test('keeps the text after a failure, and resends it with the same id', async () => {
-  const { pressSend, server } = await openThread();
-  const stopRefusing = server.refuse(SEND_ROUTE, 429, 'rate_limited');
+  const { pressButton, server } = await openThread();
+  const restoreRoute = server.refuse(SEND_ROUTE, 429, 'rate_limited');
   enterText('Hello');
-  await pressSend();
+  await pressButton('Send');
   expect(await screen.findByText(/^Not sent/)).toBeOnTheScreen();
-  stopRefusing();
+  restoreRoute();
 
-  await pressSend();
+  await pressButton('Send');
 
   const [first, second] = server.getRequests<MessageSubmission>(SEND_ROUTE);
   expect(second?.body).toEqual(first?.body);
 });
 
 test('keeps what is typed while a message is being sent', async () => {
-  const { pressSend, server } = await openThread();
+  const { pressButton, server } = await openThread();
   let respond = () => {};
   server.override(SEND_ROUTE, () => new Promise<void>((resolve) => (respond = resolve)));
   enterText('First.');
-  await pressSend();
+  await pressButton('Send');
   enterText('First.Second');
 
   await act(async () => respond());

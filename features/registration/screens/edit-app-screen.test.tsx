@@ -8,10 +8,8 @@ async function renderEditor(app: App = buildOwnApp()) {
     data: { overviews: [buildAppOverview({ app })] },
   });
   await screen.findByLabelText('App name');
-  async function pressButton(name: string) {
-    await view.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...view, app, pressButton };
+
+  return { ...view, app };
 }
 
 test('saves a changed name', async () => {

@@ -8,29 +8,25 @@ const GROUP_CONFIRMATION = 'I added the group to my closed track';
 
 async function renderForm(options?: TestOptions) {
   const app = await renderApp('/', options);
-  await app.user.press(await screen.findByRole('button', { name: 'Register App' }));
-
-  async function pressButton(name: string) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
+  await app.pressButton('Register App');
 
   async function completeBasics(name = 'Tide Notes', packageId = 'com.example.tide') {
     await app.user.paste(await screen.findByLabelText('App name'), name);
     await app.user.paste(screen.getByLabelText('Package id'), packageId);
-    await pressButton('Next');
+    await app.pressButton('Next');
   }
 
   async function submitFromDetails() {
-    await pressButton('Next');
+    await app.pressButton('Next');
     await app.user.press(await screen.findByRole('checkbox', { name: GROUP_CONFIRMATION }));
-    await pressButton('Submit');
+    await app.pressButton('Submit');
   }
 
   function getRegistrations() {
-    return app.server.getRequests<AppRegistration>('POST /apps').map(({ body }) => body);
+    return app.server.getRequestBodies<AppRegistration>('POST /apps');
   }
 
-  return { ...app, pressButton, completeBasics, submitFromDetails, getRegistrations };
+  return { ...app, completeBasics, submitFromDetails, getRegistrations };
 }
 
 test('submits trimmed values without a description', async () => {

@@ -15,9 +15,8 @@ async function openForm(options?: TestOptions, query = '') {
   await screen.findByLabelText('Title');
   return {
     ...app,
-    press: (name: string) => app.user.press(screen.getByRole('button', { name })),
-    getSubmissions: () =>
-      app.server.getRequests<BugReportSubmission>('POST /bugs').map(({ body }) => body),
+
+    getSubmissions: () => app.server.getRequestBodies<BugReportSubmission>('POST /bugs'),
   };
 }
 
@@ -30,12 +29,12 @@ function getScreenshots() {
 }
 
 test('sends the report with its screenshots and device facts', async () => {
-  const { press, getSubmissions } = await openForm();
+  const { pressButton, getSubmissions } = await openForm();
   enterTitle(' Crash when saving ');
   fireEvent.changeText(screen.getByLabelText('Steps'), 'Tap Save.');
-  await press('Add screenshots');
+  await pressButton('Add screenshots');
 
-  await press('Send report');
+  await pressButton('Send report');
 
   await waitFor(() => expect(getSubmissions()).toHaveLength(1));
   expect(getSubmissions()[0]).toMatchObject({
@@ -52,10 +51,10 @@ test('sends the report with its screenshots and device facts', async () => {
 });
 
 test('returns to Testing after submitting', async () => {
-  const { press, getPathname } = await openForm();
+  const { pressButton, getPathname } = await openForm();
   enterTitle();
 
-  await press('Send report');
+  await pressButton('Send report');
 
   await waitFor(() => expect(getPathname()).toBe('/testing'));
 });
@@ -88,19 +87,19 @@ test.each([
   ['   ', 'Give your report a short title.'],
   ['🌊'.repeat(81), 'This is too long. Shorten it a little.'],
 ])('refuses the title %j at its field', async (title, message) => {
-  const { press, getSubmissions } = await openForm();
+  const { pressButton, getSubmissions } = await openForm();
   enterTitle(title);
 
-  await press('Send report');
+  await pressButton('Send report');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(getSubmissions()).toEqual([]);
 });
 
 test('offers no fourth screenshot', async () => {
-  const { press } = await openForm();
+  const { pressButton } = await openForm();
 
-  await press('Add screenshots');
+  await pressButton('Add screenshots');
 
   expect(getScreenshots()).toHaveLength(3);
   expect(screen.queryByRole('button', { name: 'Add screenshots' })).toBeNull();
@@ -122,32 +121,39 @@ test('cannot be sent while picked screenshots are being converted', async () => 
     pick: () => new Promise<never>(() => {}),
     getPendingResult: async () => null,
   };
-  const { press } = await openForm({ services: { imagePicker } });
+  const { pressButton } = await openForm({ services: { imagePicker } });
 
-  await press('Add screenshots');
+  await pressButton('Add screenshots');
 
   expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
 });
 
 test('deletes the copy of a removed screenshot', async () => {
-  const { press, phone } = await openForm();
-  await press('Add screenshots');
+  const { pressButton, phone } = await openForm();
+  await pressButton('Add screenshots');
 
-  await press('Remove screenshot 2');
+  await pressButton('Remove screenshot 2');
 
   expect(getScreenshots()).toHaveLength(2);
   expect(phone.getState().persistedUris).toHaveLength(2);
 });
 
-test('explains denied photo access, and still sends the text', async () => {
-  const { press, phone, getSubmissions } = await openForm({ phone: { pickOutcome: 'denied' } });
-  enterTitle();
+test('leads to the system settings when photo access is denied', async () => {
+  const { pressButton, phone } = await openForm({ phone: { pickOutcome: 'denied' } });
 
-  await press('Add screenshots');
-  await press('Open Settings');
-  await press('Send report');
+  await pressButton('Add screenshots');
+  await pressButton('Open Settings');
 
   expect(phone.getState().settingsOpenCount).toBe(1);
+});
+
+test('sends the text when photo access is denied', async () => {
+  const { pressButton, getSubmissions } = await openForm({ phone: { pickOutcome: 'denied' } });
+  enterTitle();
+  await pressButton('Add screenshots');
+
+  await pressButton('Send report');
+
   await waitFor(() => expect(getSubmissions()).toHaveLength(1));
 });
 
@@ -160,10 +166,10 @@ test('recovers screenshots that were picked while Android killed the app', async
 });
 
 test('restores the unsent form after a restart', async () => {
-  const { press, user, restart } = await openForm();
+  const { pressButton, user, restart } = await openForm();
   await user.press(screen.getByRole('radio', { name: 'Feedback' }));
   enterTitle('Half a thought ');
-  await press('Add screenshots');
+  await pressButton('Add screenshots');
 
   await restart(FORM_ROUTE);
 
@@ -173,10 +179,10 @@ test('restores the unsent form after a restart', async () => {
 });
 
 test('leaves neither draft nor files after the report is sent', async () => {
-  const { press, phone, restart } = await openForm();
+  const { pressButton, phone, restart } = await openForm();
   enterTitle();
-  await press('Add screenshots');
-  await press('Send report');
+  await pressButton('Add screenshots');
+  await pressButton('Send report');
 
   await restart(FORM_ROUTE);
 
@@ -185,11 +191,11 @@ test('leaves neither draft nor files after the report is sent', async () => {
 });
 
 test('discards the draft after a confirmation', async () => {
-  const { press, user, restart } = await openForm();
+  const { pressButton, pressDialogButton, restart } = await openForm();
   enterTitle();
 
-  await press('Discard report');
-  await user.press(screen.getByText('Discard report'));
+  await pressButton('Discard report');
+  await pressDialogButton('Discard report');
 
   await restart(FORM_ROUTE);
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
@@ -207,10 +213,10 @@ test('opens offline from a cached list of assignments', async () => {
 });
 
 test('lists a report that was filed offline as waiting, until it is sent', async () => {
-  const { press, setOffline } = await openForm();
+  const { pressButton, setOffline } = await openForm();
   await setOffline(true);
   enterTitle();
-  await press('Send report');
+  await pressButton('Send report');
   await act(async () => router.push('/reports'));
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
 
@@ -220,22 +226,32 @@ test('lists a report that was filed offline as waiting, until it is sent', async
   expect(screen.queryByText('Waiting to send')).toBeNull();
 });
 
-test('names a refused screenshot, and reopens the report with its text, images and time', async () => {
-  const { press, server, getSubmissions } = await openForm();
-  const stopRefusing = server.refuse('POST /bugs', 400, 'invalid_request', {
+async function openRefusedReport() {
+  const app = await openForm();
+  const restoreRoute = app.server.refuse('POST /bugs', 400, 'invalid_request', {
     errors: [{ field: 'images[1]', code: 'image_corrupt' }],
   });
   enterTitle();
-  await press('Add screenshots');
-  await press('Send report');
+  await app.pressButton('Add screenshots');
+  await app.pressButton('Send report');
   await act(async () => router.push('/reports'));
-  expect(await screen.findByText(/Screenshot 2 is damaged/)).toBeOnTheScreen();
-  stopRefusing();
+  await screen.findByRole('button', { name: 'Edit report' });
+  restoreRoute();
+  return app;
+}
 
-  await press('Edit report');
-  await screen.findByLabelText('Title');
-  await press('Remove screenshot 2');
-  await press('Send report');
+test('names the screenshot that the server refused', async () => {
+  await openRefusedReport();
+
+  expect(screen.getByText(/Screenshot 2 is damaged/)).toBeOnTheScreen();
+});
+
+test('resends an edited refused report with its text, images and time', async () => {
+  const { pressButton, getSubmissions } = await openRefusedReport();
+
+  await pressButton('Edit report');
+  await pressButton('Remove screenshot 2');
+  await pressButton('Send report');
 
   await waitFor(() => expect(getSubmissions()).toHaveLength(2));
   const [refused, corrected] = getSubmissions();

@@ -11,11 +11,11 @@ import {
 } from '@/dev/testing';
 import type { Assignment, BugReport, Message } from '@/shared/api';
 
-const asOwner = buildAssignment({
+const ownersAssignment = buildAssignment({
   owner: buildMemberSummary({ id: MEMBER_ID }),
   tester: buildMemberSummary({ displayName: 'Idris' }),
 });
-const asReporter = buildAssignment();
+const reportersAssignment = buildAssignment();
 
 async function openReport(assignment: Assignment, report: BugReport, messages: Message[] = []) {
   const app = await renderApp(`/reports/${report.id}`, {
@@ -24,17 +24,17 @@ async function openReport(assignment: Assignment, report: BugReport, messages: M
   await screen.findByRole('heading', { name: report.title });
   return {
     ...app,
-    press: async (name: string) => app.user.press(await screen.findByRole('button', { name })),
-    getStatusChanges: () => app.server.getRequests('PUT /bugs/{id}/status').map(({ body }) => body),
+
+    getStatusChanges: () => app.server.getRequestBodies('PUT /bugs/{id}/status'),
   };
 }
 
 function buildOpenReport(overrides?: Partial<BugReport>) {
-  return buildBugReport(asOwner, { allowedStatuses: ['fixed', 'closed'], ...overrides });
+  return buildBugReport(ownersAssignment, { allowedStatuses: ['fixed', 'closed'], ...overrides });
 }
 
 function buildFixedReport(isInstalledByReporter: boolean) {
-  return buildBugReport(asReporter, {
+  return buildBugReport(reportersAssignment, {
     status: 'fixed',
     allowedStatuses: ['verified', 'open'],
     fix: { versionCode: 12, fixedAt: getTimeInHours(-1), isInstalledByReporter },
@@ -42,18 +42,18 @@ function buildFixedReport(isInstalledByReporter: boolean) {
 }
 
 test('marks an unread report as read', async () => {
-  const { server } = await openReport(asOwner, buildOpenReport({ isUnread: true }));
+  const { server } = await openReport(ownersAssignment, buildOpenReport({ isUnread: true }));
 
   await waitFor(() => expect(server.getRequests('POST /bugs/{id}/read')).toHaveLength(1));
 });
 
 test('marks a report as fixed in a version, with a note', async () => {
-  const { press, getStatusChanges } = await openReport(asOwner, buildOpenReport());
-  await press('Mark fixed');
+  const { pressButton, getStatusChanges } = await openReport(ownersAssignment, buildOpenReport());
+  await pressButton('Mark fixed');
   fireEvent.changeText(screen.getByLabelText('Version code'), ' 12 ');
   fireEvent.changeText(screen.getByLabelText('What changed'), 'Handles empty notes.');
 
-  await press('Save fix');
+  await pressButton('Save fix');
 
   expect(await screen.findByText('Fixed in version 12')).toBeOnTheScreen();
   expect(getStatusChanges()).toEqual([
@@ -62,21 +62,21 @@ test('marks a report as fixed in a version, with a note', async () => {
 });
 
 test('explains that a version name is not a version code', async () => {
-  const { press, getStatusChanges } = await openReport(asOwner, buildOpenReport());
-  await press('Mark fixed');
+  const { pressButton, getStatusChanges } = await openReport(ownersAssignment, buildOpenReport());
+  await pressButton('Mark fixed');
   fireEvent.changeText(screen.getByLabelText('Version code'), '1.2.0');
 
-  await press('Save fix');
+  await pressButton('Save fix');
 
   expect(await screen.findByText(/a whole number such as 12/)).toBeOnTheScreen();
   expect(getStatusChanges()).toEqual([]);
 });
 
 test('explains a refused status change', async () => {
-  const { press, server } = await openReport(asOwner, buildOpenReport());
+  const { pressButton, server } = await openReport(ownersAssignment, buildOpenReport());
   server.refuse('PUT /bugs/{id}/status', 409, 'report_status_not_allowed');
 
-  await press('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText(/has changed in the meantime/)).toBeOnTheScreen();
 });
@@ -85,27 +85,33 @@ test.each([
   ['It’s fixed', 'verified'],
   ['Still happens', 'open'],
 ])('answers a retest with "%s"', async (label, status) => {
-  const { press, getStatusChanges } = await openReport(asReporter, buildFixedReport(true));
+  const { pressButton, getStatusChanges } = await openReport(
+    reportersAssignment,
+    buildFixedReport(true),
+  );
 
-  await press(label);
+  await pressButton(label);
 
   expect(getStatusChanges()).toEqual([{ status }]);
 });
 
 test('leads a reporter without the fixed version to Play', async () => {
-  const { press, phone } = await openReport(asReporter, buildFixedReport(false));
+  const { pressButton, phone } = await openReport(reportersAssignment, buildFixedReport(false));
 
-  await press('Update on Play');
+  await pressButton('Update on Play');
 
-  expect(phone.getState().openedUrls).toEqual([asReporter.storeUrl]);
+  expect(phone.getState().openedUrls).toEqual([reportersAssignment.storeUrl]);
 });
 
 test('steps through the screenshots in the viewer', async () => {
   const image = { url: '/image', thumbnailUrl: '/thumbnail', width: 1080, height: 2400 };
-  const { press } = await openReport(asOwner, buildOpenReport({ images: [image, image] }));
+  const { pressButton } = await openReport(
+    ownersAssignment,
+    buildOpenReport({ images: [image, image] }),
+  );
 
-  await press('View screenshot 1');
-  await press('Next screenshot');
+  await pressButton('View screenshot 1');
+  await pressButton('Next screenshot');
 
   expect(screen.getByRole('heading', { name: 'Screenshot 2 of 2' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next screenshot' })).toBeDisabled();
@@ -114,9 +120,9 @@ test('steps through the screenshots in the viewer', async () => {
 test('shows only the messages that refer to the report', async () => {
   const report = buildOpenReport();
 
-  await openReport(asOwner, report, [
-    buildMessage(asOwner, { text: 'It happens every time.', report }),
-    buildMessage(asOwner, { text: 'Unrelated' }),
+  await openReport(ownersAssignment, report, [
+    buildMessage(ownersAssignment, { text: 'It happens every time.', report }),
+    buildMessage(ownersAssignment, { text: 'Unrelated' }),
   ]);
 
   expect(await screen.findByText('It happens every time.')).toBeOnTheScreen();
@@ -125,11 +131,11 @@ test('shows only the messages that refer to the report', async () => {
 
 test('sends a reply that refers to the report', async () => {
   const report = buildOpenReport();
-  const { press, server } = await openReport(asOwner, report);
-  await press('Message Idris');
+  const { pressButton, server } = await openReport(ownersAssignment, report);
+  await pressButton('Message Idris');
   fireEvent.changeText(await screen.findByLabelText('Message'), 'Thanks!');
 
-  await press('Send');
+  await pressButton('Send');
 
   expect(server.getRequests('POST /assignments/{id}/messages')[0]?.body).toMatchObject({
     text: 'Thanks!',
@@ -139,7 +145,7 @@ test('sends a reply that refers to the report', async () => {
 
 test('stops showing a report once it is removed', async () => {
   const report = buildOpenReport();
-  const { server } = await openReport(asOwner, report);
+  const { server } = await openReport(ownersAssignment, report);
   server.refuse('GET /bugs/{id}', 404, 'not_found');
 
   await act(async () => server.publish('reports'));

@@ -10,12 +10,17 @@ function openChecks() {
   });
 }
 
-test('starts with the tester email and the opt-in link', async () => {
-  const { user, phone } = await openChecks();
+test('starts with the tester email', async () => {
+  await openChecks();
 
-  await user.press(await screen.findByRole('button', { name: 'Try the opt-in link' }));
+  expect(await screen.findByText('sam.tests@gmail.com')).toBeOnTheScreen();
+});
 
-  expect(screen.getByText('sam.tests@gmail.com')).toBeOnTheScreen();
+test('opens the opt-in link from a check', async () => {
+  const { pressButton, phone } = await openChecks();
+
+  await pressButton('Try the opt-in link');
+
   expect(phone.getState().openedUrls).toEqual([assignment.optInUrl]);
 });
 
