@@ -60,7 +60,7 @@ describe('profile setup', () => {
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('a'.repeat(41));
   });
 
-  test('shows a field error of the server in place of the field’s hint', async () => {
+  test('shows a field error of the server instead of the field’s hint', async () => {
     const { server, acceptTermsAndContinue } = await fillInProfile('Sam');
     server.refuse('PATCH /me', 400, 'invalid_request', {
       errors: [{ field: 'testerEmail', code: 'invalid_email' }],

@@ -33,7 +33,7 @@ export function useVerifyCode(pending: PendingSignIn) {
   });
 }
 
-/** Resolves to `codeSent` when Google cannot vouch for the address and a code must confirm it. */
+/** Resolves to `codeSent` when the server requires an emailed code to confirm the address. */
 export function useGoogleSignIn() {
   const signIn = useSignIn();
   return useMutation({

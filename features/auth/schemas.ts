@@ -6,7 +6,7 @@ import { createRequiredTextSchema } from '@/shared/forms';
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const CODE_LENGTH = 6;
 
-/** Catches typing slips only. The server decides which addresses are valid. */
+/** Catches typos only. The server decides which addresses are valid. */
 const emailSchema = createRequiredTextSchema(requestEmailCodeBodyEmailMax).regex(
   /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
   'invalid_email',

@@ -86,7 +86,7 @@ describe('the code step', () => {
     expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   });
 
-  test('spends no attempt on an incomplete code', async () => {
+  test('sends no request for an incomplete code', async () => {
     const { server, user } = await submitEmail('sam@example.com');
 
     await enterCode('012');

@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import {
   boostApp,
   getCreditCatalog,
+  invalidateTopics,
   listCreditTransactions,
   usePagedQuery,
   type CreditPack,
 } from '@/shared/api';
 import { showSnackbar } from '@/shared/components';
 import { useRefreshApps } from '@/shared/queries';
-import { meQuery, useRuntime } from '@/shared/runtime';
+import { useRuntime } from '@/shared/runtime';
 import type { Billing } from '@/shared/services';
 
 import { buyPack, recoverPurchases, type PurchaseOutcome } from './purchases';
@@ -68,10 +69,7 @@ function useConfirmCredits() {
     const count = outcomes.reduce((sum, item) => sum + ('credits' in item ? item.credits : 0), 0);
     if (count === 0) return;
     showSnackbar(t('purchase.credited', { count }));
-    await Promise.all([
-      queryClient.invalidateQueries(meQuery),
-      queryClient.invalidateQueries({ queryKey: CREDITS_KEY }),
-    ]);
+    await invalidateTopics(queryClient, ['me', 'credits']);
   };
 }
 
@@ -122,8 +120,7 @@ export function useBoostApp(appId: string) {
       await refreshApps(app);
     },
     onSettled() {
-      void queryClient.invalidateQueries(meQuery);
-      void queryClient.invalidateQueries({ queryKey: CREDITS_KEY });
+      void invalidateTopics(queryClient, ['me', 'credits']);
     },
   });
 }

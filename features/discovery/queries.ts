@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { findListedItem, getMemberProfile, listApps, usePagedQuery, type App } from '@/shared/api';
 import { listAppsQueryQueryMax } from '@/shared/api/generated/limits/apps';
+import { truncateCodePoints } from '@/shared/forms';
 import { appKeys } from '@/shared/queries';
 
 const DISCOVERY_LISTS_KEY = [...appKeys.all, 'discovery'];
@@ -12,7 +13,7 @@ export interface DiscoveryFilter {
 }
 
 export function useDiscoveryApps({ searchText, needsTesters }: DiscoveryFilter) {
-  const query = Array.from(searchText).slice(0, listAppsQueryQueryMax).join('');
+  const query = truncateCodePoints(searchText, listAppsQueryQueryMax);
   return usePagedQuery({
     queryKey: [...DISCOVERY_LISTS_KEY, { query, needsTesters }],
     fetchPage: (cursor) =>

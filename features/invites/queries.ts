@@ -5,12 +5,12 @@ import {
   createInvite,
   getInvite,
   getInviteEligibility,
+  invalidateTopics,
   revokeInvite,
   type AppOverview,
   type Invite,
 } from '@/shared/api';
 import { appKeys } from '@/shared/queries';
-import { meQuery } from '@/shared/runtime';
 
 const RECEIVED_INVITES_KEY = ['apps', 'invites'] as const;
 
@@ -39,11 +39,7 @@ export function useAcceptInvite(token: string) {
   return useMutation({
     mutationFn: () => acceptInvite(token),
     // Joining can make the member external-only, which changes the wording of the next screen.
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: meQuery.queryKey }),
-        queryClient.invalidateQueries({ queryKey: ['assignments'] }),
-      ]),
+    onSuccess: () => invalidateTopics(queryClient, ['me', 'assignments']),
     onError: () => queryClient.invalidateQueries({ queryKey: RECEIVED_INVITES_KEY }),
   });
 }

@@ -2,12 +2,19 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { listMessages, markMessagesRead, sendMessage, type MessageSubmission } from '@/shared/api';
+import {
+  invalidateTopics,
+  listMessages,
+  markMessagesRead,
+  sendMessage,
+  type LiveTopic,
+  type MessageSubmission,
+} from '@/shared/api';
 
 const getThreadKey = (assignmentId: string) => ['messages', assignmentId];
 
 /** The topics whose data holds unread counts. */
-const UNREAD_COUNT_TOPICS = ['messages', 'assignments', 'apps', 'reports'];
+const UNREAD_COUNT_TOPICS: LiveTopic[] = ['messages', 'assignments', 'apps', 'reports'];
 
 export type MessagesQuery = ReturnType<typeof useMessages>;
 
@@ -42,10 +49,7 @@ export function useMarkMessagesRead(query: MessagesQuery, assignmentId: string, 
   const { mutate } = useMutation({
     mutationFn: (lastMessageId: string) =>
       markMessagesRead(assignmentId, { lastMessageId, reportId }),
-    onSuccess: () =>
-      Promise.all(
-        UNREAD_COUNT_TOPICS.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })),
-      ),
+    onSuccess: () => invalidateTopics(queryClient, UNREAD_COUNT_TOPICS),
   });
 
   const newestUnreadId = query.data?.messages.find((message) => message.isUnread)?.id;

@@ -4,7 +4,7 @@ import { meQuery, type Runtime } from '@/shared/runtime';
 import { describeNotification, hasKnownType } from './describe-notification';
 
 /**
- * Shows the notifications that this phone has not shown yet. The server hands out each one once,
+ * Shows the notifications that this phone has not shown yet. The server returns each one once,
  * so nothing is claimed without the permission to show it.
  */
 export async function showNewNotifications(runtime: Runtime): Promise<void> {

@@ -28,12 +28,15 @@ export function useCreateApp(appId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({ icon, description, ...fields }: RegistrationValues) =>
-      createApp({
-        ...fields,
-        id: appId,
-        description: description || undefined,
-        icon: icon ? await createIconPart(fileStorage, icon) : undefined,
-      }),
+      createApp(
+        {
+          ...fields,
+          id: appId,
+          description: description || undefined,
+          icon: icon ? await createIconPart(fileStorage, icon) : undefined,
+        },
+        icon ? { timeout: UPLOAD_TIMEOUT_MS } : undefined,
+      ),
     // A first app also changes the member (`isExternalOnly`) and what they can offer.
     onSuccess: () => queryClient.invalidateQueries(),
   });

@@ -5,6 +5,7 @@ import {
   changeBugReportStatus,
   findListedItem,
   getBugReport,
+  invalidateTopics,
   listAppBugReports,
   listOwnBugReports,
   markBugReportRead,
@@ -55,8 +56,7 @@ export function useReport(id: string) {
 function useInvalidateReports() {
   const queryClient = useQueryClient();
   return function invalidateReports() {
-    void queryClient.invalidateQueries({ queryKey: ['reports'] });
-    void queryClient.invalidateQueries({ queryKey: ['apps'] });
+    void invalidateTopics(queryClient, ['reports', 'apps']);
   };
 }
 

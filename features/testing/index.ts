@@ -1,4 +1,4 @@
-export { AssignmentStateChip } from './components/assignment-chips';
+export { ASSIGNMENT_STATE_TONES, AssignmentStateChip } from './components/assignment-chips';
 export { CountedDayToast } from './components/counted-day-toast';
 export { useForegroundInstallChecks } from './hooks/use-install-checks';
 export { useTesterNote } from './hooks/use-tester-note';

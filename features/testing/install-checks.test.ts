@@ -23,6 +23,15 @@ test('the background task reports installed and missing apps, and omits unknown 
     { assignmentId: installed.id, installed: true },
     { assignmentId: missing.id, installed: false },
   ]);
+});
+
+test('the background task sends no Session', async () => {
+  const { runtime, server } = await startTestRuntime({
+    data: { assignments: [buildAssignment()] },
+  });
+
+  await runBackgroundWork(runtime, backgroundSteps);
+
   expect(server.getRequests('POST /sessions')).toEqual([]);
 });
 

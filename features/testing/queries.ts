@@ -9,8 +9,8 @@ import {
 } from '@tanstack/react-query';
 
 import {
-  ASSIGNMENT_LISTS_KEY,
   confirmOptIn,
+  invalidateTopics,
   leaveAssignment,
   listAssignments,
   usePagedQuery,
@@ -18,6 +18,7 @@ import {
   type AssignmentPage,
 } from '@/shared/api';
 import { listAssignmentsQueryLimitMax } from '@/shared/api/generated/limits/assignments';
+import { ASSIGNMENT_LISTS_KEY } from '@/shared/queries';
 import { useMe } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 
@@ -72,12 +73,7 @@ function useAssignmentMutation(mutationFn: () => Promise<Assignment>) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSettled: () =>
-      Promise.all(
-        ['assignments', 'me', 'credits', 'apps'].map((topic) =>
-          queryClient.invalidateQueries({ queryKey: [topic] }),
-        ),
-      ),
+    onSettled: () => invalidateTopics(queryClient, ['assignments', 'me', 'credits', 'apps']),
   });
 }
 

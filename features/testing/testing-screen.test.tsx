@@ -148,7 +148,7 @@ describe('the list', () => {
 });
 
 describe('a flag', () => {
-  test('names the time left and the credits at stake, limited to the balance', async () => {
+  test('names the time left and the penalty, limited to the balance', async () => {
     await renderTesting([buildFlaggedAssignment()], { member: { credits: 4 }, phone: MISSING });
 
     expect(

@@ -21,7 +21,7 @@ function isEnded({ state }: Assignment): boolean {
 }
 
 /** True after the tester's midnight, when `isTodayCounted` describes an earlier day. */
-export function isOutdated(assignment: Assignment, now: Date): boolean {
+export function hasCachedDayEnded(assignment: Assignment, now: Date): boolean {
   return now >= new Date(assignment.todayEndsAt);
 }
 
@@ -37,7 +37,7 @@ function findQueuedSession(assignment: Assignment, queueItems: QueueItem[], now:
   );
 }
 
-function getStatus(assignment: Assignment, isOpenedToday: boolean): TodayStatus {
+function getTodayStatus(assignment: Assignment, isOpenedToday: boolean): TodayStatus {
   if (isEnded(assignment)) return 'ended';
   // The flag's deadline runs until the server has the Session, so a queued one does not hide it.
   if (assignment.state === 'flagged') return 'flagged';
@@ -52,11 +52,11 @@ export function createTodayItem(
   now: Date,
 ): TodayItem {
   const hasQueuedSession = findQueuedSession(assignment, queueItems, now) !== undefined;
-  const isCounted = assignment.isTodayCounted && !isOutdated(assignment, now);
+  const isCounted = assignment.isTodayCounted && !hasCachedDayEnded(assignment, now);
   const isOpenedToday = isCounted || (hasQueuedSession && assignment.optedIn);
   return {
     assignment,
-    status: getStatus(assignment, isOpenedToday),
+    status: getTodayStatus(assignment, isOpenedToday),
     isOpenedToday,
     hasQueuedSession,
   };
@@ -72,7 +72,7 @@ export function isDue({ status, hasQueuedSession }: TodayItem): boolean {
 }
 
 /** Leaves out assignments that are paused or not set up, since nothing is due for them. */
-export function countToday(items: TodayItem[]) {
+export function countTodayItems(items: TodayItem[]) {
   const totalCount = items.filter(({ status }) => status !== 'setup' && status !== 'paused').length;
   const dueCount = items.filter(isDue).length;
   return { totalCount, dueCount, openedCount: totalCount - dueCount };

@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** For queued uploads: an axios timeout covers the whole upload, and nobody waits on these. */
+/** For a request with images: an axios timeout covers the whole upload. */
 export const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** The one axios instance. `configureHttpClient` gives it its address and interceptors. */

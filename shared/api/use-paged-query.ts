@@ -60,7 +60,7 @@ export function findListedItem<Item extends { id: string }>(
     .find((item) => item.id === id);
 }
 
-/** Follows the cursors of a list that the rules keep short. */
+/** Fetches every page. Only for a list whose length the server limits. */
 export async function fetchAllItems<Item>(
   fetchPage: PagedQueryOptions<Item>['fetchPage'],
   cursor?: string,

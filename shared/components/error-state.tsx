@@ -12,7 +12,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-/** Takes the place of content that failed to load and has no cached copy. */
+/** Replaces content that failed to load and has no cached copy. */
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useProblemMessages();

@@ -16,7 +16,7 @@ interface QueryPlaceholderProps {
   skeleton?: ReactNode;
 }
 
-/** Stands in for a query that has no data yet: its error with a retry, or a skeleton. */
+/** Rendered while `query` has no data: its error with a retry, or a skeleton. */
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
   if (query.isError || query.isPaused) {
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;

@@ -6,7 +6,7 @@ import { useTheme } from '@/shared/theme';
 
 import { OfflineBar } from './offline-bar';
 
-/** The canvas of every screen: the background, the top and side insets, and the offline bar. */
+/** The root view of every screen: the background, the top and side insets, and the offline bar. */
 export function ScreenFrame({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

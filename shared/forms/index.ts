@@ -3,5 +3,6 @@ export {
   countCodePoints,
   createOptionalTextSchema,
   createRequiredTextSchema,
+  truncateCodePoints,
 } from './text-schemas';
 export { useDraftStorage, useInitialDraft } from './stored-draft';

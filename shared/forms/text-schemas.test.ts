@@ -1,12 +1,12 @@
-import { countCodePoints, createRequiredTextSchema } from './text-schemas';
+import { countCodePoints, createRequiredTextSchema, truncateCodePoints } from './text-schemas';
 
 const schema = createRequiredTextSchema(50);
 
-it('accepts 50 emoji', () => {
+test('accepts 50 emoji', () => {
   expect(schema.parse('🌊'.repeat(50))).toBe('🌊'.repeat(50));
 });
 
-it.each([
+test.each([
   ['only spaces', '   ', 'required'],
   ['51 characters', 'a'.repeat(51), 'too_long'],
   ['U+0000', 'a\u0000b', 'invalid_character'],
@@ -14,6 +14,10 @@ it.each([
   expect(schema.safeParse(text).error?.issues[0]?.message).toBe(expectedCode);
 });
 
-it('counts CRLF as one character', () => {
+test('counts CRLF as one character', () => {
   expect(countCodePoints('a\r\nb')).toBe(3);
+});
+
+test('truncates between emoji', () => {
+  expect(truncateCodePoints('🌊🌊🌊', 2)).toBe('🌊🌊');
 });

@@ -10,6 +10,11 @@ export function countCodePoints(text: string): number {
   return Array.from(normalizeText(text)).length;
 }
 
+/** Unlike `slice`, never splits a surrogate pair. */
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
 /** Text of at most `maxLength` code points. Messages are the server's field error codes. */
 export function createOptionalTextSchema(maxLength: number) {
   return z

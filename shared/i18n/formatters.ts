@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/shared/runtime';
@@ -82,6 +81,5 @@ export function createFormatters(t: TFunction, now: Date) {
 /** Formatters on the server's clock. The caller renders again as time passes. */
 export function useFormatters() {
   const { t } = useTranslation();
-  const now = useNow();
-  return useMemo(() => createFormatters(t, now), [t, now]);
+  return createFormatters(t, useNow());
 }

@@ -1,1 +1,2 @@
 export * from './apps';
+export * from './assignments';

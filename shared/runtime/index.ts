@@ -1,7 +1,12 @@
+export * from './account-hooks';
 export * from './account-queries';
 export type { AuthSession } from './auth';
 export * from './auth-hooks';
 export * from './background-work';
+export * from './clock-hooks';
+export * from './queue-hooks';
 export { createRuntime, type Runtime } from './runtime';
 export * from './runtime-provider';
-export * from './state-hooks';
+export * from './use-api-image-source';
+export * from './use-is-offline';
+export * from './use-on-foreground';

@@ -102,7 +102,7 @@ export const sizes = {
   input: 52,
   iconSmall: 16,
   icon: 20,
-  iconLarge: 32,
+
   tabBar: 70,
   /** Height that the floating tab bar covers above the bottom inset, raised button included. */
   tabBarClearance: 112,

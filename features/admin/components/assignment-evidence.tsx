@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Assignment, AssignmentState } from '@/shared/api';
+import { ASSIGNMENT_STATE_TONES } from '@/features/testing';
+import type { Assignment } from '@/shared/api';
 import { AppIcon, Column, DailyProgressBar, Row, StatusChip, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
-import type { Tone } from '@/shared/theme';
 
 const APP_ICON_SIZE = 40;
 
-const TONE_BY_STATE: Record<AssignmentState, Tone> = {
-  pending_optin: 'warning',
-  active: 'success',
-  flagged: 'error',
-  dropped: 'neutral',
-  completed: 'success',
-};
-
-/** What a moderator weighs: the app, why the test is flagged or dropped, and the tester's days. */
+/** The app, why the test is flagged or dropped, and the tester's days. */
 export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('admin');
   const { formatTimeLeft } = useFormatters();
@@ -37,7 +29,7 @@ export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
               </Text>
             </Column>
             <StatusChip
-              tone={TONE_BY_STATE[state]}
+              tone={ASSIGNMENT_STATE_TONES[state]}
               label={flag ? formatTimeLeft(flag.dropAt) : t(`assignment.state.${state}`)}
             />
           </Row>

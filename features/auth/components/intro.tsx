@@ -12,7 +12,7 @@ interface IntroProps {
   tone?: Tone;
 }
 
-/** The opening of an entry screen. */
+/** The icon, heading and explanation at the top of a screen without a header title. */
 export function Intro({ icon, title, message, emphasis, tone }: IntroProps) {
   return (
     <Column gap="lg" style={styles.intro}>

@@ -20,7 +20,7 @@ import { pendingSignInStore, type PendingSignIn } from '../pending-sign-in';
 import { useSendCode, useVerifyCode } from '../queries';
 import { CODE_LENGTH, extractDigits } from '../schemas';
 
-/** A new code replaces the old one, so a quick resend would void an email that is still on its way. */
+/** A new code replaces the old one, so an early resend would invalidate an undelivered email. */
 const RESEND_COOLDOWN_SECONDS = 30;
 
 export function CodeScreen() {
@@ -49,7 +49,7 @@ function CodeForm({ pending }: { pending: PendingSignIn }) {
 
   function changeCode(text: string) {
     const digits = extractDigits(text);
-    // A typed space changes nothing, and must not spend another attempt on the same code.
+    // A typed space changes nothing, and must not submit the same code again: attempts are limited.
     if (digits === code) return;
     setCode(digits);
     setErrorMessage(undefined);

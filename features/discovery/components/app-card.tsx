@@ -24,7 +24,7 @@ import { AppMarkChips } from './app-chips';
 const ICON_SIZE = 44;
 
 /** Highlights `value`, which occurs once in `text`. */
-function Figure({ icon, text, value }: { icon: LucideIcon; text: string; value: string }) {
+function CountLabel({ icon, text, value }: { icon: LucideIcon; text: string; value: string }) {
   const [prefix, suffix] = text.split(value);
   return (
     <Row gap="xs">
@@ -74,8 +74,8 @@ export function AppCard({ app, showsOwner = true }: { app: App; showsOwner?: boo
           </Row>
           {showsOwner && <OwnerLine owner={app.owner} />}
           <Row wrap style={{ rowGap: 0 }}>
-            <Figure icon={Users} value={testers} text={t('card.testers', { testers })} />
-            <Figure icon={Calendar} value={day} text={t('card.day', { day })} />
+            <CountLabel icon={Users} value={testers} text={t('card.testers', { testers })} />
+            <CountLabel icon={Calendar} value={day} text={t('card.day', { day })} />
           </Row>
         </Column>
       </Row>

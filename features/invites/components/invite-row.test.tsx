@@ -54,7 +54,7 @@ test('shares an existing invite while offline', async () => {
   expect(phone.getState().sharedMessages).toEqual([expect.stringContaining(INVITE_URL)]);
 });
 
-test('shares a new invite in place of a cached one that has expired', async () => {
+test('shares a new invite instead of a cached one that has expired', async () => {
   const { phone, pressButton } = await openMyApp({ token: 'OLD', expiresAt: getTimeInHours(-1) });
 
   await pressButton('Share invite');

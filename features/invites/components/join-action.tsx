@@ -40,7 +40,7 @@ export function JoinAction({ token, preview, eligibility }: JoinActionProps) {
     });
   }
 
-  const reassurance = (
+  const noObligationNote = (
     <Text variant="caption" color="textSecondary" align="center">
       {t('invite.noObligation')}
     </Text>
@@ -54,7 +54,7 @@ export function JoinAction({ token, preview, eligibility }: JoinActionProps) {
           label={t('invite.continue', { context: accountState })}
           onPress={() => router.dismissTo(START_ROUTES[accountState])}
         />
-        {reassurance}
+        {noObligationNote}
       </>
     );
   }
@@ -93,7 +93,7 @@ export function JoinAction({ token, preview, eligibility }: JoinActionProps) {
         disabledReason={refusalCode && getCodeMessage(refusalCode)}
         onPress={() => void joinTest()}
       />
-      {!refusalCode && reassurance}
+      {!refusalCode && noObligationNote}
     </>
   );
 }

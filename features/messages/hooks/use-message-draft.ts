@@ -29,7 +29,7 @@ export function useMessageDraft(assignmentId: string) {
     draft: editedDraft ?? storedDraft,
     setText: (text: string) => setEditedDraft(createDraft(text)),
 
-    /** Removes the sent text, and keeps whatever was typed while it was on its way. */
+    /** Removes the sent text, and keeps whatever was typed while the request was pending. */
     async removeSentText(sentText: string) {
       setEditedDraft((current) => {
         const text = current?.text ?? sentText;

@@ -17,8 +17,8 @@ import {
 } from '../hooks/use-notification-permission';
 
 /**
- * What notifications would now help with. Undefined while there is nothing, and on a screen where
- * a sheet would interrupt the member: only a tab, or a new step of Register App, is a pause.
+ * The reason that the prompt states. Undefined without one, and on every screen except the tabs
+ * and the later steps of Register App, so that the sheet does not interrupt input.
  */
 function usePromptReason(): 'test' | 'handshakes' | 'draft' | undefined {
   const hasTest = Boolean(useOpenAssignments().data?.length);

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { LiveTopic } from '@/shared/api';
+import { invalidateTopics, type LiveTopic } from '@/shared/api';
 import { meQuery, useAuthSession, useRuntime } from '@/shared/runtime';
 
 import { showNewNotifications } from '../delivery';
@@ -14,12 +14,13 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function invalidateTopics(queryClient: QueryClient, topics: ReadonlySet<LiveTopic>) {
+function refetchChangedQueries(queryClient: QueryClient, topics: ReadonlySet<LiveTopic>) {
   if (topics.has('resync')) return queryClient.invalidateQueries();
-  const prefixes = new Set<unknown>(topics);
   // The member holds the unread count.
-  if (topics.has('notifications')) prefixes.add('me');
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => prefixes.has(queryKey[0]) });
+  return invalidateTopics(
+    queryClient,
+    topics.has('notifications') ? [...topics, 'me'] : [...topics],
+  );
 }
 
 /** While in the foreground, refetches what the server reports as changed and shows notifications. */
@@ -40,7 +41,7 @@ export function useLiveUpdates(): void {
       services: runtime.services,
       token,
       onTopics(topics) {
-        void invalidateTopics(runtime.queryClient, topics);
+        void refetchChangedQueries(runtime.queryClient, topics);
         if (topics.has('notifications') || topics.has('resync')) showNotifications();
       },
       // The response leads to sign-in or to the suspension notice.

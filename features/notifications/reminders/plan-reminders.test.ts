@@ -34,7 +34,11 @@ function buildQueuedSession({ id }: Assignment, overrides?: Partial<SessionRepor
   };
 }
 
-function planKind(kind: string, assignments: Assignment[], inputs?: Partial<ReminderInputs>) {
+function planRemindersOfKind(
+  kind: string,
+  assignments: Assignment[],
+  inputs?: Partial<ReminderInputs>,
+) {
   const settings = { disabledCategories: [], dailyReminderHour: 18 };
   return planReminders({ assignments, queueItems: [], settings, now: NOW, ...inputs })
     .filter(({ payload }) => payload.id.includes(kind))
@@ -43,7 +47,7 @@ function planKind(kind: string, assignments: Assignment[], inputs?: Partial<Remi
 
 describe('the daily reminder', () => {
   test('covers today and the next three days', () => {
-    expect(planKind('daily', [buildDueAssignment()]).map(({ at }) => at)).toEqual([
+    expect(planRemindersOfKind('daily', [buildDueAssignment()]).map(({ at }) => at)).toEqual([
       TODAY_AT_18,
       TOMORROW_AT_18,
       '2027-01-12T18:00:00.000Z',
@@ -52,21 +56,23 @@ describe('the daily reminder', () => {
   });
 
   test('starts tomorrow when today is counted', () => {
-    const [first] = planKind('daily', [buildDueAssignment({ isTodayCounted: true })]);
+    const [first] = planRemindersOfKind('daily', [buildDueAssignment({ isTodayCounted: true })]);
 
     expect(first?.at).toBe(TOMORROW_AT_18);
   });
 
   test('starts today when the cached counted day has ended', () => {
     const todayEndsAt = '2027-01-10T00:00:00Z';
-    const [first] = planKind('daily', [buildDueAssignment({ isTodayCounted: true, todayEndsAt })]);
+    const [first] = planRemindersOfKind('daily', [
+      buildDueAssignment({ isTodayCounted: true, todayEndsAt }),
+    ]);
 
     expect(first?.at).toBe(TODAY_AT_18);
   });
 
   test('starts tomorrow when a Session of today is queued', () => {
     const assignment = buildDueAssignment();
-    const [first] = planKind('daily', [assignment], {
+    const [first] = planRemindersOfKind('daily', [assignment], {
       queueItems: [buildQueuedSession(assignment)],
     });
 
@@ -77,33 +83,39 @@ describe('the daily reminder', () => {
     const assignment = buildDueAssignment();
     const queueItems = [buildQueuedSession(assignment, { installed: false })];
 
-    expect(planKind('daily', [assignment], { queueItems })[0]?.at).toBe(TODAY_AT_18);
+    expect(planRemindersOfKind('daily', [assignment], { queueItems })[0]?.at).toBe(TODAY_AT_18);
   });
 
   test('ignores a Session that the server refused', () => {
     const assignment = buildDueAssignment();
     const queueItems = [{ ...buildQueuedSession(assignment), refusal: { code: 'not_found' } }];
 
-    expect(planKind('daily', [assignment], { queueItems })[0]?.at).toBe(TODAY_AT_18);
+    expect(planRemindersOfKind('daily', [assignment], { queueItems })[0]?.at).toBe(TODAY_AT_18);
   });
 
   test('waits for the end of a pause', () => {
     const paused = buildDueAssignment({ isPaused: true, pausedUntil: '2027-01-11T12:00:00Z' });
 
-    expect(planKind('daily', [paused])[0]?.at).toBe(TOMORROW_AT_18);
+    expect(planRemindersOfKind('daily', [paused])[0]?.at).toBe(TOMORROW_AT_18);
   });
 
   test('ends with the drop of a flagged assignment', () => {
-    expect(planKind('daily', [buildFlaggedAssignment('inactive')])).toHaveLength(1);
+    expect(planRemindersOfKind('daily', [buildFlaggedAssignment('inactive')])).toHaveLength(1);
   });
 
   test('is not planned before activation', () => {
-    expect(planKind('daily', [buildDueAssignment({ state: 'pending_optin' })])).toEqual([]);
+    expect(planRemindersOfKind('daily', [buildDueAssignment({ state: 'pending_optin' })])).toEqual(
+      [],
+    );
   });
 
   test('counts only the apps that are due', () => {
     const counted = buildDueAssignment({ isTodayCounted: true });
-    const [first] = planKind('daily', [buildDueAssignment(), buildDueAssignment(), counted]);
+    const [first] = planRemindersOfKind('daily', [
+      buildDueAssignment(),
+      buildDueAssignment(),
+      counted,
+    ]);
 
     expect(first?.body).toMatch(/^2 apps are waiting/);
   });
@@ -113,7 +125,7 @@ describe('the last warning', () => {
   test('comes 4 h before a flag and opens the assignment', () => {
     const assignment = buildDueAssignment({ inactiveFlagAt: MIDNIGHT });
 
-    expect(planKind('flag', [assignment])).toMatchObject([
+    expect(planRemindersOfKind('flag', [assignment])).toMatchObject([
       { at: TODAY_AT_20, href: `/assignments/${assignment.id}` },
     ]);
   });
@@ -121,18 +133,18 @@ describe('the last warning', () => {
   test('is one notice for assignments with the same deadline', () => {
     const assignments = [1, 2].map(() => buildDueAssignment({ inactiveFlagAt: MIDNIGHT }));
 
-    expect(planKind('flag', assignments)).toMatchObject([{ href: '/testing' }]);
+    expect(planRemindersOfKind('flag', assignments)).toMatchObject([{ href: '/testing' }]);
   });
 
   test('before a flag is not planned after a queued Session', () => {
     const assignment = buildDueAssignment({ inactiveFlagAt: MIDNIGHT });
     const queueItems = [buildQueuedSession(assignment)];
 
-    expect(planKind('flag', [assignment], { queueItems })).toEqual([]);
+    expect(planRemindersOfKind('flag', [assignment], { queueItems })).toEqual([]);
   });
 
   test('before a drop names the deadline', () => {
-    expect(planKind('drop', [buildFlaggedAssignment('uninstalled')])).toMatchObject([
+    expect(planRemindersOfKind('drop', [buildFlaggedAssignment('uninstalled')])).toMatchObject([
       { body: 'Open Trail Log from Dozen before 08:00 to stay in the test.' },
     ]);
   });
@@ -143,7 +155,7 @@ describe('the last warning', () => {
       const assignment = buildFlaggedAssignment(reason);
       const queueItems = [buildQueuedSession(assignment)];
 
-      expect(planKind('drop', [assignment], { queueItems })).toEqual([]);
+      expect(planRemindersOfKind('drop', [assignment], { queueItems })).toEqual([]);
     },
   );
 
@@ -151,13 +163,13 @@ describe('the last warning', () => {
     const assignment = buildFlaggedAssignment('uninstalled');
     const queueItems = [buildQueuedSession(assignment, { openedAt: '2027-01-10T07:00:00Z' })];
 
-    expect(planKind('drop', [assignment], { queueItems })).toHaveLength(1);
+    expect(planRemindersOfKind('drop', [assignment], { queueItems })).toHaveLength(1);
   });
 
   test('before the opt-in deadline opens the setup steps', () => {
     const assignment = buildDueAssignment({ state: 'pending_optin', optInDeadlineAt: MIDNIGHT });
 
-    expect(planKind('optIn', [assignment])).toMatchObject([
+    expect(planRemindersOfKind('optIn', [assignment])).toMatchObject([
       { at: TODAY_AT_20, href: `/assignments/${assignment.id}/setup` },
     ]);
   });
@@ -170,5 +182,5 @@ test.each([
   const settings = { disabledCategories: [category], dailyReminderHour: 18 };
   const assignment = buildDueAssignment({ inactiveFlagAt: MIDNIGHT });
 
-  expect(planKind(kind, [assignment], { settings })).toEqual([]);
+  expect(planRemindersOfKind(kind, [assignment], { settings })).toEqual([]);
 });

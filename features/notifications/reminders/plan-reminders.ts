@@ -31,7 +31,7 @@ export interface ReminderInputs {
 }
 
 /** One assignment's reason for a reminder. */
-interface Occasion {
+interface ReminderTrigger {
   kind: 'daily' | WarningKind;
   /** The reminder's time for `daily`, and the deadline for a warning. */
   time: Date;
@@ -76,39 +76,39 @@ function isSessionDue(assignment: Assignment, sessions: SessionReport[], time: D
   );
 }
 
-function listOccasions(assignment: Assignment, inputs: ReminderInputs): Occasion[] {
+function listTriggers(assignment: Assignment, inputs: ReminderInputs): ReminderTrigger[] {
   const { queueItems, settings, now } = inputs;
   const sessions = listQueuedSessions(queueItems, assignment.id);
   const deadline = findDeadline(assignment, sessions);
-  const occasions: Occasion[] = [];
+  const triggers: ReminderTrigger[] = [];
 
-  if (deadline && !settings.disabledCategories.includes('deadlines')) occasions.push(deadline);
-  if (settings.disabledCategories.includes('daily_reminder')) return occasions;
+  if (deadline && !settings.disabledCategories.includes('deadlines')) triggers.push(deadline);
+  if (settings.disabledCategories.includes('daily_reminder')) return triggers;
 
   for (let dayIndex = 0; dayIndex < PLANNED_DAY_COUNT; dayIndex++) {
     const day = now.getDate() + dayIndex;
     const time = new Date(now.getFullYear(), now.getMonth(), day, settings.dailyReminderHour);
     if (deadline?.kind === 'drop' && time >= deadline.time) break;
     if (isSessionDue(assignment, sessions, time)) {
-      occasions.push({ kind: 'daily', time, assignment });
+      triggers.push({ kind: 'daily', time, assignment });
     }
   }
-  return occasions;
+  return triggers;
 }
 
-function getReminderId({ kind, time }: Occasion): string {
+function getReminderId({ kind, time }: ReminderTrigger): string {
   return `${REMINDER_ID_PREFIX}${kind}:${time.toISOString()}`;
 }
 
-function createReminder(occasion: Occasion, appCount: number, now: Date): Reminder {
+function createReminder(trigger: ReminderTrigger, appCount: number, now: Date): Reminder {
   const t = i18n.getFixedT(null, 'notifications');
-  const { kind, time, assignment } = occasion;
+  const { kind, time, assignment } = trigger;
   const isAboutOneDeadline = kind !== 'daily' && appCount === 1;
   const destination = kind === 'optIn' ? 'setup' : 'assignment';
   return {
     at: kind === 'daily' ? time : new Date(time.getTime() - WARNING_LEAD_MS),
     payload: {
-      id: getReminderId(occasion),
+      id: getReminderId(trigger),
       title: t(`reminders.${kind}.title`),
       body: t(`reminders.${kind}.body`, {
         count: appCount,
@@ -122,12 +122,12 @@ function createReminder(occasion: Occasion, appCount: number, now: Date): Remind
 
 /** The daily reminders and last warnings. Assignments with the same kind and time share one. */
 export function planReminders(inputs: ReminderInputs): Reminder[] {
-  const groups = new Map<string, { occasion: Occasion; appCount: number }>();
-  for (const occasion of inputs.assignments.flatMap((item) => listOccasions(item, inputs))) {
-    const id = getReminderId(occasion);
-    groups.set(id, { occasion, appCount: (groups.get(id)?.appCount ?? 0) + 1 });
+  const groups = new Map<string, { trigger: ReminderTrigger; appCount: number }>();
+  for (const trigger of inputs.assignments.flatMap((item) => listTriggers(item, inputs))) {
+    const id = getReminderId(trigger);
+    groups.set(id, { trigger, appCount: (groups.get(id)?.appCount ?? 0) + 1 });
   }
-  return [...groups.values()].map(({ occasion, appCount }) =>
-    createReminder(occasion, appCount, inputs.now),
+  return [...groups.values()].map(({ trigger, appCount }) =>
+    createReminder(trigger, appCount, inputs.now),
   );
 }

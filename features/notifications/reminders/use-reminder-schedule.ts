@@ -7,7 +7,7 @@ import { useNotificationPermission } from '../hooks/use-notification-permission'
 import { useNotificationSettings } from '../queries';
 import { cancelReminders, scheduleReminders } from './schedule-reminders';
 
-/** Keeps the phone's scheduled reminders in step with the assignments, the queue and the settings. */
+/** Updates the scheduled reminders when the assignments, the queue or the settings change. */
 export function useReminderSchedule(): void {
   const runtime = useRuntime();
   const permission = useNotificationPermission();

@@ -44,7 +44,7 @@ export function DeleteAccountScreen() {
       await auth.forgetMember(memberId);
       showSnackbar(t('deletion.done'));
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 
   if (!member) return null;

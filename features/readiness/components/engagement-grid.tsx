@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TesterEngagement } from '@/shared/api';
 import { Button, Column, DailyProgressBar, Row, Text, useMemberLabels } from '@/shared/components';
 
-/** A full app's testers. Only invites take an app beyond it. */
+/** An app's capacity, which only external testers can exceed. */
 const COLLAPSED_ROW_COUNT = 20;
 
 /** One row per tester, one cell per day of that tester's own test. */

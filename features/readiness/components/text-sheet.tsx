@@ -59,7 +59,7 @@ export function TextSheet({
     }
   });
 
-  async function close() {
+  async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
@@ -67,7 +67,7 @@ export function TextSheet({
     <BottomSheet
       visible
       title={title}
-      onClose={() => void close()}
+      onClose={() => void requestClose()}
       footer={
         <Button
           size="large"

@@ -6,6 +6,7 @@ import {
   saveDraftBodyFieldsNameMax,
   saveDraftBodyFieldsPackageIdMax,
 } from '@/shared/api/generated/limits/apps';
+import { truncateCodePoints } from '@/shared/forms';
 
 import {
   EMPTY_REGISTRATION,
@@ -47,7 +48,7 @@ export const INITIAL_DRAFT_RECORD: DraftRecord = {
 
 /** Makes `text` acceptable to `PUT /draft`. The phone keeps the text as typed. */
 function toServerText(text: string, maxLength: number): string {
-  return Array.from(text.replaceAll('\u0000', '')).slice(0, maxLength).join('');
+  return truncateCodePoints(text.replaceAll('\u0000', ''), maxLength);
 }
 
 export function toDraftUpdate({ step, values }: LocalDraft, updatedAt: string): DraftUpdate {

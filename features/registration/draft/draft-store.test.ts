@@ -68,7 +68,7 @@ test('replaces the server’s draft when the phone’s edit is later', async () 
   expect(server.data.draft?.fields.name).toBe('Later');
 });
 
-test('keeps an edit made while an older response is on its way', async () => {
+test('keeps an edit made while a request is pending', async () => {
   const { store, server, getDraftName } = await startStore();
   server.override('GET /draft', () => {
     store.save(buildLocalDraft('Typed'));

@@ -9,7 +9,7 @@ import {
 
 import { toDraftUpdate, type DraftRecord } from './draft-record';
 
-/** How the phone's record must change after an exchange with the server. */
+/** How the phone's record must change after a sync. */
 export type Reconciliation =
   | { outcome: 'synced' }
   | { outcome: 'superseded'; serverDraft: Draft }
@@ -17,7 +17,11 @@ export type Reconciliation =
   | { outcome: 'closed' };
 
 /** Sends an unsynced draft. Resolves to the server's draft, or to null when it has none. */
-async function exchangeDraft({ draft, updatedAt, isSynced }: DraftRecord): Promise<Draft | null> {
+async function saveOrFetchDraft({
+  draft,
+  updatedAt,
+  isSynced,
+}: DraftRecord): Promise<Draft | null> {
   try {
     return await (draft && !isSynced ? saveDraft(toDraftUpdate(draft, updatedAt)) : getDraft());
   } catch (error) {
@@ -28,7 +32,7 @@ async function exchangeDraft({ draft, updatedAt, isSynced }: DraftRecord): Promi
 
 /** Brings the server up to date with `record`, unless the server's edit is later. */
 export async function reconcileDraft(record: DraftRecord): Promise<Reconciliation> {
-  const serverDraft = await exchangeDraft(record);
+  const serverDraft = await saveOrFetchDraft(record);
   if (!serverDraft) return { outcome: 'closed' };
   if (Date.parse(serverDraft.updatedAt) > Date.parse(record.updatedAt)) {
     return { outcome: 'superseded', serverDraft };

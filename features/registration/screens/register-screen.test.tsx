@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderApp, type TestOptions } from '@/dev/testing';
-import type { AppRegistration } from '@/shared/api';
+import { UPLOAD_TIMEOUT_MS, type AppRegistration } from '@/shared/api';
 
 const GROUP_CONFIRMATION = 'I added the group to my closed track';
 
@@ -195,6 +195,16 @@ test('repeats a failed submit with the same id, also after a restart', async () 
 
   const [firstRegistration, secondRegistration] = form.getRegistrations();
   expect(secondRegistration).toEqual(firstRegistration);
+});
+
+test('gives a registration with an icon the upload timeout', async () => {
+  const form = await renderForm();
+  await form.completeBasics();
+  await form.pressButton('Choose icon');
+
+  await form.submitFromDetails();
+
+  expect(form.server.getRequests('POST /apps')).toMatchObject([{ timeoutMs: UPLOAD_TIMEOUT_MS }]);
 });
 
 test('keeps the picked icon across a restart', async () => {

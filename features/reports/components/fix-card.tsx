@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
-import { useAssignment, type BugReport, type BugReportFix } from '@/shared/api';
+import type { BugReport, BugReportFix } from '@/shared/api';
 import {
   Button,
   Card,
@@ -14,6 +14,7 @@ import {
   useMemberLabels,
   useOpenUrl,
 } from '@/shared/components';
+import { useAssignment } from '@/shared/queries';
 
 interface FixCardProps {
   report: BugReport;

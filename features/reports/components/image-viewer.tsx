@@ -38,7 +38,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
   const image = images[index];
   const title = t('screenshots.position', { number: index + 1, total: images.length });
 
-  function moveBy(step: number) {
+  function showAdjacentImage(step: number) {
     if (!images[index + step]) return;
     setIndex(index + step);
     setIsZoomed(false);
@@ -83,7 +83,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
               viewport={viewport}
               isZoomed={isZoomed}
               onZoomChange={setIsZoomed}
-              onSwipe={moveBy}
+              onSwipe={showAdjacentImage}
             />
           )}
         </View>
@@ -93,7 +93,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
             variant="circle"
             label={t('screenshots.previous')}
             disabled={index === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => showAdjacentImage(-1)}
           />
           <IconButton
             icon={isZoomed ? ZoomOut : ZoomIn}
@@ -106,7 +106,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
             variant="circle"
             label={t('screenshots.next')}
             disabled={index === images.length - 1}
-            onPress={() => moveBy(1)}
+            onPress={() => showAdjacentImage(1)}
           />
         </Row>
       </GestureHandlerRootView>

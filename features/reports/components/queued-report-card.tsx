@@ -19,7 +19,7 @@ import {
 import { useFormatters, useProblemMessages } from '@/shared/i18n';
 import { useOfflineQueue } from '@/shared/runtime';
 
-import { confirmDiscard } from '../confirm-discard';
+import { confirmReportDiscard } from '../confirm-report-discard';
 import { useEditRefusedReport, type QueuedReport } from '../hooks/use-edit-refused-report';
 import { ReportHeading } from './report-heading';
 
@@ -52,7 +52,7 @@ export function QueuedReportCard({ item }: { item: QueuedReport }) {
   }
 
   async function discardReport() {
-    if (await confirmDiscard(t)) await queue.discard(item.id);
+    if (await confirmReportDiscard(t)) await queue.discard(item.id);
   }
 
   return (

@@ -13,7 +13,7 @@ import { ReportStatusChip } from './report-status-chip';
 
 interface ReportCardProps {
   report: BugReport;
-  /** What tells this report from its neighbours: the reporter's name or the app's. */
+  /** The reporter's name in an app's list, and the app's name in the member's own. */
   source: string;
 }
 

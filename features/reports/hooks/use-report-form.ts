@@ -11,7 +11,7 @@ import { useDraftStorage } from '@/shared/forms';
 import { useIsOffline, useOfflineQueue, useServerClock } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 
-import { confirmDiscard } from '../confirm-discard';
+import { confirmReportDiscard } from '../confirm-report-discard';
 import {
   getDraftName,
   isDraftEmpty,
@@ -82,7 +82,7 @@ export function useReportForm(assignment: Assignment, initialValues: ReportDraft
   }
 
   async function discardDraft() {
-    if (!(await confirmDiscard(t))) return;
+    if (!(await confirmReportDiscard(t))) return;
     await deleteDraft();
     navigateBack();
   }

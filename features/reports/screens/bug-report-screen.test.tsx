@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { advanceTime, buildAssignment, renderApp, type TestOptions } from '@/dev/testing';
-import { ASSIGNMENT_LISTS_KEY, type BugReportSubmission } from '@/shared/api';
+import type { BugReportSubmission } from '@/shared/api';
+import { ASSIGNMENT_LISTS_KEY } from '@/shared/queries';
 
 const assignment = buildAssignment({ versionCode: 7 });
 const FORM_ROUTE = `/assignments/${assignment.id}/report`;

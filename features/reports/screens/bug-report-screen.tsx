@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAssignment } from '@/shared/api';
 import { QueryPlaceholder, Skeleton, StackScreen } from '@/shared/components';
 import { useDraftStorage, useInitialDraft } from '@/shared/forms';
+import { useAssignment } from '@/shared/queries';
 
 import { ReportForm } from '../components/report-form';
 import { applyPreset, EMPTY_DRAFT, getDraftName, reportDraftSchema } from '../report-draft';

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAssignment } from '@/shared/api';
 import {
   Button,
   Card,
@@ -18,6 +17,7 @@ import {
   useOpenUrl,
 } from '@/shared/components';
 import { getCountryName } from '@/shared/i18n';
+import { useAssignment } from '@/shared/queries';
 import { useMe } from '@/shared/runtime';
 import { sizes, spacing } from '@/shared/theme';
 

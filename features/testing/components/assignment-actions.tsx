@@ -43,7 +43,7 @@ function ReinstallActions({ item }: AssignmentActionsProps) {
   const openUrl = useOpenUrl();
   const { app, storeUrl } = item.assignment;
   const installStatus = useInstallStatus(app.packageId);
-  // Buttons shown before the result could change places during a press.
+  // Buttons shown before the result could swap positions during a press.
   if (installStatus === undefined) return null;
 
   const reinstall = {
@@ -57,7 +57,7 @@ function ReinstallActions({ item }: AssignmentActionsProps) {
 }
 
 interface ActionGroupProps extends AssignmentActionsProps {
-  /** Comes before opening the app, and so takes the button from "Open app". */
+  /** Must precede the launch. It becomes the main button, and "Open app" a link. */
   requiredStep?: ButtonProps;
 }
 
@@ -80,7 +80,7 @@ function ActionGroup({ item, sideButton, requiredStep }: ActionGroupProps) {
     ? [openApp, ...otherActions].map((action) => ({ ...action, icon: undefined }))
     : otherActions;
   const button = requiredStep ?? openApp;
-  const nameAction = (action: string) => t('actions.forApp', { action, name: app.name });
+  const formatActionLabel = (action: string) => t('actions.forApp', { action, name: app.name });
 
   return (
     <Column gap="none" style={styles.group}>
@@ -90,14 +90,14 @@ function ActionGroup({ item, sideButton, requiredStep }: ActionGroupProps) {
             {...sideButton}
             fill
             variant="secondary"
-            accessibilityLabel={nameAction(sideButton.label)}
+            accessibilityLabel={formatActionLabel(sideButton.label)}
           />
         )}
         <Button
           {...button}
           fill
           variant={item.status === 'done' ? 'outline' : 'primary'}
-          accessibilityLabel={nameAction(button.label)}
+          accessibilityLabel={formatActionLabel(button.label)}
         />
       </Row>
       <Row wrap gap="none" justify="space-around">
@@ -106,7 +106,7 @@ function ActionGroup({ item, sideButton, requiredStep }: ActionGroupProps) {
             key={link.label}
             {...link}
             variant="text"
-            accessibilityLabel={nameAction(link.label)}
+            accessibilityLabel={formatActionLabel(link.label)}
           />
         ))}
       </Row>

@@ -7,7 +7,7 @@ import type { Tone } from '@/shared/theme';
 
 import type { TodayItem, TodayStatus } from '../today';
 
-const STATE_TONES: Record<AssignmentState, Tone> = {
+export const ASSIGNMENT_STATE_TONES: Record<AssignmentState, Tone> = {
   pending_optin: 'warning',
   active: 'success',
   flagged: 'error',
@@ -25,7 +25,7 @@ const TODAY_TONES: Record<Exclude<TodayStatus, 'ended'>, Tone> = {
 
 export function AssignmentStateChip({ assignment: { state } }: { assignment: Assignment }) {
   const { t } = useTranslation('testing');
-  return <StatusChip tone={STATE_TONES[state]} label={t(`state.${state}`)} />;
+  return <StatusChip tone={ASSIGNMENT_STATE_TONES[state]} label={t(`state.${state}`)} />;
 }
 
 export function TodayChip({ item }: { item: TodayItem }) {

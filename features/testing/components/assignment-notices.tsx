@@ -9,15 +9,15 @@ import type { Assignment, Flag } from '@/shared/api';
 import { Notice, useOpenUrl } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
-import { useCreditsAtStake } from '../hooks/use-credits-at-stake';
-import { useLeave } from '../hooks/use-leave';
+import { useConfirmedLeave } from '../hooks/use-confirmed-leave';
+import { usePenaltyCredits } from '../hooks/use-penalty-credits';
 import { useInstallStatus } from '../queries';
 import type { TodayItem } from '../today';
 
 function FlagNotice({ item, flag }: { item: TodayItem; flag: Flag }) {
   const { t } = useTranslation('testing');
   const duration = useFormatters().formatTimeUntil(flag.dropAt);
-  const creditCount = useCreditsAtStake(item.assignment);
+  const creditCount = usePenaltyCredits(item.assignment);
   const isInstalled = useInstallStatus(item.assignment.app.packageId) === 'installed';
 
   if (item.hasQueuedSession) {
@@ -80,12 +80,12 @@ export function AssignmentNotices({ item }: { item: TodayItem }) {
 
 function CommitmentNotice({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('testing');
-  const { leave, isLeaving } = useLeave(assignment);
+  const { requestLeave, isLeaving } = useConfirmedLeave(assignment);
   return (
     <Notice
       tone="success"
       message={t('notice.commitmentMet')}
-      action={{ label: t('actions.finish'), onPress: leave, loading: isLeaving }}
+      action={{ label: t('actions.finish'), onPress: requestLeave, loading: isLeaving }}
     />
   );
 }

@@ -13,7 +13,7 @@ import type { Assignment } from '@/shared/api';
 import { Button, Card, ListGroup, ListRow, MemberLine, Row, StatTile } from '@/shared/components';
 import { useMe } from '@/shared/runtime';
 
-import { useLeave } from '../hooks/use-leave';
+import { useConfirmedLeave } from '../hooks/use-confirmed-leave';
 import { useCreateTodayItem } from '../hooks/use-today';
 import { AccessNotes } from './access-notes';
 import { AssignmentActions } from './assignment-actions';
@@ -25,14 +25,14 @@ import { HomeScreenHint } from './home-screen-hint';
 
 function LeaveButton({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('testing');
-  const { action, leave, isLeaving } = useLeave(assignment);
+  const { action, requestLeave, isLeaving } = useConfirmedLeave(assignment);
   return (
     <Button
       variant="secondary"
       icon={action === 'finish' ? FlagIcon : LogOut}
       label={t(`leave.${action}.label`)}
       loading={isLeaving}
-      onPress={leave}
+      onPress={requestLeave}
     />
   );
 }

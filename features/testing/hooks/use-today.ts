@@ -4,7 +4,7 @@ import type { Assignment } from '@/shared/api';
 import { useNow, useQueueItems } from '@/shared/runtime';
 
 import { useOpenAssignments } from '../queries';
-import { compareTodayItems, countToday, createTodayItem, isOutdated } from '../today';
+import { compareTodayItems, countTodayItems, createTodayItem, hasCachedDayEnded } from '../today';
 
 /** Returns the function that combines an assignment with the clock and the offline queue. */
 export function useCreateTodayItem() {
@@ -20,12 +20,12 @@ export function useToday() {
   const items = assignments.map(useCreateTodayItem()).sort(compareTodayItems);
 
   const now = useNow();
-  const hasDayEnded = assignments.some((assignment) => isOutdated(assignment, now));
+  const hasDayEnded = assignments.some((assignment) => hasCachedDayEnded(assignment, now));
   useEffect(() => {
     if (hasDayEnded) void refetch({ cancelRefetch: false });
   }, [hasDayEnded, refetch]);
 
-  return { query, items, ...countToday(items) };
+  return { query, items, ...countTodayItems(items) };
 }
 
 export function useDueTodayCount(): number {

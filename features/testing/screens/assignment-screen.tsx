@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAssignment } from '@/shared/api';
 import { QueryView, StackScreen } from '@/shared/components';
+import { useAssignment } from '@/shared/queries';
 import { useAuthSession } from '@/shared/runtime';
 
 import { OwnerDetails } from '../components/owner-details';

@@ -3,8 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 
-import { useAssignment, type Assignment } from '@/shared/api';
+import type { Assignment } from '@/shared/api';
 import { EmptyState, ListGroup, ListRow, QueryView, StackScreen } from '@/shared/components';
+import { useAssignment } from '@/shared/queries';
 import { useAuthSession } from '@/shared/runtime';
 
 import { AccessNotes } from '../components/access-notes';

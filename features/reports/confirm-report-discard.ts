@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { confirm } from '@/shared/components';
 
 /** Asks before an unsent report is deleted from the phone. */
-export function confirmDiscard(t: TFunction<'reports'>): Promise<boolean> {
+export function confirmReportDiscard(t: TFunction<'reports'>): Promise<boolean> {
   return confirm({
     title: t('discard.title'),
     message: t('discard.message'),

@@ -4,13 +4,13 @@ import type { Assignment } from '@/shared/api';
 import { confirm, showSnackbar, useShowError } from '@/shared/components';
 
 import { useLeaveAssignment } from '../queries';
-import { useCreditsAtStake } from './use-credits-at-stake';
+import { usePenaltyCredits } from './use-penalty-credits';
 
 /** Stops or finishes a test, after a dialog that states what the server's `leaveOutcome` costs. */
-export function useLeave(assignment: Assignment) {
+export function useConfirmedLeave(assignment: Assignment) {
   const { t } = useTranslation('testing');
   const showError = useShowError();
-  const creditCount = useCreditsAtStake(assignment);
+  const creditCount = usePenaltyCredits(assignment);
   const { mutateAsync, isPending } = useLeaveAssignment(assignment.id);
   const { leaveOutcome = 'penalty' } = assignment;
   const { name } = assignment.app;
@@ -36,7 +36,7 @@ export function useLeave(assignment: Assignment) {
 
   return {
     action,
-    leave: () => void confirmAndLeave().catch(showError),
+    requestLeave: () => void confirmAndLeave().catch(showError),
     isLeaving: isPending,
   } as const;
 }

@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getAssignment, type Assignment } from './generated/client';
-import { findListedItem } from './use-paged-query';
+import { findListedItem, getAssignment, type Assignment } from '@/shared/api';
 
 /** The prefix of every `usePagedQuery` that lists the member's own assignments. */
 export const ASSIGNMENT_LISTS_KEY = ['assignments', 'list'] as const;
