@@ -20,18 +20,11 @@ export type DevApi = ReturnType<typeof createDevApi>;
 export function createDevApi(apiUrl: string) {
   const client = axios.create({ baseURL: `${apiUrl}/dev`, proxy: false });
 
-  /** Newest first. */
-  async function listEmails(to?: string): Promise<SentEmail[]> {
-    return (await client.get<{ items: SentEmail[] }>('/emails', { params: { to } })).data.items;
-  }
-
   return {
-    listEmails,
-
     /** The code in the latest email, to anyone unless `to` is given. */
     async findEmailCode(to?: string): Promise<string | undefined> {
-      const [email] = await listEmails(to);
-      return email?.text.match(/\b\d{6}\b/)?.[0];
+      const { data } = await client.get<{ items: SentEmail[] }>('/emails', { params: { to } });
+      return data.items[0]?.text.match(/\b\d{6}\b/)?.[0];
     },
 
     async listTestLogins(): Promise<TestLogin[]> {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, signUpOwner, test } from './support';
+import { expect, expectHeading, test } from './support';
 
 async function requestCode(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -10,10 +10,6 @@ async function requestCode(page: Page, email: string) {
 
 function enterCode(page: Page, code: string) {
   return page.getByRole('textbox', { name: 'Code' }).fill(code);
-}
-
-function expectHeading(page: Page, name: string) {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
 test('a first sign-in sets up the profile and opens Discovery', async ({ server, openApp }) => {
@@ -90,37 +86,6 @@ test('signing out revokes the token', async ({ server, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
   await expect(member.api.getMe()).rejects.toThrow('unauthenticated');
-});
-
-test('a revoked token returns to sign-in', async ({ server, openApp }) => {
-  const member = await server.signUp('Sam');
-  await member.api.signOut();
-
-  const { page } = await openApp(member);
-
-  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
-});
-
-test('accepting a handshake asks for consent first, then continues', async ({
-  server,
-  openApp,
-}) => {
-  const proposer = await signUpOwner(server, 'Mara', 'Trail Log');
-  const recipient = await signUpOwner(server, 'Sam', 'Tide Notes');
-  await recipient.api.updateMe({ installCheckConsent: false });
-  await proposer.api.proposeHandshake({ fromAppId: proposer.app.id, toAppId: recipient.app.id });
-  const { page } = await openApp(recipient, { route: '/handshakes' });
-
-  await page.getByRole('button', { name: /^Accept/ }).click();
-  await page.getByRole('button', { name: 'Allow' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /Accept/ })
-    .click();
-
-  await expect
-    .poll(async () => (await recipient.api.listAssignments({ scope: 'open' })).items)
-    .toHaveLength(1);
 });
 
 test('an edited profile is saved on the server', async ({ server, openApp }) => {

@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { expect, findAssignment, signUpOwner, test, type TestServer } from './support';
+import {
+  expect,
+  expectHeading,
+  findAssignment,
+  pressButton,
+  signUpOwner,
+  test,
+  type TestServer,
+} from './support';
 
 async function createInvite(server: TestServer) {
   const owner = await signUpOwner(server, 'Mara', 'Trail Log');
   return { owner, invite: await owner.api.createInvite(owner.app.id) };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function expectHeading(page: Page, name: string) {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
 async function signIn(server: TestServer, page: Page, email: string) {

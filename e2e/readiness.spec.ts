@@ -1,17 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { PLAY_INSTALLER } from '@/dev/fakes/phone-state';
 
-import { expect, logSession, signUpOwner, test } from './support';
+import { expect, logSession, pressButton, signUpOwner, test } from './support';
 import { createActiveTest } from './support/report-scenarios';
 import { addActiveTesters } from './support/testing-scenarios';
 
 const REPORT_TITLE = 'Crash when saving a note';
 const REJECTION_DELAY_MS = 14 * 24 * 3_600_000;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('a report goes through its fix, a new version and the retest into a draft', async ({
   server,

@@ -1,13 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { expect, logSession, test, type AppDriver, type TestServer } from './support';
+import {
+  expect,
+  getButton,
+  logSession,
+  pressButton,
+  test,
+  type AppDriver,
+  type TestServer,
+} from './support';
 import { createActiveTest, fileReport, getGalleryScreenshots } from './support/report-scenarios';
 
 const TITLE = 'Crash when saving a note';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function getServerDay(server: TestServer) {
   return (await server.getNow()).toISOString().slice(0, 'YYYY-MM-DD'.length);
@@ -20,9 +24,9 @@ async function fileBugOffline({ page, setOffline, setPhone }: AppDriver) {
   await setPhone({ pickedImages: getGalleryScreenshots(2) });
   await page.getByLabel('Title').fill(TITLE);
   await page.getByLabel('Steps').fill('Write a note, then tap Save.');
-  await getButton(page, 'Add screenshots').click();
+  await pressButton(page, 'Add screenshots');
   await getButton(page, 'Remove screenshot 2').waitFor();
-  await getButton(page, 'Send report').click();
+  await pressButton(page, 'Send report');
   await expect(page).toHaveURL(/\/testing$/);
 }
 
@@ -41,14 +45,14 @@ test('acceptance 10: a bug filed offline reaches the owner with both screenshots
   const { owner, tester } = await createActiveTest(server);
   await server.advanceClock({ days: 1 });
   const testerApp = await openApp(tester, { route: '/testing' });
-  await getButton(testerApp.page, /^Report bug/).click();
+  await pressButton(testerApp.page, /^Report bug/);
   await fileBugOffline(testerApp);
   expect((await owner.api.listAppBugReports(owner.app.id)).items).toEqual([]);
   const { page } = await openApp(owner, { route: '/my-app' });
 
   await testerApp.setOffline(false);
 
-  await getButton(page, /Report · 1 new/).click();
+  await pressButton(page, /Report · 1 new/);
   await page.getByText(TITLE).click();
   await expectLoadedScreenshots(page, 2);
 });
@@ -88,15 +92,15 @@ test('a fix is retested and verified once the reporter has its version', async (
   const { owner, tester, assignment } = await createActiveTest(server);
   const report = await fileReport(server, tester, { assignmentId: assignment.id, title: TITLE });
   const ownerPage = (await openApp(owner, { route: `/reports/${report.id}` })).page;
-  await getButton(ownerPage, 'Mark fixed').click();
+  await pressButton(ownerPage, 'Mark fixed');
   await ownerPage.getByLabel('Version code').fill('12');
-  await getButton(ownerPage, 'Save fix').click();
+  await pressButton(ownerPage, 'Save fix');
   await expect(ownerPage.getByText(/Idris doesn’t have this version yet/)).toBeVisible();
 
   await logSession(server, tester, assignment.id, { versionCode: 12 });
   const testerPage = (await openApp(tester, { route: '/reports' })).page;
   await testerPage.getByText('Please retest').click();
-  await getButton(testerPage, 'It’s fixed').click();
+  await pressButton(testerPage, 'It’s fixed');
 
   await expect(ownerPage.getByText('Idris confirmed that it works.')).toBeVisible();
 });
@@ -105,9 +109,9 @@ test('troubleshooting ends in a report that pauses the assignment', async ({ ser
   const { tester, assignment } = await createActiveTest(server);
   const { page } = await openApp(tester, { route: `/assignments/${assignment.id}/troubleshoot` });
 
-  await getButton(page, 'Leave any internal test').click();
-  await getButton(page, 'Tell the developer').click();
-  await getButton(page, 'Send report').click();
+  await pressButton(page, 'Leave any internal test');
+  await pressButton(page, 'Tell the developer');
+  await pressButton(page, 'Send report');
 
   await expect
     .poll(async () => (await tester.api.getAssignment(assignment.id)).isPaused)
@@ -122,7 +126,7 @@ test('a message appears in the open thread of its recipient', async ({ server, o
   const ownerPage = (await openApp(owner, { route })).page;
 
   await ownerPage.getByLabel('Message', { exact: true }).fill('Does sync work for you?');
-  await getButton(ownerPage, 'Send').click();
+  await pressButton(ownerPage, 'Send');
 
   await expect(testerPage.getByText('Does sync work for you?')).toBeVisible();
 });

@@ -1,19 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import {
   completeHandshake,
   expect,
   findAssignment,
+  pressButton,
   signUpOwner,
   startTesting,
   test,
   type TestServer,
 } from './support';
 import { addActiveTesters, reportMissingApp, signUpPartners } from './support/testing-scenarios';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function setUpActiveTest(server: TestServer) {
   const owner = await signUpOwner(server, 'Priya', 'Tide Notes');

@@ -20,7 +20,7 @@ export function ClockSection() {
   const advance = useMutation({
     mutationFn: (hours: number) => devApi.advanceClock({ hours, keepTesting }),
     onSuccess: () => queryClient.invalidateQueries(),
-    onError: (error) => showError(error),
+    onError: showError,
   });
 
   return (

@@ -14,7 +14,7 @@ export function TestLoginsSection({ onSignedIn }: { onSignedIn: () => void }) {
   const signInAs = useMutation({
     mutationFn: async (email: string) => signIn(await devApi.signIn(email)),
     onSuccess: onSignedIn,
-    onError: (error) => showError(error),
+    onError: showError,
   });
 
   return (

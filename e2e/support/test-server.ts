@@ -1,5 +1,5 @@
-import type { MemberUpdate } from '@/shared/api/generated/client';
 import { DEFAULT_PHONE_STATE } from '@/dev/fakes/phone-state';
+import type { MemberUpdate } from '@/shared/api/generated/client';
 
 import { createApiClient, type ApiClient } from './api-client';
 import { createDatabase } from './database';
@@ -36,7 +36,6 @@ export async function startTestServer(templates: Templates, isSeeded: boolean) {
   return {
     ...devApi,
     url,
-    databaseUrl: database.url,
     signIn,
     getLog: () => serverProcess.getLog(),
 
