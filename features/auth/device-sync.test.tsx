@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@/dev/testing';
 
 describe('device sync', () => {
-  it('sends nothing while the phone matches the member', async () => {
+  test('sends nothing while the phone matches the member', async () => {
     const { server } = await renderApp('/profile');
 
     await screen.findByText('Sam Rivera');
@@ -11,7 +11,7 @@ describe('device sync', () => {
     expect(server.getRequests('PATCH /me')).toEqual([]);
   });
 
-  it('reports a time zone that changed while the app was in the background', async () => {
+  test('reports a time zone that changed while the app was in the background', async () => {
     const { server, phone, returnToForeground } = await renderApp('/profile');
     await screen.findByText('Sam Rivera');
     phone.setState(({ deviceInfo }) => ({
@@ -24,7 +24,7 @@ describe('device sync', () => {
     expect(server.data.member.timeZone).toBe('Pacific/Kiritimati');
   });
 
-  it('reports a newer Android version at start', async () => {
+  test('reports a newer Android version at start', async () => {
     const { server } = await renderApp('/profile', { member: { androidApiLevel: 30 } });
 
     await screen.findByText('Sam Rivera');

@@ -3,19 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@/dev/testing';
 
 describe('route guards', () => {
-  it('lead a signed-out visitor from a member route to sign-in', async () => {
+  test('lead a signed-out visitor from a member route to sign-in', async () => {
     await renderApp('/profile', { signedOut: true });
 
     expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   });
 
-  it('lead a member without a profile to profile setup', async () => {
+  test('lead a member without a profile to profile setup', async () => {
     await renderApp('/profile', { member: { isProfileComplete: false } });
 
     expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   });
 
-  it('return to sign-in after a 401', async () => {
+  test('return to sign-in after a 401', async () => {
     const { server, returnToForeground } = await renderApp('/profile');
     await screen.findByText('Sam Rivera');
     server.refuse('GET /me', 401, 'unauthenticated');
@@ -26,13 +26,13 @@ describe('route guards', () => {
     expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   });
 
-  it('offer a retry when the member is neither cached nor reachable', async () => {
+  test('offer a retry when the member is neither cached nor reachable', async () => {
     await renderApp('/profile', { phone: { isOffline: true } });
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('let an external-only member open Discovery after starting on Testing', async () => {
+  test('let an external-only member open Discovery after starting on Testing', async () => {
     const { user, getPathname } = await renderApp('/', { member: { isExternalOnly: true } });
     await screen.findByRole('tab', { name: 'Testing', selected: true });
 
@@ -41,7 +41,7 @@ describe('route guards', () => {
     expect(getPathname()).toBe('/');
   });
 
-  it('lead from an unknown link to sign-in when signed out', async () => {
+  test('lead from an unknown link to sign-in when signed out', async () => {
     const { user, getPathname } = await renderApp('/no/such/screen', { signedOut: true });
 
     await user.press(await screen.findByRole('button', { name: 'Go to the start' }));
@@ -53,13 +53,13 @@ describe('route guards', () => {
 describe('the suspended notice', () => {
   const member = { status: 'suspended', suspensionReason: 'Spam: {{count}} $t(x)' } as const;
 
-  it('shows the reason as typed', async () => {
+  test('shows the reason as typed', async () => {
     await renderApp('/profile', { member });
 
     expect(await screen.findByText('Spam: {{count}} $t(x)')).toBeOnTheScreen();
   });
 
-  it('opens an email to support', async () => {
+  test('opens an email to support', async () => {
     const { user, phone } = await renderApp('/profile', { member });
 
     await user.press(await screen.findByRole('button', { name: 'Email support' }));

@@ -1,7 +1,7 @@
 import { findPackageIdErrorCode, normalizePackageId } from './package-id';
 
 describe('normalizePackageId', () => {
-  it.each([
+  test.each([
     [' com.example.tide \n', 'com.example.tide'],
     ['com.Example.Tide_2', 'com.Example.Tide_2'],
     ['https://play.google.com/store/apps/details?id=com.example.tide&hl=de', 'com.example.tide'],
@@ -15,14 +15,14 @@ describe('normalizePackageId', () => {
 });
 
 describe('findPackageIdErrorCode', () => {
-  it.each(['com.example.tide', 'com.Example.Tide_2', `a.${'b'.repeat(148)}`])(
+  test.each(['com.example.tide', 'com.Example.Tide_2', `a.${'b'.repeat(148)}`])(
     'accepts %s',
     (packageId) => {
       expect(findPackageIdErrorCode(packageId)).toBeUndefined();
     },
   );
 
-  it.each([
+  test.each([
     ['', 'required'],
     ['https://play.google.com/apps/internaltest/4701', 'internal_test_link'],
     ['tide', 'too_few_segments'],

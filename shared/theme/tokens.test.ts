@@ -29,7 +29,7 @@ const pairs: { foreground: ColorName; background: ColorName }[] = [
 ];
 
 describe.each(Object.values(themes))('the $scheme theme', ({ colors }) => {
-  it('gives every text colour a contrast of 4.5 on its backgrounds', () => {
+  test('gives every text colour a contrast of 4.5 on its backgrounds', () => {
     const failingPairs = pairs.filter(
       ({ foreground, background }) =>
         getContrast(colors[foreground], colors[background]) < MIN_TEXT_CONTRAST,
@@ -38,7 +38,7 @@ describe.each(Object.values(themes))('the $scheme theme', ({ colors }) => {
     expect(failingPairs).toEqual([]);
   });
 
-  it('gives an app’s initial a contrast of 4.5 on every icon colour', () => {
+  test('gives an app’s initial a contrast of 4.5 on every icon colour', () => {
     const failingColors = appIconColors.filter(
       (color) => getContrast(colors.onAppIcon, color) < MIN_TEXT_CONTRAST,
     );
