@@ -94,6 +94,19 @@ describe('the detail screen', () => {
     expect(await screen.findByText(/Removed your app\. Dropped in 21 h/)).toBeOnTheScreen();
     expect(screen.queryByText(/Stop testing|Open app/)).toBeNull();
   });
+
+  test('leads the owner from a dropped partner to the test that is now free to leave', async () => {
+    const partner = buildMemberSummary();
+    const dropped = buildAssignment({ tester: partner, state: 'dropped', dropReason: 'inactive' });
+    const ownAssignment = buildAssignment({ owner: partner, leaveOutcome: 'free' });
+    const { pressButton, getPathname } = await renderApp(`/assignments/${dropped.id}`, {
+      data: { assignments: [dropped, ownAssignment] },
+    });
+
+    await pressButton('Go to your test');
+
+    expect(getPathname()).toBe(`/assignments/${ownAssignment.id}`);
+  });
 });
 
 describe('the setup screen', () => {
@@ -137,6 +150,18 @@ describe('the setup screen', () => {
     await pressButton('Open app');
 
     expect(await screen.findByText('You’re testing Tide Notes')).toBeOnTheScreen();
+  });
+
+  test('leads from a finished setup to the next one', async () => {
+    const finished = buildAssignment();
+    const pending = buildAssignment({ state: 'pending_optin', optedIn: false });
+    const { pressButton, getPathname } = await renderApp(`/assignments/${finished.id}/setup`, {
+      data: { assignments: [finished, pending] },
+    });
+
+    await pressButton('Set up the next test');
+
+    expect(getPathname()).toBe(`/assignments/${pending.id}/setup`);
   });
 
   test('leads to troubleshooting', async () => {

@@ -59,6 +59,18 @@ describe('the list', () => {
     ]);
   });
 
+  test('lists the test with the nearest setup deadline first', async () => {
+    const pending = { state: 'pending_optin', optedIn: false } as const;
+    await renderTesting([
+      buildNamedAssignment('Newer', { ...pending, createdAt: getTimeInHours(-1) }),
+      buildNamedAssignment('Older', { ...pending, createdAt: getTimeInHours(-60) }),
+    ]);
+
+    const names = await screen.findAllByText(/^(Newer|Older)$/);
+
+    expect(names.map((name) => name.props.children)).toEqual(['Older', 'Newer']);
+  });
+
   test('counts only started, unpaused tests in the header and the tab badge', async () => {
     await renderTesting([
       buildFlaggedAssignment(),
@@ -110,6 +122,13 @@ describe('the list', () => {
     expect(await screen.findByText('Nothing to test right now')).toBeOnTheScreen();
   });
 
+  test('asks on a completed test’s card to stay opted in', async () => {
+    const guidance = { followUp: 'stay_opted_in' } as const;
+    await renderTesting([buildAssignment({ state: 'completed', guidance })]);
+
+    expect(await screen.findByText(/Please stay opted in on Play/)).toBeOnTheScreen();
+  });
+
   test('offers a retry when the list fails to load', async () => {
     let restoreRoute = () => {};
     const { pressButton } = await renderTesting([buildAssignment()], {
@@ -138,6 +157,7 @@ describe('the list', () => {
     ['a suspended owner', { isPaused: true }, /developer’s account is suspended/],
     ['a copy from another store', { isInstalledFromPlay: false }, /didn’t come from Play/],
     ['a met commitment', { leaveOutcome: 'completion' }, /You’ve done your part/],
+    ['a 15th day', { joinedAt: getTimeInHours(-14 * 24 - 1) }, /Your 14 days are done, but/],
     ['a missed day', { missedDays: 1, inactiveFlagAt: getTimeInHours(8.5) }, /within 8 h to avoid/],
     ['unread messages', { unreadMessageCount: 2 }, /2 new messages from Priya Nair/],
   ])('explains %s on the card', async (_, overrides, expectedText) => {
@@ -258,6 +278,15 @@ describe('"Open app"', () => {
 
     expect(screen.getByText(/Tide Notes didn’t start/)).toBeOnTheScreen();
     expect(getSessions()).toEqual([]);
+  });
+
+  test('leads to the setup steps while "I opted in" is missing', async () => {
+    const assignment = buildAssignment({ state: 'pending_optin', optedIn: false });
+    const { pressButton, getPathname } = await renderTesting([assignment]);
+
+    await pressButton(/Open app/);
+
+    expect(getPathname()).toBe(`/assignments/${assignment.id}/setup`);
   });
 
   test('asks for consent before it checks or launches', async () => {

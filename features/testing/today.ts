@@ -62,7 +62,11 @@ export function createTodayItem(
   };
 }
 
+/** Sorts by status, and the assignments to set up oldest first, whose deadline is the nearest. */
 export function compareTodayItems(first: TodayItem, second: TodayItem): number {
+  if (first.status === 'setup' && second.status === 'setup') {
+    return Date.parse(first.assignment.createdAt) - Date.parse(second.assignment.createdAt);
+  }
   return TODAY_STATUSES.indexOf(first.status) - TODAY_STATUSES.indexOf(second.status);
 }
 

@@ -6,13 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { GuidanceNotices } from '@/features/readiness';
 import { RetestPrompt } from '@/features/reports';
 import type { Assignment, Flag } from '@/shared/api';
-import { Notice, useOpenUrl } from '@/shared/components';
+import { Notice, REQUIRED_DAY_COUNT, useOpenUrl } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
+import { useNow } from '@/shared/runtime';
 
 import { useConfirmedLeave } from '../hooks/use-confirmed-leave';
 import { usePenaltyCredits } from '../hooks/use-penalty-credits';
 import { useInstallStatus } from '../queries';
 import type { TodayItem } from '../today';
+
+const DAY_MS = 24 * 60 * 60_000;
+/** After this many days a tester can finish, whatever the app's status. */
+const COMMITMENT_DAY_COUNT = 21;
 
 function FlagNotice({ item, flag }: { item: TodayItem; flag: Flag }) {
   const { t } = useTranslation('testing');
@@ -55,11 +60,23 @@ export function DeadlineNotice({ item: { assignment, status } }: { item: TodayIt
   return null;
 }
 
+/** Says why an app is still due although its card has shown day 14 of 14. */
+function ExtraDaysNotice({ joinedAt }: { joinedAt: string }) {
+  const { t } = useTranslation('testing');
+  const { formatDate } = useFormatters();
+  const now = useNow();
+  const getTimeAfterDays = (dayCount: number) => new Date(Date.parse(joinedAt) + dayCount * DAY_MS);
+
+  if (now < getTimeAfterDays(REQUIRED_DAY_COUNT)) return null;
+  const date = formatDate(getTimeAfterDays(COMMITMENT_DAY_COUNT));
+  return <Notice message={t('notice.extraDays', { date })} emphasis={date} />;
+}
+
 /** Everything that the tester of an open assignment should know, the most urgent first. */
 export function AssignmentNotices({ item }: { item: TodayItem }) {
   const { t } = useTranslation('testing');
   const openUrl = useOpenUrl();
-  const { appId, flag, isInstalledFromPlay, leaveOutcome, storeUrl } = item.assignment;
+  const { appId, flag, isInstalledFromPlay, joinedAt, leaveOutcome, storeUrl } = item.assignment;
 
   return (
     <>
@@ -72,6 +89,9 @@ export function AssignmentNotices({ item }: { item: TodayItem }) {
         />
       )}
       {leaveOutcome === 'completion' && <CommitmentNotice assignment={item.assignment} />}
+      {leaveOutcome !== 'completion' && item.status === 'due' && joinedAt && (
+        <ExtraDaysNotice joinedAt={joinedAt} />
+      )}
       <GuidanceNotices assignment={item.assignment} />
       <RetestPrompt appId={appId} />
     </>

@@ -19,7 +19,26 @@ import {
 import { useFormatters } from '@/shared/i18n';
 
 import { useTesterNote } from '../hooks/use-tester-note';
+import { useOpenAssignments } from '../queries';
 import { AssignmentStateChip } from './assignment-chips';
+
+/** After a partner's drop, says that the owner no longer owes the test of that partner's app. */
+function FreeLeaveNotice({ partnerId }: { partnerId: string }) {
+  const { t } = useTranslation('testing');
+  const ownAssignment = useOpenAssignments().data?.find(
+    ({ owner, leaveOutcome }) => owner.id === partnerId && leaveOutcome === 'free',
+  );
+  if (!ownAssignment) return null;
+  return (
+    <Notice
+      message={t('owner.freeLeave', { appName: ownAssignment.app.name })}
+      action={{
+        label: t('owner.openOwnTest'),
+        onPress: () => router.push(`/assignments/${ownAssignment.id}`),
+      }}
+    />
+  );
+}
 
 /** An assignment as the app's owner sees it, read-only. */
 export function OwnerDetails({ assignment }: { assignment: Assignment }) {
@@ -38,6 +57,7 @@ export function OwnerDetails({ assignment }: { assignment: Assignment }) {
         />
         <DailyProgressBar days={assignment.days} />
         {note && <Notice {...note} />}
+        {assignment.state === 'dropped' && <FreeLeaveNotice partnerId={tester.id} />}
       </Card>
       <Row wrap align="stretch">
         <StatTile

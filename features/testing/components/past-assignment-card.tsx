@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '@/shared/api';
-import { Card } from '@/shared/components';
+import { Card, Notice } from '@/shared/components';
 
 import { AssignmentHeading } from './assignment-heading';
 
 export const PastAssignmentCard = memo(function PastAssignmentCard(props: {
   assignment: Assignment;
 }) {
+  const { t } = useTranslation('testing');
   const { assignment } = props;
   return (
     <Card onPress={() => router.push(`/assignments/${assignment.id}`)}>
@@ -16,6 +18,9 @@ export const PastAssignmentCard = memo(function PastAssignmentCard(props: {
         item={{ assignment, status: 'ended', isOpenedToday: false, hasQueuedSession: false }}
         showsCredits={false}
       />
+      {assignment.guidance?.followUp === 'stay_opted_in' && (
+        <Notice message={t('notice.stayOptedIn')} />
+      )}
     </Card>
   );
 });

@@ -26,7 +26,7 @@ export function useOpenAppButton({ assignment, isOpenedToday }: TodayItem): Butt
   const clock = useServerClock();
   const ensureConsent = useEnsureConsent();
   const openUrl = useOpenUrl();
-  const { id: assignmentId, app, storeUrl } = assignment;
+  const { id: assignmentId, app, optedIn, storeUrl } = assignment;
 
   function queueSession(openedAt: Date, installation: Installation) {
     const { timeZone } = getDeviceInfo();
@@ -63,6 +63,8 @@ export function useOpenAppButton({ assignment, isOpenedToday }: TodayItem): Butt
     } else if (await installedCheck.launch(app.packageId)) {
       recordLaunch({ assignmentId, isFirstToday: !isOpenedToday });
       await queueSession(openedAt, { installed: true, ...packageInfo });
+      // No day counts before "I opted in", so the member returns to the step that is missing.
+      if (!optedIn) router.navigate(`/assignments/${assignmentId}/setup`);
     } else {
       explainFailure('failed', () => router.push(`/assignments/${assignmentId}/troubleshoot`));
     }

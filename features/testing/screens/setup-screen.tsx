@@ -11,28 +11,45 @@ import { useAuthSession } from '@/shared/runtime';
 import { AccessNotes } from '../components/access-notes';
 import { DeadlineNotice } from '../components/assignment-notices';
 import { SetupSteps } from '../components/setup-steps';
-import { useCreateTodayItem } from '../hooks/use-today';
+import { useCreateTodayItem, useToday } from '../hooks/use-today';
+
+/** Leads to the next assignment to set up, if there is one. */
+function FinishedSetup({ assignment }: { assignment: Assignment }) {
+  const { t } = useTranslation('testing');
+  const nextAssignment = useToday().items.find(
+    (item) => item.status === 'setup' && item.assignment.id !== assignment.id,
+  )?.assignment;
+  const openTesting = {
+    label: t('setup.finished.action'),
+    onPress: () => router.dismissTo('/testing'),
+  };
+  const openNextSetup = nextAssignment && {
+    label: t('setup.finished.next'),
+    onPress: () => router.replace(`/assignments/${nextAssignment.id}/setup`),
+  };
+
+  return (
+    <EmptyState
+      icon={Check}
+      tone="success"
+      title={t('setup.finished.title', { name: assignment.app.name })}
+      message={t('setup.finished.message')}
+      action={openNextSetup ?? openTesting}
+      secondaryAction={openNextSetup && openTesting}
+    />
+  );
+}
 
 function SetupContent({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('testing');
   const item = useCreateTodayItem()(assignment);
   const isTester = useAuthSession()?.memberId === assignment.testerId;
-  const { id, app } = assignment;
+  const { id } = assignment;
 
   if (!isTester || item.status === 'ended' || item.status === 'flagged') {
     return <Redirect href={`/assignments/${id}`} />;
   }
-  if (item.status !== 'setup') {
-    return (
-      <EmptyState
-        icon={Check}
-        tone="success"
-        title={t('setup.finished.title', { name: app.name })}
-        message={t('setup.finished.message')}
-        action={{ label: t('setup.finished.action'), onPress: () => router.dismissTo('/testing') }}
-      />
-    );
-  }
+  if (item.status !== 'setup') return <FinishedSetup assignment={assignment} />;
   return (
     <>
       <DeadlineNotice item={item} />
