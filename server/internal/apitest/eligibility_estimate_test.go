@@ -88,8 +88,9 @@ func TestCopyFromAnotherStoreIsNotInEligibleAtUntilItIsReplaced(t *testing.T) {
 	expectEligibleAt(t, test, new(apitest.StartTime.Add(testDuration)))
 }
 
-func TestReplacementOnDayTenMovesEligibleAtButNotTheCompletion(t *testing.T) {
-	t.Parallel()
+// completeAppWithLateReplacement returns the assignment of a tester who replaced another on day 10, and that time.
+func completeAppWithLateReplacement(t *testing.T) (apitest.AppTest, time.Time) {
+	t.Helper()
 	server := apitest.NewServer(t)
 	tests := server.CreateAppWithActiveTesters(t, 12)
 	server.OpenAppsEverySecondDay(t, 8, tests...)
@@ -97,13 +98,25 @@ func TestReplacementOnDayTenMovesEligibleAtButNotTheCompletion(t *testing.T) {
 	tests[0].Tester.LeaveAssignment(t, tests[0].ID)
 	tests[0] = server.AddActiveTesters(t, tests[0].Owner, tests[0].App, 1)[0]
 	replacedAt := server.Now()
-
 	server.OpenAppsEverySecondDay(t, 6, tests...)
+	return tests[0], replacedAt
+}
 
-	apitest.ExpectEqual(t, "status", contract.AppStatusCompleted, getTestedApp(t, tests[0]).Status)
-	expectEligibleAt(t, tests[0], new(replacedAt.Add(testDuration)))
-	expectOutlook(t, tests[0], contract.OutlookAtRisk)
-	apitest.ExpectEqual(t, "fullTermTesterCount", 11, tests[0].GetReadiness(t).Facts.FullTermTesterCount)
+func TestReplacementOnDayTenMovesEligibleAtButNotTheCompletion(t *testing.T) {
+	t.Parallel()
+	test, replacedAt := completeAppWithLateReplacement(t)
+
+	apitest.ExpectEqual(t, "status", contract.AppStatusCompleted, getTestedApp(t, test).Status)
+	expectEligibleAt(t, test, new(replacedAt.Add(testDuration)))
+	expectOutlook(t, test, contract.OutlookAtRisk)
+	apitest.ExpectEqual(t, "fullTermTesterCount", 11, test.GetReadiness(t).Facts.FullTermTesterCount)
+}
+
+func TestCompletedAppIsNotAdvisedToAddSpareTesters(t *testing.T) {
+	t.Parallel()
+	test, _ := completeAppWithLateReplacement(t)
+
+	expectCheckStatus(t, test, contract.ReadinessCheckKindTesters, contract.ReadinessCheckStatusPending)
 }
 
 func TestTwelveCompletedTestersReachTheEstimate(t *testing.T) {

@@ -89,7 +89,8 @@ func (f *Facts) findTesterGap() Gap {
 		return GapInstallerNotPlay
 	case f.Estimate.Outlook == exchange.OutlookTooFewTesters:
 		return GapTooFewTesters
-	case f.Estimate.Outlook == exchange.OutlookAtRisk:
+	// A completed app takes spare testers only in a new round, which would delay the application.
+	case f.Estimate.Outlook == exchange.OutlookAtRisk && exchange.IsLive(f.App):
 		return GapNoSpareTesters
 	}
 	return ""
