@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -144,6 +143,6 @@ func (s *simulator) testApp(ctx context.Context, member *member, assignment *exc
 
 // isRefusal reports whether err is the conflict with which a rule refuses a request.
 func isRefusal(err error) bool {
-	refusal, ok := errors.AsType[*apperror.Error](err)
-	return ok && refusal.Kind == apperror.KindConflict
+	_, isConflict := apperror.FindConflictCode(err)
+	return isConflict
 }

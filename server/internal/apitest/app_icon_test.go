@@ -5,7 +5,6 @@ import (
 	"image"
 	"image/png"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/google/uuid"
@@ -21,15 +20,6 @@ func newIconFile(t *testing.T) apitest.File {
 		t.Fatal(err)
 	}
 	return apitest.File{Field: "icon", Name: "icon.png", Content: content.Bytes()}
-}
-
-func countStoredIcons(t *testing.T, server *apitest.Server) int {
-	t.Helper()
-	entries, err := os.ReadDir(server.ImageDirectory)
-	if err != nil {
-		t.Fatal(err)
-	}
-	return len(entries)
 }
 
 func sendIcon(t *testing.T, member *apitest.Member, appID uuid.UUID, files ...apitest.File) *apitest.Response {
@@ -61,7 +51,39 @@ func TestRefusedRegistrationStoresNoIcon(t *testing.T) {
 
 	sendRegistration(t, server.SignUp(t, "Mara"), map[string]string{"name": ""}, newIconFile(t)).ExpectFieldError(t, "name", "required")
 
-	apitest.ExpectEqual(t, "stored icons", 0, countStoredIcons(t, server))
+	apitest.ExpectEqual(t, "stored icons", 0, countStoredImages(t, server))
+}
+
+// failAppCommits makes the COMMIT of every write to apps report a connection failure,
+// after which the server cannot know whether it was applied.
+func failAppCommits(t *testing.T, server *apitest.Server) {
+	t.Helper()
+	server.ExecuteSQL(t, `
+		CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE connection_failure; END $$;
+		CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT OR UPDATE ON apps
+		INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION fail_commit()`)
+}
+
+func TestRegistrationKeepsTheIconIfItsCommitReportsAnError(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mara := server.SignUp(t, "Mara")
+	failAppCommits(t, server)
+
+	sendRegistration(t, mara, nil, newIconFile(t)).ExpectProblem(t, http.StatusServiceUnavailable, "service_unavailable")
+
+	apitest.ExpectEqual(t, "stored icons", 1, countStoredImages(t, server))
+}
+
+func TestIconReplacementKeepsTheIconIfItsCommitReportsAnError(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mara := server.SignUpDeveloper(t, "Mara", "Tide")
+	failAppCommits(t, server)
+
+	sendIcon(t, mara.Member, mara.App.ID, newIconFile(t)).ExpectProblem(t, http.StatusServiceUnavailable, "service_unavailable")
+
+	apitest.ExpectEqual(t, "stored icons", 1, countStoredImages(t, server))
 }
 
 func TestReplayedRegistrationKeepsOnlyTheFirstIcon(t *testing.T) {
@@ -73,7 +95,7 @@ func TestReplayedRegistrationKeepsOnlyTheFirstIcon(t *testing.T) {
 	replayed := apitest.Decode[contract.App](t, sendRegistration(t, mara, fields, newIconFile(t)))
 
 	server.Anonymous().Get(t, *replayed.IconURL).ExpectSuccess(t)
-	apitest.ExpectEqual(t, "stored icons", 1, countStoredIcons(t, server))
+	apitest.ExpectEqual(t, "stored icons", 1, countStoredImages(t, server))
 }
 
 func TestReplacingIconEnqueuesDeletionOfThePreviousOne(t *testing.T) {

@@ -53,3 +53,15 @@ func TestMemberSuspendedAfterAuthenticationCannotAcceptAnOffer(t *testing.T) {
 
 	apitest.ExpectEqual(t, "is not_found", true, apperror.HasCode(err, apperror.CodeNotFound))
 }
+
+func TestMemberSuspendedAfterAuthenticationCannotRegisterAnApp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mara := signUpSuspendedMember(t, server)
+
+	_, err := server.Services.Exchange.RegisterApp(t.Context(), mara.ID, exchange.Registration{
+		Name: "Tide", PackageID: "com.example.tide", GroupConfirmed: true,
+	})
+
+	apitest.ExpectEqual(t, "is member_suspended", true, apperror.HasCode(err, apperror.CodeMemberSuspended))
+}

@@ -29,6 +29,7 @@ const (
 const (
 	CodeInvalidRequest  = "invalid_request"
 	CodeUnauthenticated = "unauthenticated"
+	CodeMemberSuspended = "member_suspended"
 	CodeNotFound        = "not_found"
 	CodeTooLarge        = "too_large"
 	CodeRateLimited     = "rate_limited"
@@ -105,6 +106,9 @@ func Unauthenticated() *Error {
 	return &Error{Kind: KindUnauthenticated, Code: CodeUnauthenticated}
 }
 
+// MemberSuspended reports that the caller is suspended.
+func MemberSuspended() *Error { return Forbidden(CodeMemberSuspended) }
+
 // Forbidden reports that the member is suspended or lacks a role.
 func Forbidden(code string) *Error { return &Error{Kind: KindForbidden, Code: code} }
 
@@ -134,6 +138,14 @@ func Unavailable(cause error) *Error {
 func HasCode(err error, code string) bool {
 	appErr, ok := errors.AsType[*Error](err)
 	return ok && appErr.Code == code
+}
+
+// FindConflictCode returns the code of the KindConflict Error that err wraps, and false if there is none.
+func FindConflictCode(err error) (string, bool) {
+	if appErr, ok := errors.AsType[*Error](err); ok && appErr.Kind == KindConflict {
+		return appErr.Code, true
+	}
+	return "", false
 }
 
 // JoinFields merges the field errors of several validation results into one

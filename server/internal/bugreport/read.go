@@ -2,7 +2,6 @@ package bugreport
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -53,15 +52,7 @@ func (s *Service) OpenImage(
 	if isThumbnail {
 		key = image.ThumbnailKey
 	}
-	object, err := s.images.Get(ctx, key)
-	switch {
-	case errors.Is(err, imagestore.ErrNotFound):
-		return imagestore.Object{}, apperror.NotFound()
-	case err != nil:
-		return imagestore.Object{}, apperror.Unavailable(err)
-	default:
-		return object, nil
-	}
+	return imagestore.OpenImage(ctx, s.images, key)
 }
 
 // AppFilter narrows an app's reports. Its zero value selects all.

@@ -2,7 +2,6 @@ package credit
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -38,17 +37,13 @@ func (s *Service) IsPurchasingEnabled() bool {
 func (s *Service) ListTransactions(
 	ctx context.Context, memberID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.ListCreditTransactionsRow], error) {
-	before, err := pagination.DecodeCursor(request, pagination.NewestFirst())
-	if err != nil {
-		return pagination.Page[db.ListCreditTransactionsRow]{}, err
-	}
-	rows, err := s.queries.ListCreditTransactions(ctx, db.ListCreditTransactionsParams{
-		MemberID: memberID, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return pagination.Page[db.ListCreditTransactionsRow]{}, fmt.Errorf("list credit transactions: %w", err)
-	}
-	return pagination.NewPage(request, rows, func(row db.ListCreditTransactionsRow) pagination.TimeKey {
-		return pagination.TimeKey{Time: row.CreditTransaction.CreatedAt, ID: row.CreditTransaction.ID}
-	})
+	return pagination.LoadPage(request, pagination.NewestFirst(),
+		func(before pagination.TimeKey) ([]db.ListCreditTransactionsRow, error) {
+			return s.queries.ListCreditTransactions(ctx, db.ListCreditTransactionsParams{
+				MemberID: memberID, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(row db.ListCreditTransactionsRow) pagination.TimeKey {
+			return pagination.TimeKey{Time: row.CreditTransaction.CreatedAt, ID: row.CreditTransaction.ID}
+		})
 }

@@ -99,28 +99,34 @@ func (s *Service) ReplaceAppRequirements(
 	})
 }
 
-// editApp is changeOwnApp for the fields that testers see. It conflicts with app_archived.
+// editApp is changeOwnApp for the fields that testers see. It conflicts with CodeAppArchived.
 func (s *Service) editApp(
 	ctx context.Context, ownerID, appID uuid.UUID, edit func(tx *database.Tx, app db.App) error,
 ) (AppView, error) {
 	return s.changeOwnApp(ctx, ownerID, appID, func(tx *database.Tx, _ time.Time, app db.App) error {
-		if app.Status == db.AppStatusArchived {
-			return apperror.Conflict(CodeAppArchived)
-		}
-		if err := edit(tx, app); err != nil {
-			return err
-		}
-		testerIDs, err := tx.ListOpenTesterIDs(ctx, appID)
-		if err != nil {
-			return err
-		}
-		notification.Publish(tx, notification.TopicAssignments, testerIDs...)
-		return nil
+		return ApplyAppEdit(ctx, tx, app, func() error { return edit(tx, app) })
 	})
 }
 
-// lockOwnApp locks the owner and the app. Another member's app is NotFound.
-func lockOwnApp(ctx context.Context, tx *database.Tx, ownerID, appID uuid.UUID) (db.App, error) {
+// ApplyAppEdit calls edit for a locked app, and publishes TopicAssignments to the app's
+// testers. It conflicts with CodeAppArchived.
+func ApplyAppEdit(ctx context.Context, tx *database.Tx, app db.App, edit func() error) error {
+	if app.Status == db.AppStatusArchived {
+		return apperror.Conflict(CodeAppArchived)
+	}
+	if err := edit(); err != nil {
+		return err
+	}
+	testerIDs, err := tx.ListOpenTesterIDs(ctx, app.ID)
+	if err != nil {
+		return err
+	}
+	notification.Publish(tx, notification.TopicAssignments, testerIDs...)
+	return nil
+}
+
+// LockOwnApp locks the owner and the app. Another member's app is NotFound.
+func LockOwnApp(ctx context.Context, tx *database.Tx, ownerID, appID uuid.UUID) (db.App, error) {
 	locked, err := Lock(ctx, tx, LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
 	if err == nil && locked.Apps[appID].OwnerID != ownerID {
 		return db.App{}, apperror.NotFound()
@@ -135,7 +141,7 @@ func (s *Service) changeOwnApp(
 ) (AppView, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AppView, error) {
-		app, err := lockOwnApp(ctx, tx, ownerID, appID)
+		app, err := LockOwnApp(ctx, tx, ownerID, appID)
 		if err != nil {
 			return AppView{}, err
 		}
@@ -160,7 +166,7 @@ func checkPackageIDChange(ctx context.Context, tx *database.Tx, appID uuid.UUID,
 
 func parseIfPresent(input *string, parse func(string) (string, error)) (*string, error) {
 	if input == nil {
-		return nil, nil //nolint:nilnil // An absent field is valid and stays absent.
+		return nil, nil
 	}
 	value, err := parse(*input)
 	return &value, err

@@ -2,7 +2,6 @@ package exchange
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -100,8 +99,8 @@ func findOfferRefusalCode(ctx context.Context, queries *db.Queries, viewer db.Me
 		return CodeOwnApp, nil
 	}
 	err := CheckCanTest(ctx, queries, viewer, app, CodeConsentRequired)
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.KindConflict {
-		return refusal.Code, nil
+	if code, isConflict := apperror.FindConflictCode(err); isConflict {
+		return code, nil
 	}
 	switch {
 	case err != nil:

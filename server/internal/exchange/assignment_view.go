@@ -127,26 +127,21 @@ func (s *Service) listAssignmentPage(
 	viewerID uuid.UUID, scope AssignmentScope, request pagination.Request,
 	listRows func(after assignmentKey) ([]db.AssignmentDetail, error),
 ) (pagination.Page[AssignmentView], error) {
-	var empty pagination.Page[AssignmentView]
 	firstKey := assignmentKey{TimeKey: pagination.NewestFirst(), IsOpen: scope != AssignmentScopeEnded}
-	after, err := pagination.DecodeCursor(request, firstKey)
-	if err != nil {
-		return empty, err
-	}
-	rows, err := listRows(after)
-	if err != nil {
-		return empty, err
-	}
-	views, err := NewAssignmentViews(rows, viewerID, s.clock.Now())
-	if err != nil {
-		return empty, err
-	}
-	return pagination.NewPage(request, views, func(view AssignmentView) assignmentKey {
-		return assignmentKey{
-			TimeKey: pagination.TimeKey{Time: view.Row.CreatedAt, ID: view.Row.ID},
-			IsOpen:  view.Row.EndedAt == nil,
-		}
-	})
+	return pagination.LoadPage(request, firstKey,
+		func(after assignmentKey) ([]AssignmentView, error) {
+			rows, err := listRows(after)
+			if err != nil {
+				return nil, err
+			}
+			return NewAssignmentViews(rows, viewerID, s.clock.Now())
+		},
+		func(view AssignmentView) assignmentKey {
+			return assignmentKey{
+				TimeKey: pagination.TimeKey{Time: view.Row.CreatedAt, ID: view.Row.ID},
+				IsOpen:  view.Row.EndedAt == nil,
+			}
+		})
 }
 
 func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {

@@ -83,7 +83,7 @@ func (s *Service) SaveDraft(ctx context.Context, edit Draft) (Draft, error) {
 func (s *Service) DiscardDraft(ctx context.Context, memberID uuid.UUID) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		if _, err := LockMember(ctx, tx, memberID); err != nil {
+		if _, err := LockCaller(ctx, tx, memberID); err != nil {
 			return err
 		}
 		return closeDraft(ctx, tx, now, memberID)

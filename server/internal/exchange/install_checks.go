@@ -61,7 +61,7 @@ func applyMissingResult(
 		}
 	}
 	assignment.WasFoundMissing = true
-	// A paused inactive flag gives way, because a pause never delays the drop for an uninstall.
+	// An uninstalled flag replaces a paused inactive one, because a pause never delays the drop for an uninstall.
 	if assignment.isActive() || assignment.isPausedByReport(now) {
 		return raiseFlag(ctx, tx, now, assignment, db.FlagReasonUninstalled, getEarlierTime(checkedAt, now))
 	}

@@ -2,7 +2,6 @@ package exchange
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,8 +44,8 @@ func (s *Service) GetInviteEligibility(ctx context.Context, memberID uuid.UUID, 
 		return eligibility, nil
 	}
 	err = checkCanJoin(ctx, s.queries, invitee, preview.App)
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.KindConflict {
-		eligibility.RefusalCode = refusal.Code
+	if code, isConflict := apperror.FindConflictCode(err); isConflict {
+		eligibility.RefusalCode = code
 		return eligibility, nil
 	}
 	return eligibility, err

@@ -23,7 +23,7 @@ type InvitePreview = db.GetInvitePreviewRow
 func (s *Service) CreateInvite(ctx context.Context, ownerID, appID uuid.UUID) (db.LiveInvite, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (db.LiveInvite, error) {
-		app, err := lockOwnApp(ctx, tx, ownerID, appID)
+		app, err := LockOwnApp(ctx, tx, ownerID, appID)
 		if err != nil {
 			return db.LiveInvite{}, err
 		}
@@ -42,7 +42,7 @@ func (s *Service) CreateInvite(ctx context.Context, ownerID, appID uuid.UUID) (d
 // stay. It returns NotFound for another member's app.
 func (s *Service) RevokeInvite(ctx context.Context, ownerID, appID uuid.UUID) error {
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		if _, err := lockOwnApp(ctx, tx, ownerID, appID); err != nil {
+		if _, err := LockOwnApp(ctx, tx, ownerID, appID); err != nil {
 			return err
 		}
 		if err := tx.DeleteAppInvite(ctx, appID); err != nil {
@@ -78,14 +78,4 @@ func replaceInvite(ctx context.Context, tx *database.Tx, now time.Time, app db.A
 	}
 	notification.Publish(tx, notification.TopicApps, app.OwnerID)
 	return tx.GetAppInvite(ctx, db.GetAppInviteParams{AppID: app.ID, Now: now})
-}
-
-// getOverviewInvite returns nil unless the app has a valid invite.
-func getOverviewInvite(row db.ListOwnAppPageRow) *db.LiveInvite {
-	if row.InviteToken == nil {
-		return nil
-	}
-	return &db.LiveInvite{
-		Token: *row.InviteToken, AppID: row.App.ID, ExpiresAt: *row.InviteExpiresAt, UseCount: *row.InviteUseCount,
-	}
 }

@@ -112,3 +112,13 @@ func (s *Service) loadOverviewLists(ctx context.Context, now time.Time, ownerID 
 	}
 	return err
 }
+
+// getOverviewInvite returns nil unless the app has a valid invite.
+func getOverviewInvite(row db.ListOwnAppPageRow) *db.LiveInvite {
+	if row.InviteToken == nil {
+		return nil
+	}
+	return &db.LiveInvite{
+		Token: *row.InviteToken, AppID: row.App.ID, ExpiresAt: *row.InviteExpiresAt, UseCount: *row.InviteUseCount,
+	}
+}

@@ -47,7 +47,7 @@ func (s *Service) RegisterApp(ctx context.Context, ownerID uuid.UUID, form Regis
 	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (AppView, error) {
-		owner, err := LockMember(ctx, tx, ownerID)
+		owner, err := LockCaller(ctx, tx, ownerID)
 		if err != nil {
 			return AppView{}, err
 		}
@@ -92,6 +92,10 @@ func parseAppDescription(input string) (string, error) {
 }
 
 func createApp(ctx context.Context, tx *database.Tx, now time.Time, owner db.Member, form Registration) (db.App, error) {
+	// A suspension can commit after authentication, while the icon uploads. It would miss the new app.
+	if owner.Status == db.MemberStatusSuspended {
+		return db.App{}, apperror.MemberSuspended()
+	}
 	if !IsProfileComplete(owner) {
 		return db.App{}, apperror.Conflict(codeProfileIncomplete)
 	}

@@ -37,7 +37,7 @@ func (h *handler) UpdateApp(
 ) (contract.UpdateAppResponseObject, error) {
 	update := exchange.AppUpdate{Name: request.Body.Name, PackageID: request.Body.PackageID, Description: request.Body.Description}
 	if steps := request.Body.CompletedSetupSteps; steps != nil {
-		update.CompletedSetupSteps = pagination.MapItems(*steps, func(step contract.SetupStep) string { return string(step) })
+		update.CompletedSetupSteps = convertEnums[string](*steps)
 	}
 	view, err := h.Exchange.UpdateApp(ctx, getMemberID(ctx), request.ID, update)
 	if err != nil {

@@ -53,13 +53,11 @@ func newDetailedApp(view exchange.AppView) contract.App {
 func newAppSettings(listing exchange.AppListing, isPackageIDLocked bool) *contract.AppSettings {
 	app := listing.App
 	settings := &contract.AppSettings{
-		Round:             int(app.Round),
-		OptInURL:          exchange.GetOptInURL(app.PackageID),
-		BoostCost:         credit.BoostCost,
-		IsPackageIDLocked: isPackageIDLocked,
-		CompletedSetupSteps: pagination.MapItems(app.CompletedSetupSteps, func(step string) contract.SetupStep {
-			return contract.SetupStep(step)
-		}),
+		Round:               int(app.Round),
+		OptInURL:            exchange.GetOptInURL(app.PackageID),
+		BoostCost:           credit.BoostCost,
+		IsPackageIDLocked:   isPackageIDLocked,
+		CompletedSetupSteps: convertEnums[contract.SetupStep](app.CompletedSetupSteps),
 		Requirements: contract.AppRequirements{
 			Countries:   app.Countries,
 			MinAPILevel: convertOptionalInteger[int](app.MinApiLevel),

@@ -35,6 +35,7 @@ func (h *handler) CreateApp(
 	}
 	view, err := h.Exchange.RegisterApp(ctx, getMemberID(ctx), registration)
 	if err != nil {
+		batch.KeepIfCommitIsPossible(err)
 		return nil, err
 	}
 	// A replay returns the app with the icon of the first request.
@@ -57,10 +58,10 @@ func (h *handler) ReplaceAppIcon(
 		return nil, apperror.InvalidField(iconField, apperror.FieldRequired)
 	}
 	view, err := h.Exchange.ReplaceAppIcon(ctx, getMemberID(ctx), request.ID, iconKey)
+	batch.KeepIfCommitIsPossible(err)
 	if err != nil {
 		return nil, err
 	}
-	batch.Keep()
 	return contract.ReplaceAppIcon200JSONResponse(newDetailedApp(view)), nil
 }
 

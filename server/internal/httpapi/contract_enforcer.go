@@ -23,7 +23,6 @@ const (
 	// transferTimeout applies to image uploads and downloads instead.
 	transferTimeout = 2 * time.Minute
 
-	codeMemberSuspended   = "member_suspended"
 	codeModeratorRequired = "moderator_required"
 )
 
@@ -89,7 +88,7 @@ func (e contractEnforcer) authorize(r *http.Request, declared operation) (accoun
 	case err != nil:
 		return caller, err
 	case caller.IsSuspended && !declared.allowsSuspended:
-		return caller, apperror.Forbidden(codeMemberSuspended)
+		return caller, apperror.MemberSuspended()
 	case declared.isModeratorOnly && !caller.IsModerator:
 		return caller, apperror.Forbidden(codeModeratorRequired)
 	case r.Method == http.MethodGet:

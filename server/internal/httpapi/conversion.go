@@ -1,5 +1,7 @@
 package httpapi
 
+import "dozen/server/internal/pagination"
+
 type integer interface{ ~int | ~int32 | ~int64 }
 
 // convertOptionalInteger converts between the integer types of the contract and
@@ -9,6 +11,11 @@ func convertOptionalInteger[To, From integer](value *From) *To {
 		return nil
 	}
 	return new(To(*value))
+}
+
+// convertEnums converts between the string enums of the contract, the services and the database.
+func convertEnums[To, From ~string](values []From) []To {
+	return pagination.MapItems(values, func(value From) To { return To(value) })
 }
 
 // getValueOrZero returns the zero value for an omitted optional value.

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/httpapi/contract"
@@ -16,12 +15,9 @@ func (h *handler) GetIcon(ctx context.Context, request contract.GetIconRequestOb
 	if !imagestore.IsIconKey(request.Key) {
 		return nil, apperror.NotFound()
 	}
-	icon, err := h.Images.Store().Get(ctx, request.Key)
-	if errors.Is(err, imagestore.ErrNotFound) {
-		return nil, apperror.NotFound()
-	}
+	icon, err := imagestore.OpenImage(ctx, h.Images.Store(), request.Key)
 	if err != nil {
-		return nil, apperror.Unavailable(err)
+		return nil, err
 	}
 	return contract.GetIcon200ImagePngResponse{
 		Body:          icon.Body,

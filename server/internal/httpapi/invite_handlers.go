@@ -6,7 +6,6 @@ import (
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/httpapi/contract"
-	"dozen/server/internal/pagination"
 )
 
 // invitePathPrefix is followed by the token, both on the web and among the app's routes.
@@ -56,9 +55,7 @@ func (h *handler) GetInviteEligibility(
 	return contract.GetInviteEligibility200JSONResponse{
 		AssignmentID: eligibility.AssignmentID,
 		RefusalCode:  database.NullIfZero(eligibility.RefusalCode),
-		Mismatches: pagination.MapItems(eligibility.MismatchCodes, func(code string) contract.InviteMismatch {
-			return contract.InviteMismatch(code)
-		}),
+		Mismatches:   convertEnums[contract.InviteMismatch](eligibility.MismatchCodes),
 	}, nil
 }
 

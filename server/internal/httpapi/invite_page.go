@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"encoding/json"
-	"errors"
 	"html/template"
 	"net/http"
 	"net/url"
@@ -17,7 +15,6 @@ import (
 
 const (
 	invitePageRoute = invitePathPrefix + "{token}"
-	assetLinksPath  = "/.well-known/assetlinks.json"
 	// appInviteURLPrefix opens the installed app also when Android has not verified the App Link.
 	appInviteURLPrefix = "dozen://invite/"
 )
@@ -44,7 +41,7 @@ func (h *handler) serveInvitePage(w http.ResponseWriter, r *http.Request) {
 		return
 	}
 	preview, err := h.Exchange.GetInvitePreview(r.Context(), token)
-	if failure, ok := errors.AsType[*apperror.Error](err); ok && failure.Kind == apperror.KindNotFound {
+	if apperror.HasCode(err, apperror.CodeNotFound) {
 		writeInvalidInvitePage(w, r)
 		return
 	}
@@ -65,26 +62,5 @@ func (h *handler) serveInvitePage(w http.ResponseWriter, r *http.Request) {
 }
 
 func writeInvalidInvitePage(w http.ResponseWriter, r *http.Request) {
-	writePage(w, r, http.StatusNotFound, "invite-invalid", nil)
-}
-
-// serveAssetLinks lets Android verify that Dozen may open this host's invite
-// links. Without a configured fingerprint it answers 404.
-func (h *handler) serveAssetLinks(w http.ResponseWriter, r *http.Request) {
-	if len(h.settings.AndroidCertificateFingerprints) == 0 {
-		WriteError(w, r, apperror.NotFound())
-		return
-	}
-	statement := map[string]any{
-		"relation": []string{"delegate_permission/common.handle_all_urls"},
-		"target": map[string]any{
-			"namespace":                "android_app",
-			"package_name":             h.settings.AndroidPackageName,
-			"sha256_cert_fingerprints": h.settings.AndroidCertificateFingerprints,
-		},
-	}
-	w.Header().Set("Content-Type", "application/json")
-	if err := json.NewEncoder(w).Encode([]any{statement}); err != nil {
-		recordRequestError(r.Context(), err)
-	}
+	writePage(w, r, http.StatusNotFound, "invite_invalid", nil)
 }

@@ -10,20 +10,17 @@ import (
 
 func newModerationCase(row moderation.Case) contract.ModerationCase {
 	body := contract.ModerationCase{
-		ID:          row.ID,
-		Kind:        contract.CaseKind(row.Kind),
-		SubjectType: contract.CaseSubjectType(row.SubjectType),
-		SubjectID:   row.SubjectID,
-		Category:    (*contract.AbuseCategory)(row.Category),
-		Reporter:    contract.MemberReference{ID: row.ReporterID, DisplayName: row.ReporterName},
-		Accused:     contract.MemberReference{ID: row.AccusedID, DisplayName: row.AccusedName},
-		Note:        row.Note,
-		Excerpt:     row.Excerpt,
-		AllowedActions: pagination.MapItems(moderation.GetAllowedActions(row),
-			func(action db.ModerationActionType) contract.ModerationActionType {
-				return contract.ModerationActionType(action)
-			}),
-		CreatedAt: row.CreatedAt,
+		ID:             row.ID,
+		Kind:           contract.CaseKind(row.Kind),
+		SubjectType:    contract.CaseSubjectType(row.SubjectType),
+		SubjectID:      row.SubjectID,
+		Category:       (*contract.AbuseCategory)(row.Category),
+		Reporter:       contract.MemberReference{ID: row.ReporterID, DisplayName: row.ReporterName},
+		Accused:        contract.MemberReference{ID: row.AccusedID, DisplayName: row.AccusedName},
+		Note:           row.Note,
+		Excerpt:        row.Excerpt,
+		AllowedActions: convertEnums[contract.ModerationActionType](moderation.GetAllowedActions(row)),
+		CreatedAt:      row.CreatedAt,
 	}
 	if row.AppID != nil {
 		body.App = new(newAppSummary(db.App{

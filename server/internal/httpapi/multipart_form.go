@@ -141,8 +141,7 @@ func (f *multipartForm) getOptionalUUID(field string) *uuid.UUID {
 
 // getBool returns false for an absent field.
 func (f *multipartForm) getBool(field string) bool {
-	value := parseOptionalField(f, field, strconv.ParseBool)
-	return value != nil && *value
+	return getValueOrZero(parseOptionalField(f, field, strconv.ParseBool))
 }
 
 func (f *multipartForm) getTime(field string) time.Time {
@@ -160,11 +159,7 @@ func parseRequiredField[Value any](form *multipartForm, field string, parse func
 	if form.values[field] == "" {
 		form.fieldErrors = append(form.fieldErrors, apperror.FieldError{Field: field, Code: apperror.FieldRequired})
 	}
-	var value Value
-	if parsed := parseOptionalField(form, field, parse); parsed != nil {
-		value = *parsed
-	}
-	return value
+	return getValueOrZero(parseOptionalField(form, field, parse))
 }
 
 func parseOptionalField[Value any](form *multipartForm, field string, parse func(string) (Value, error)) *Value {

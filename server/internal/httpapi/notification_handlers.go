@@ -63,11 +63,8 @@ func (h *handler) ReplaceNotificationSettings(
 	ctx context.Context, request contract.ReplaceNotificationSettingsRequestObject,
 ) (contract.ReplaceNotificationSettingsResponseObject, error) {
 	settings, err := h.Notification.ReplaceSettings(ctx, getMemberID(ctx), notification.Settings{
-		DisabledCategories: pagination.MapItems(request.Body.DisabledCategories,
-			func(category contract.NotificationCategory) notification.Category {
-				return notification.Category(category)
-			}),
-		DailyReminderHour: int32(request.Body.DailyReminderHour),
+		DisabledCategories: convertEnums[notification.Category](request.Body.DisabledCategories),
+		DailyReminderHour:  int32(request.Body.DailyReminderHour),
 	})
 	if err != nil {
 		return nil, err
@@ -102,10 +99,7 @@ func newNotification(row db.NotificationDetail) contract.Notification {
 
 func newNotificationSettings(settings notification.Settings) contract.NotificationSettings {
 	return contract.NotificationSettings{
-		DisabledCategories: pagination.MapItems(settings.DisabledCategories,
-			func(category notification.Category) contract.NotificationCategory {
-				return contract.NotificationCategory(category)
-			}),
-		DailyReminderHour: int(settings.DailyReminderHour),
+		DisabledCategories: convertEnums[contract.NotificationCategory](settings.DisabledCategories),
+		DailyReminderHour:  int(settings.DailyReminderHour),
 	}
 }

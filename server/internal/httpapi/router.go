@@ -49,7 +49,6 @@ type handler struct {
 	Services
 
 	settings config.Settings
-	clock    clock.Clock
 }
 
 // NewRouter returns the handler of every production route.
@@ -58,7 +57,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	h := &handler{Services: options.Services, settings: options.Settings, clock: options.Clock}
+	h := &handler{Services: options.Services, settings: options.Settings}
 	enforcer := contractEnforcer{
 		operations:   operations,
 		authenticate: h.authenticate,

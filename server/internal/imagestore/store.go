@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"io"
+
+	"dozen/server/internal/apperror"
 )
 
 // ErrNotFound means that no image is stored under a key.
@@ -25,6 +27,18 @@ type Store interface {
 	Get(ctx context.Context, key string) (Object, error)
 	// Delete is idempotent: an unknown key is not an error.
 	Delete(ctx context.Context, key string) error
+}
+
+// OpenImage is store.Get with the errors of the API: NotFound, or Unavailable for a failure of the store.
+func OpenImage(ctx context.Context, store Store, key string) (Object, error) {
+	object, err := store.Get(ctx, key)
+	switch {
+	case errors.Is(err, ErrNotFound):
+		return Object{}, apperror.NotFound()
+	case err != nil:
+		return Object{}, apperror.Unavailable(err)
+	}
+	return object, nil
 }
 
 // DeleteAll deletes every key, continuing after a failure, and returns the joined errors.

@@ -2,6 +2,7 @@ package imagestore
 
 import (
 	"context"
+	"errors"
 	"image"
 	"io"
 	"log/slog"
@@ -97,6 +98,14 @@ func (b *Batch) SaveScreenshot(ctx context.Context, source io.Reader) (Screensho
 // Keep exempts the images saved so far from Discard.
 func (b *Batch) Keep() {
 	b.keys = nil
+}
+
+// KeepIfCommitIsPossible calls Keep unless transactionErr is an *apperror.Error. After any other
+// error, such as a cancelled request, the row that references the images may have been committed.
+func (b *Batch) KeepIfCommitIsPossible(transactionErr error) {
+	if _, isRefusal := errors.AsType[*apperror.Error](transactionErr); !isRefusal {
+		b.Keep()
+	}
 }
 
 // Discard deletes the images that were not kept, also when ctx is cancelled. It logs a failure.

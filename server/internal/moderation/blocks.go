@@ -55,7 +55,7 @@ func (s *Service) UnblockMember(ctx context.Context, blockerID, blockedID uuid.U
 func (s *Service) ListBlockedMembers(
 	ctx context.Context, blockerID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.ListBlocksRow], error) {
-	return listPage(request, pagination.NewestFirst(),
+	return pagination.LoadPage(request, pagination.NewestFirst(),
 		func(before pagination.TimeKey) ([]db.ListBlocksRow, error) {
 			return s.queries.ListBlocks(ctx, db.ListBlocksParams{
 				BlockerID: blockerID, BeforeTime: before.Time, BeforeID: before.ID, FetchLimit: request.FetchLimit(),

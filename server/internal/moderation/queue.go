@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/pagination"
@@ -15,24 +14,12 @@ import (
 
 // The queue omits what the moderator is a party to, so nobody learns who reported them.
 
-const (
-	// maxQueueCount keeps counting independent of the size of the queue.
-	maxQueueCount = 100
-	// reviewedAssignmentCount covers every open assignment and the latest ended ones.
-	reviewedAssignmentCount = exchange.MaxOpenAssignments + 20
-)
+// maxQueueCount keeps counting independent of the size of the queue.
+const maxQueueCount = 100
 
 // FlagGroup is one tester's flagged assignments, oldest flag first.
 type FlagGroup struct {
 	Tester      db.MemberSummary
-	Assignments []exchange.AssignmentView
-}
-
-// MemberReview is the evidence about one member. It holds no address.
-type MemberReview struct {
-	db.GetMemberForReviewRow
-
-	LiveApps    []db.App
 	Assignments []exchange.AssignmentView
 }
 
@@ -45,7 +32,7 @@ func (s *Service) CountQueue(ctx context.Context, moderatorID uuid.UUID) (db.Cou
 func (s *Service) ListCases(
 	ctx context.Context, moderatorID uuid.UUID, kind *db.CaseKind, request pagination.Request,
 ) (pagination.Page[Case], error) {
-	return listPage(request, pagination.OldestFirst(),
+	return pagination.LoadPage(request, pagination.OldestFirst(),
 		func(after pagination.TimeKey) ([]Case, error) {
 			return s.queries.ListOpenCases(ctx, db.ListOpenCasesParams{
 				ModeratorID: moderatorID, Kind: kind, AfterTime: after.Time, AfterID: after.ID, FetchLimit: request.FetchLimit(),
@@ -68,7 +55,7 @@ func (s *Service) GetCase(ctx context.Context, moderatorID, caseID uuid.UUID) (C
 func (s *Service) ListFlagGroups(
 	ctx context.Context, moderatorID uuid.UUID, reason *db.FlagReason, request pagination.Request,
 ) (pagination.Page[FlagGroup], error) {
-	page, err := listPage(request, pagination.OldestFirst(),
+	page, err := pagination.LoadPage(request, pagination.OldestFirst(),
 		func(after pagination.TimeKey) ([]db.ListFlagGroupsRow, error) {
 			return s.queries.ListFlagGroups(ctx, db.ListFlagGroupsParams{
 				ModeratorID: moderatorID, Reason: reason, AfterTime: after.Time, AfterID: after.ID, FetchLimit: request.FetchLimit(),
@@ -93,7 +80,7 @@ func (s *Service) ListFlagGroups(
 func (s *Service) ListAutomaticDrops(
 	ctx context.Context, moderatorID uuid.UUID, request pagination.Request,
 ) (pagination.Page[exchange.AssignmentView], error) {
-	return listPage(request, pagination.NewestFirst(),
+	return pagination.LoadPage(request, pagination.NewestFirst(),
 		func(before pagination.TimeKey) ([]exchange.AssignmentView, error) {
 			rows, err := s.queries.ListAutomaticDrops(ctx, db.ListAutomaticDropsParams{
 				ModeratorID: moderatorID, BeforeTime: before.Time, BeforeID: before.ID, FetchLimit: request.FetchLimit(),
@@ -106,59 +93,6 @@ func (s *Service) ListAutomaticDrops(
 		func(view exchange.AssignmentView) pagination.TimeKey {
 			return pagination.TimeKey{Time: *view.Row.EndedAt, ID: view.Row.ID}
 		})
-}
-
-// nameKey is the sort key of a list ordered by display name.
-type nameKey struct {
-	Name string    `json:"name"`
-	ID   uuid.UUID `json:"id"`
-}
-
-// ListSuspendedMembers returns the suspended members by name.
-func (s *Service) ListSuspendedMembers(
-	ctx context.Context, request pagination.Request,
-) (pagination.Page[db.ListSuspendedMembersRow], error) {
-	return listPage(request, nameKey{},
-		func(after nameKey) ([]db.ListSuspendedMembersRow, error) {
-			return s.queries.ListSuspendedMembers(ctx, db.ListSuspendedMembersParams{
-				AfterName: after.Name, AfterID: after.ID, FetchLimit: request.FetchLimit(),
-			})
-		},
-		func(row db.ListSuspendedMembersRow) nameKey { return nameKey{Name: row.DisplayName, ID: row.ID} })
-}
-
-// ListActions returns the audit log, latest first.
-func (s *Service) ListActions(ctx context.Context, request pagination.Request) (pagination.Page[db.ModerationActionDetail], error) {
-	return listPage(request, pagination.NewestFirst(),
-		func(before pagination.TimeKey) ([]db.ModerationActionDetail, error) {
-			return s.queries.ListModerationActions(ctx, db.ListModerationActionsParams{
-				BeforeTime: before.Time, BeforeID: before.ID, FetchLimit: request.FetchLimit(),
-			})
-		},
-		func(row db.ModerationActionDetail) pagination.TimeKey {
-			return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
-		})
-}
-
-// GetMemberReview returns NotFound for an unknown or deleted member. Blocks do not apply to it.
-func (s *Service) GetMemberReview(ctx context.Context, moderatorID, memberID uuid.UUID) (MemberReview, error) {
-	member, err := s.queries.GetMemberForReview(ctx, memberID)
-	if err != nil {
-		return MemberReview{}, database.NotFoundIfNoRows(err)
-	}
-	apps, err := s.queries.ListLiveAppsByOwner(ctx, memberID)
-	if err != nil {
-		return MemberReview{}, fmt.Errorf("list the apps of member %s: %w", memberID, err)
-	}
-	first := pagination.NewestFirst()
-	rows, err := s.queries.ListTesterAssignmentPage(ctx, db.ListTesterAssignmentPageParams{
-		TesterID: memberID, IsOpen: true, CreatedAt: first.Time, ID: first.ID, RowLimit: reviewedAssignmentCount,
-	})
-	if err != nil {
-		return MemberReview{}, fmt.Errorf("list the assignments of member %s: %w", memberID, err)
-	}
-	assignments, err := exchange.NewAssignmentViews(rows, moderatorID, s.clock.Now())
-	return MemberReview{GetMemberForReviewRow: member, LiveApps: apps, Assignments: assignments}, err
 }
 
 func (s *Service) loadAssignmentViews(
@@ -174,19 +108,4 @@ func (s *Service) loadAssignmentViews(
 		viewsByID[view.Row.ID] = view
 	}
 	return viewsByID, err
-}
-
-// listPage decodes the request's cursor, queries the rows after it and builds the page.
-func listPage[Row, Key any](
-	request pagination.Request, firstPageKey Key, listRows func(Key) ([]Row, error), getKey func(Row) Key,
-) (pagination.Page[Row], error) {
-	key, err := pagination.DecodeCursor(request, firstPageKey)
-	if err != nil {
-		return pagination.Page[Row]{}, err
-	}
-	rows, err := listRows(key)
-	if err != nil {
-		return pagination.Page[Row]{}, err
-	}
-	return pagination.NewPage(request, rows, getKey)
 }

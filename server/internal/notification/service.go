@@ -38,19 +38,15 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 func (s *Service) ListNotifications(
 	ctx context.Context, memberID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.NotificationDetail], error) {
-	before, err := pagination.DecodeCursor(request, pagination.NewestFirst())
-	if err != nil {
-		return pagination.Page[db.NotificationDetail]{}, err
-	}
-	rows, err := s.queries.ListNotifications(ctx, db.ListNotificationsParams{
-		MemberID: memberID, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return pagination.Page[db.NotificationDetail]{}, fmt.Errorf("list notifications: %w", err)
-	}
-	return pagination.NewPage(request, rows, func(row db.NotificationDetail) pagination.TimeKey {
-		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
-	})
+	return pagination.LoadPage(request, pagination.NewestFirst(),
+		func(before pagination.TimeKey) ([]db.NotificationDetail, error) {
+			return s.queries.ListNotifications(ctx, db.ListNotificationsParams{
+				MemberID: memberID, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(row db.NotificationDetail) pagination.TimeKey {
+			return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
+		})
 }
 
 // MarkRead marks the notifications with the given ids as read. It ignores ids that are not the member's.

@@ -1,7 +1,7 @@
 // Package pagination implements keyset pagination with opaque cursors.
 //
 // A list decodes the request's cursor into a struct of its sort key, queries
-// FetchLimit rows after that key, and passes them to NewPage.
+// FetchLimit rows after that key, and passes them to NewPage. LoadPage does all three.
 package pagination
 
 import (
@@ -93,6 +93,22 @@ func NewPage[Item, Key any](request Request, rows []Item, getKey func(Item) Key)
 		return Page[Item]{}, fmt.Errorf("encode cursor: %w", err)
 	}
 	return Page[Item]{Items: rows[:limit], NextCursor: new(base64.RawURLEncoding.EncodeToString(document))}, nil
+}
+
+// LoadPage calls listRows with the key in the request's cursor, or with firstPageKey,
+// and builds the page from its rows. listRows queries FetchLimit rows.
+func LoadPage[Item, Key any](
+	request Request, firstPageKey Key, listRows func(Key) ([]Item, error), getKey func(Item) Key,
+) (Page[Item], error) {
+	key, err := DecodeCursor(request, firstPageKey)
+	if err != nil {
+		return Page[Item]{}, err
+	}
+	rows, err := listRows(key)
+	if err != nil {
+		return Page[Item]{}, err
+	}
+	return NewPage(request, rows, getKey)
 }
 
 // MapItems converts each item. The result is never nil, so it encodes as a

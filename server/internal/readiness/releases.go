@@ -21,22 +21,19 @@ const maxReleaseNotesLength = 500
 func (s *Service) ListReleases(
 	ctx context.Context, ownerID, appID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.ListReleasePageRow], error) {
-	var empty pagination.Page[db.ListReleasePageRow]
-	maxVersionCode, err := pagination.DecodeCursor(request, int64(math.MaxInt64))
-	if err != nil {
-		return empty, err
-	}
-	app, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID)
-	if err != nil {
-		return empty, err
-	}
-	rows, err := s.queries.ListReleasePage(ctx, db.ListReleasePageParams{
-		AppID: appID, Round: app.Round, MaxVersionCode: maxVersionCode, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return empty, err
-	}
-	return pagination.NewPage(request, rows, func(row db.ListReleasePageRow) int64 { return row.VersionCode - 1 })
+	return pagination.LoadPage(request, int64(math.MaxInt64),
+		func(maxVersionCode int64) ([]db.ListReleasePageRow, error) {
+			app, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID)
+			if err != nil {
+				return nil, err
+			}
+			return s.queries.ListReleasePage(ctx, db.ListReleasePageParams{
+				AppID: appID, Round: app.Round, MaxVersionCode: maxVersionCode, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(row db.ListReleasePageRow) int64 {
+			return row.VersionCode - 1
+		})
 }
 
 // SaveReleaseNotes replaces the notes of a release. A version that no Session reported is NotFound.

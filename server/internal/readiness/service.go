@@ -13,12 +13,12 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"dozen/server/internal/apperror"
 	"dozen/server/internal/clock"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/notification"
+	"dozen/server/internal/pagination"
 )
 
 const dayDuration = 24 * time.Hour
@@ -43,37 +43,19 @@ func (s *Service) changeOwnApp(
 ) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		locked, err := exchange.Lock(ctx, tx, exchange.LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
+		app, err := exchange.LockOwnApp(ctx, tx, ownerID, appID)
 		if err != nil {
 			return err
 		}
-		app := locked.Apps[appID]
-		switch {
-		case app.OwnerID != ownerID:
-			return apperror.NotFound()
-		case app.Status == db.AppStatusArchived:
-			return apperror.Conflict(exchange.CodeAppArchived)
-		}
-		if err := change(tx, now, app); err != nil {
-			return err
-		}
-		testerIDs, err := tx.ListOpenTesterIDs(ctx, appID)
-		if err != nil {
-			return err
-		}
-		notification.Publish(tx, notification.TopicAssignments, testerIDs...)
 		notification.Publish(tx, notification.TopicApps, ownerID)
-		return nil
+		return exchange.ApplyAppEdit(ctx, tx, app, func() error { return change(tx, now, app) })
 	})
 }
 
 // listRoundTesters returns each tester of the app's current round who has an
 // assignment in one of states, except those blocked by or blocking the owner.
 func listRoundTesters(ctx context.Context, tx *database.Tx, app db.App, states ...db.AssignmentState) ([]db.ListRoundTestersRow, error) {
-	stateNames := make([]string, len(states))
-	for index, state := range states {
-		stateNames[index] = string(state)
-	}
+	stateNames := pagination.MapItems(states, func(state db.AssignmentState) string { return string(state) })
 	return tx.ListRoundTesters(ctx, db.ListRoundTestersParams{AppID: app.ID, States: stateNames})
 }
 
@@ -95,11 +77,9 @@ func notifyTesters(
 
 // refreshTesters tells the testers' open apps to refetch their assignments.
 func refreshTesters(tx *database.Tx, testers []db.ListRoundTestersRow) {
-	testerIDs := make([]uuid.UUID, len(testers))
-	for index, tester := range testers {
-		testerIDs[index] = tester.TesterID
+	for _, tester := range testers {
+		notification.Publish(tx, notification.TopicAssignments, tester.TesterID)
 	}
-	notification.Publish(tx, notification.TopicAssignments, testerIDs...)
 }
 
 // getRoundStart returns the time from which evidence counts for the app's current round.
