@@ -53,6 +53,7 @@ linters:
             - { pkg: dozen/server/internal/database/databasetest, desc: test code }
             - { pkg: dozen/server/internal/email/emailtest, desc: a fake }
             - { pkg: dozen/server/internal/googleid/googleidtest, desc: a fake }
+            - { pkg: dozen/server/internal/imagestore/imagestoretest, desc: test code }
             - { pkg: dozen/server/internal/playstore/playstoretest, desc: a fake }
         httpapi:
           files: ['**/internal/httpapi/**', '!$test']

@@ -7,33 +7,26 @@ import (
 	"image"
 	"image/png"
 	"net/http"
-	"net/http/httptest"
 	"net/url"
 	"os"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/httpapi/contract"
+	"dozen/server/internal/imagestore/imagestoretest"
 )
 
 // startInstanceWithS3 returns the proxy between the instance and its S3 server.
 func startInstanceWithS3(t *testing.T, fixtures *apitest.Server) *outageProxy {
 	t.Helper()
-	const bucket = "images"
-	backend := s3mem.New()
-	if err := backend.CreateBucket(bucket); err != nil {
-		t.Fatal(err)
-	}
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
+	server := imagestoretest.StartS3Server(t)
 	proxy := startOutageProxy(t, server.Listener.Addr().String())
 	startInstance(t, fixtures,
-		"S3_ENDPOINT=http://"+proxy.address, "S3_BUCKET="+bucket, "S3_ACCESS_KEY_ID=test", "S3_SECRET_ACCESS_KEY=test")
+		"S3_ENDPOINT=http://"+proxy.address, "S3_BUCKET="+imagestoretest.Bucket,
+		"S3_ACCESS_KEY_ID=test", "S3_SECRET_ACCESS_KEY=test")
 	return proxy
 }
 

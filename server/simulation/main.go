@@ -35,13 +35,13 @@ type scenario struct {
 func (s scenario) String() string { return fmt.Sprintf("%d a day, %s", s.arrivalsPerDay, s.source) }
 
 func main() {
-	if err := run(); err != nil {
+	if err := runSimulations(); err != nil {
 		fmt.Fprintln(os.Stderr, "simulation:", err)
 		os.Exit(1)
 	}
 }
 
-func run() error {
+func runSimulations() error {
 	scenarios, err := parseScenarios()
 	if err != nil {
 		return err

@@ -87,7 +87,7 @@ func (s *simulator) simulateDay(ctx context.Context, day int) error {
 	}
 	for _, visitors := range visitorsByHour {
 		for _, member := range visitors {
-			if err := s.visit(ctx, member); err != nil {
+			if err := s.simulateVisit(ctx, member); err != nil {
 				return fmt.Errorf("member %d: %w", member.index, err)
 			}
 		}

@@ -15,10 +15,10 @@ import (
 // firstPage holds all of a member's proposals, offers or open assignments.
 var firstPage = pagination.NewRequest(nil, new(pagination.MaxLimit))
 
-// visit does what a member does in Dozen on one day.
-func (s *simulator) visit(ctx context.Context, visitor *member) error {
+// simulateVisit does what a member does in Dozen on one day.
+func (s *simulator) simulateVisit(ctx context.Context, visitor *member) error {
 	steps := []func(context.Context, *member) error{
-		s.openDozen, s.answerProposals, s.answerOffers, s.proposeHandshakes, s.testApps,
+		s.authenticateMember, s.answerProposals, s.answerOffers, s.proposeHandshakes, s.testApps,
 	}
 	for _, step := range steps {
 		if err := step(ctx, visitor); err != nil {
@@ -28,8 +28,8 @@ func (s *simulator) visit(ctx context.Context, visitor *member) error {
 	return nil
 }
 
-// openDozen marks the member as seen. A new member also signs up and registers their app.
-func (s *simulator) openDozen(ctx context.Context, member *member) error {
+// authenticateMember marks the member as seen. A new member also signs up and registers their app.
+func (s *simulator) authenticateMember(ctx context.Context, member *member) error {
 	if member.token == "" {
 		return s.signUp(ctx, member)
 	}

@@ -91,3 +91,13 @@ func (m *Member) UpdateProfile(t testing.TB, update contract.MemberUpdate) contr
 	t.Helper()
 	return Decode[contract.Member](t, m.Patch(t, "/me", update))
 }
+
+// SignUpMembers returns count members without an app, named "Member 1" and so on.
+func (s *Server) SignUpMembers(t testing.TB, count int) []*Member {
+	t.Helper()
+	members := make([]*Member, count)
+	for index := range members {
+		members[index] = s.SignUp(t, fmt.Sprintf("Member %d", index+1))
+	}
+	return members
+}

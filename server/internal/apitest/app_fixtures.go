@@ -65,3 +65,9 @@ func (d *Developer) SetRequirements(t testing.TB, requirements contract.AppRequi
 
 // GetAppPath returns /apps/{id}.
 func GetAppPath(appID uuid.UUID) string { return "/apps/" + appID.String() }
+
+// ListOwnApps returns GET /me/apps.
+func (m *Member) ListOwnApps(t testing.TB) []contract.AppOverview {
+	t.Helper()
+	return Decode[contract.AppOverviewPage](t, m.Get(t, "/me/apps")).Items
+}

@@ -1,9 +1,6 @@
 package apitest_test
 
 import (
-	"bytes"
-	"image"
-	"image/png"
 	"net/http"
 	"testing"
 
@@ -15,11 +12,7 @@ import (
 
 func newIconFile(t *testing.T) apitest.File {
 	t.Helper()
-	var content bytes.Buffer
-	if err := png.Encode(&content, image.NewRGBA(image.Rect(0, 0, 64, 64))); err != nil {
-		t.Fatal(err)
-	}
-	return apitest.File{Field: "icon", Name: "icon.png", Content: content.Bytes()}
+	return apitest.File{Field: "icon", Name: "icon.png", Content: encodeScreenshot(t, 64, 64)}
 }
 
 func sendIcon(t *testing.T, member *apitest.Member, appID uuid.UUID, files ...apitest.File) *apitest.Response {

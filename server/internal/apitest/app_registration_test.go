@@ -133,7 +133,7 @@ func TestConcurrentRegistrationsOfOnePackageIDCreateOneApp(t *testing.T) {
 		func() *apitest.Response { return sendRegistration(t, jonas, nil) },
 	)
 
-	expectOneWinner(t, responses, "package_id_taken")
+	expectOneConflict(t, responses, "package_id_taken")
 }
 
 func TestConcurrentReplaysOfRegistrationReturnOneApp(t *testing.T) {
@@ -171,13 +171,13 @@ func TestSixthLiveAppIsRefusedUntilOneIsArchived(t *testing.T) {
 	sendRegistration(t, mara.Member, nil).ExpectSuccess(t)
 }
 
-// expectOneWinner checks that one of two concurrent requests succeeded and that the other conflicts with loserCode.
-func expectOneWinner(t *testing.T, responses []*apitest.Response, loserCode string) {
+// expectOneConflict checks that one of two concurrent requests succeeded and that the other conflicts with expectedCode.
+func expectOneConflict(t *testing.T, responses []*apitest.Response, expectedCode string) {
 	t.Helper()
-	winner, loser := responses[0], responses[1]
-	if loser.IsSuccess() {
-		winner, loser = loser, winner
+	accepted, refused := responses[0], responses[1]
+	if refused.IsSuccess() {
+		accepted, refused = refused, accepted
 	}
-	winner.ExpectSuccess(t)
-	loser.ExpectProblem(t, http.StatusConflict, loserCode)
+	accepted.ExpectSuccess(t)
+	refused.ExpectProblem(t, http.StatusConflict, expectedCode)
 }

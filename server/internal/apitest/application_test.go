@@ -21,7 +21,7 @@ func expectDraftText(t *testing.T, test apitest.AppTest, question contract.Appli
 	apitest.ExpectEqual(t, "draft of "+string(question), expected, findDraft(test.GetApplication(t, ""), question).Text)
 }
 
-func TestDraftsSaySevenOfTwelveAndClaimNoFix(t *testing.T) {
+func TestDraftStatesThatSevenOfTwelveTestersWereEngaged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	tests := server.CreateAppWithActiveTesters(t, 12)
@@ -33,10 +33,16 @@ func TestDraftsSaySevenOfTwelveAndClaimNoFix(t *testing.T) {
 
 	expectDraftText(t, tests[0], contract.ApplicationQuestionEngagement, new("7 of 12 testers opened the app on most days."))
 	expectGap(t, tests[0], contract.ReadinessCheckKindEngagement, contract.ReadinessGapLowEngagement)
+}
+
+func TestDraftClaimsNoChangeWithoutAnUpdateOrAFix(t *testing.T) {
+	t.Parallel()
+	test := apitest.NewServer(t).CreateActiveTest(t)
+
 	apitest.ExpectEqual(t, "draft of changes", contract.ApplicationDraft{
 		Question: contract.ApplicationQuestionChanges,
 		Gaps:     []contract.ApplicationGap{contract.ApplicationGapNoUpdates, contract.ApplicationGapNoFixes},
-	}, findDraft(tests[0].GetApplication(t, ""), contract.ApplicationQuestionChanges))
+	}, findDraft(test.GetApplication(t, ""), contract.ApplicationQuestionChanges))
 }
 
 func TestDraftDoesNotClaimPausedDaysAsEngagement(t *testing.T) {

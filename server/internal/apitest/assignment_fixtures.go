@@ -181,3 +181,9 @@ func (m *Member) ReportInstallCheck(t testing.TB, id uuid.UUID, checkedAt time.T
 		Results:   []contract.InstallCheckResult{{AssignmentID: id, Installed: isInstalled}},
 	}).ExpectSuccess(t)
 }
+
+// Leave taps "Stop testing".
+func (test AppTest) Leave(t testing.TB) {
+	t.Helper()
+	test.Tester.LeaveAssignment(t, test.ID)
+}

@@ -78,7 +78,7 @@ func (t propertyTB) Fatal(arguments ...any) {
 type exchangeModel struct {
 	t      testing.TB
 	server *apitest.Server
-	// dailyTest is opened after every advance of the clock, and gets no other action but a move.
+	// dailyTest is opened after every advance of the clock, and gets no other action but a time zone change.
 	dailyTest apitest.AppTest
 	tests     []apitest.AppTest
 }
@@ -141,7 +141,7 @@ func (m *exchangeModel) OpenApp(property *rapid.T) {
 	}
 }
 
-func (m *exchangeModel) Uninstall(property *rapid.T) {
+func (m *exchangeModel) UninstallApp(property *rapid.T) {
 	test := m.drawTest(property)
 	test.Tester.ReportInstallCheck(m.t, test.ID, m.drawPastTime(property, test), false)
 }
@@ -150,7 +150,7 @@ func (m *exchangeModel) ReportStartFailure(property *rapid.T) {
 	mustApplyToID(m.t, m.server, exchange.PauseAssignment, m.drawTest(property).ID)
 }
 
-func (m *exchangeModel) Move(property *rapid.T) {
+func (m *exchangeModel) ChangeTimeZone(property *rapid.T) {
 	update := contract.MemberUpdate{TimeZone: new(drawTimeZone(property))}
 	m.drawTest(property).Tester.UpdateProfile(m.t, update)
 	m.dailyTest.Tester.UpdateProfile(m.t, update)
@@ -165,7 +165,7 @@ func (m *exchangeModel) LeaveOrRejoin(property *rapid.T) {
 	}
 }
 
-func (m *exchangeModel) Moderate(property *rapid.T) {
+func (m *exchangeModel) ApplyModeratorAction(property *rapid.T) {
 	switch assignment := m.drawTest(property).GetAssignment(m.t); {
 	case assignment.Flag != nil:
 		mustApplyToID(m.t, m.server, exchange.DismissFlag, assignment.Flag.ID)

@@ -57,7 +57,7 @@ func TestDaysFollowTheTestersTimeZone(t *testing.T) {
 	}
 }
 
-func TestMoveEastBringsTheFlagForward(t *testing.T) {
+func TestChangeToAnEasternTimeZoneRaisesTheFlagEarlier(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
@@ -68,7 +68,7 @@ func TestMoveEastBringsTheFlagForward(t *testing.T) {
 	expectAssignmentState(t, test, stateFlagged)
 }
 
-func TestMoveWestPostponesTheFlag(t *testing.T) {
+func TestChangeToAWesternTimeZonePostponesTheFlag(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
@@ -79,7 +79,7 @@ func TestMoveWestPostponesTheFlag(t *testing.T) {
 	apitest.ExpectEqual(t, "inactiveFlagAt", new(server.Now().Add(8*time.Hour)), expectAssignmentState(t, test, stateActive).InactiveFlagAt)
 }
 
-func TestMoveAcrossTheDateLineMissesNoDay(t *testing.T) {
+func TestTimeZoneChangeAcrossTheDateLineMissesNoDay(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreatePendingTest(t)

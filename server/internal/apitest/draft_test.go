@@ -65,7 +65,7 @@ func TestDraftRefusesNullCharacter(t *testing.T) {
 	sendDraft(t, mara, "Ti\x00de", server.Now()).ExpectFieldError(t, "fields.name", "invalid_character")
 }
 
-func TestLaterDraftEditWins(t *testing.T) {
+func TestEarlierDraftEditDoesNotReplaceALaterOne(t *testing.T) {
 	t.Parallel()
 	server, mara := newServerWithDraft(t)
 	server.JumpClock(time.Minute)
@@ -77,7 +77,7 @@ func TestLaterDraftEditWins(t *testing.T) {
 	expectDraftName(t, mara, "Later")
 }
 
-func TestDraftFromClockAheadDoesNotOutrankLaterEdits(t *testing.T) {
+func TestDraftWithAFutureUpdatedAtIsReplacedByALaterEdit(t *testing.T) {
 	t.Parallel()
 	server, mara := newServerWithDraft(t)
 	sendDraft(t, mara, "Ahead", server.Now().Add(365*apitest.Day)).ExpectSuccess(t)

@@ -37,7 +37,7 @@ func TestAcceptShowsBothOptInLinks(t *testing.T) {
 func TestConcurrentAcceptsReturnTheSameResult(t *testing.T) {
 	t.Parallel()
 	scenario := newProposalScenario(t)
-	accept := func() *apitest.Response { return scenario.accept(t) }
+	accept := func() *apitest.Response { return scenario.sendAcceptance(t) }
 
 	responses := apitest.SendConcurrently(accept, accept)
 
@@ -47,16 +47,16 @@ func TestConcurrentAcceptsReturnTheSameResult(t *testing.T) {
 	scenario.expectHandshakeNotification(t, scenario.proposer, notification.TypeHandshakeAccepted, scenario.recipient)
 }
 
-func TestAcceptRacingCancelHasOneWinner(t *testing.T) {
+func TestOnlyOneOfAConcurrentAcceptAndCancelSucceeds(t *testing.T) {
 	t.Parallel()
 	scenario := newProposalScenario(t)
 
 	responses := apitest.SendConcurrently(
-		func() *apitest.Response { return scenario.accept(t) },
+		func() *apitest.Response { return scenario.sendAcceptance(t) },
 		func() *apitest.Response { return scenario.proposer.AnswerHandshake(t, scenario.id, "cancel") },
 	)
 
-	expectOneWinner(t, responses, "handshake_not_proposed")
+	expectOneConflict(t, responses, "handshake_not_proposed")
 }
 
 func TestAcceptIsPublishedToTheProposer(t *testing.T) {
@@ -64,7 +64,7 @@ func TestAcceptIsPublishedToTheProposer(t *testing.T) {
 	scenario := newProposalScenario(t)
 	client := scenario.server.StartLive(t).Connect(t, scenario.proposer.Member)
 
-	scenario.accept(t).ExpectSuccess(t)
+	scenario.sendAcceptance(t).ExpectSuccess(t)
 
 	client.WaitForTopic(t, notification.TopicAssignments)
 	client.WaitForTopic(t, notification.TopicHandshakes)
@@ -92,7 +92,7 @@ func TestAcceptNeedsTheRecipientsConsent(t *testing.T) {
 
 	scenario.recipient.UpdateProfile(t, contract.MemberUpdate{InstallCheckConsent: new(false)})
 
-	scenario.accept(t).ExpectProblem(t, http.StatusConflict, "consent_required")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusConflict, "consent_required")
 }
 
 func TestAcceptNeedsTheProposerToStillConsent(t *testing.T) {
@@ -101,7 +101,7 @@ func TestAcceptNeedsTheProposerToStillConsent(t *testing.T) {
 
 	scenario.proposer.UpdateProfile(t, contract.MemberUpdate{InstallCheckConsent: new(false)})
 
-	scenario.accept(t).ExpectProblem(t, http.StatusConflict, "partner_consent_required")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusConflict, "partner_consent_required")
 }
 
 func TestAcceptChecksConditionsAgainAndCreatesNothing(t *testing.T) {
@@ -110,7 +110,7 @@ func TestAcceptChecksConditionsAgainAndCreatesNothing(t *testing.T) {
 	scenario.recipient.SetRequirements(t, contract.AppRequirements{Countries: []string{"US"}})
 	scenario.proposer.UpdateProfile(t, contract.MemberUpdate{Country: new("FR")})
 
-	scenario.accept(t).ExpectProblem(t, http.StatusConflict, "partner_country_mismatch")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusConflict, "partner_country_mismatch")
 
 	scenario.expectState(t, contract.HandshakeStateProposed)
 	apitest.ExpectEqual(t, "assignments", 0, apitest.QueryValue[int](t, scenario.server, "SELECT count(*) FROM assignments"))
@@ -146,7 +146,7 @@ func TestCancelledProposalCannotBeAccepted(t *testing.T) {
 	scenario.proposer.AnswerHandshake(t, scenario.id, "cancel").ExpectSuccess(t)
 
 	scenario.expectState(t, contract.HandshakeStateCancelled)
-	scenario.accept(t).ExpectProblem(t, http.StatusConflict, "handshake_not_proposed")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusConflict, "handshake_not_proposed")
 }
 
 func TestProposalExpiresAt72HoursWithoutAJob(t *testing.T) {
@@ -158,7 +158,7 @@ func TestProposalExpiresAt72HoursWithoutAJob(t *testing.T) {
 
 	scenario.server.JumpClock(time.Microsecond)
 	scenario.expectState(t, contract.HandshakeStateExpired)
-	scenario.accept(t).ExpectProblem(t, http.StatusConflict, "handshake_expired")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusConflict, "handshake_expired")
 }
 
 func TestExpiredProposalCanBeMadeAgainWithoutAJob(t *testing.T) {
@@ -167,7 +167,7 @@ func TestExpiredProposalCanBeMadeAgainWithoutAJob(t *testing.T) {
 
 	scenario.server.JumpClock(72 * time.Hour)
 
-	scenario.propose(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectSuccess(t)
 }
 
 func TestExpiryNotifiesTheProposerOnce(t *testing.T) {
@@ -195,7 +195,7 @@ func TestBlockedProposalCannotBeAccepted(t *testing.T) {
 
 	insertBlock(t, scenario.server, scenario.proposer.ID, scenario.recipient.ID)
 
-	scenario.accept(t).ExpectProblem(t, http.StatusNotFound, "not_found")
+	scenario.sendAcceptance(t).ExpectProblem(t, http.StatusNotFound, "not_found")
 }
 
 func TestCancellingProposalsBetweenTwoMembersKeepsTheOthers(t *testing.T) {

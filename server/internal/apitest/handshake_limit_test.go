@@ -39,7 +39,7 @@ func TestFullAppTakesNoProposalInEitherDirection(t *testing.T) {
 func TestProposalThatFilledAnAppCanBeAccepted(t *testing.T) {
 	t.Parallel()
 
-	newLastSlotScenario(t).accept(t).ExpectSuccess(t)
+	newLastSlotScenario(t).sendAcceptance(t).ExpectSuccess(t)
 }
 
 func TestDeclineFreesTheSlot(t *testing.T) {
@@ -58,7 +58,7 @@ func TestExpiryFreesTheSlotWithoutAJob(t *testing.T) {
 
 	scenario.server.JumpClock(72 * time.Hour)
 
-	scenario.propose(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectSuccess(t)
 }
 
 func TestExternalTestersTakeNoSlot(t *testing.T) {
@@ -67,21 +67,21 @@ func TestExternalTestersTakeNoSlot(t *testing.T) {
 
 	addPendingTesters(t, scenario.server, scenario.recipient.App.ID, db.AssignmentOriginInvite, 20)
 
-	scenario.propose(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectSuccess(t)
 }
 
-func TestConcurrentProposalsForTheLastSlotHaveOneWinner(t *testing.T) {
+func TestOnlyOneOfTwoConcurrentProposalsTakesTheLastSlot(t *testing.T) {
 	t.Parallel()
 	scenario := newHandshakeScenario(t)
 	addPendingTesters(t, scenario.server, scenario.recipient.App.ID, db.AssignmentOriginReplacement, 19)
 	ines := scenario.server.SignUpDeveloper(t, "Ines", "Fern")
 
 	responses := apitest.SendConcurrently(
-		func() *apitest.Response { return scenario.propose(t) },
+		func() *apitest.Response { return scenario.sendProposal(t) },
 		func() *apitest.Response { return ines.SendProposal(t, ines.App.ID, scenario.recipient.App.ID) },
 	)
 
-	expectOneWinner(t, responses, "app_at_capacity")
+	expectOneConflict(t, responses, "app_at_capacity")
 }
 
 func TestMemberHasAtMost20OutgoingProposalsAcrossApps(t *testing.T) {
@@ -93,7 +93,7 @@ func TestMemberHasAtMost20OutgoingProposalsAcrossApps(t *testing.T) {
 		scenario.proposer.ProposeHandshake(t, secondApp.ID, other.App.ID)
 	}
 
-	scenario.propose(t).ExpectProblem(t, http.StatusConflict, "proposal_limit_reached")
+	scenario.sendProposal(t).ExpectProblem(t, http.StatusConflict, "proposal_limit_reached")
 }
 
 func TestMemberHasAtMost30OpenAssignments(t *testing.T) {

@@ -70,30 +70,30 @@ func TestProposalNeedsOnlyTheProposersConsent(t *testing.T) {
 
 	scenario.proposer.UpdateProfile(t, contract.MemberUpdate{InstallCheckConsent: new(false)})
 
-	scenario.propose(t).ExpectProblem(t, http.StatusConflict, "consent_required")
-	scenario.proposeInReverse(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectProblem(t, http.StatusConflict, "consent_required")
+	scenario.sendReverseProposal(t).ExpectSuccess(t)
 }
 
 func TestSecondProposalInEitherDirectionNamesTheFirst(t *testing.T) {
 	t.Parallel()
 	scenario := newProposalScenario(t)
 
-	for _, response := range []*apitest.Response{scenario.propose(t), scenario.proposeInReverse(t)} {
+	for _, response := range []*apitest.Response{scenario.sendProposal(t), scenario.sendReverseProposal(t)} {
 		problem := response.ExpectProblem(t, http.StatusConflict, "handshake_exists")
 		apitest.ExpectEqual(t, "handshakeId", &scenario.id, problem.HandshakeID)
 	}
 }
 
-func TestCrossingProposalsCreateOneHandshake(t *testing.T) {
+func TestConcurrentProposalsInBothDirectionsCreateOneHandshake(t *testing.T) {
 	t.Parallel()
 	scenario := newHandshakeScenario(t)
 
 	responses := apitest.SendConcurrently(
-		func() *apitest.Response { return scenario.propose(t) },
-		func() *apitest.Response { return scenario.proposeInReverse(t) },
+		func() *apitest.Response { return scenario.sendProposal(t) },
+		func() *apitest.Response { return scenario.sendReverseProposal(t) },
 	)
 
-	expectOneWinner(t, responses, "handshake_exists")
+	expectOneConflict(t, responses, "handshake_exists")
 }
 
 func TestProposerWaits72HoursAfterADecline(t *testing.T) {
@@ -103,9 +103,9 @@ func TestProposerWaits72HoursAfterADecline(t *testing.T) {
 	scenario.recipient.AnswerHandshake(t, scenario.id, "decline").ExpectSuccess(t)
 
 	scenario.server.JumpClock(72*time.Hour - time.Second)
-	scenario.propose(t).ExpectProblem(t, http.StatusConflict, "recently_declined")
+	scenario.sendProposal(t).ExpectProblem(t, http.StatusConflict, "recently_declined")
 	scenario.server.JumpClock(time.Second)
-	scenario.propose(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectSuccess(t)
 }
 
 func TestMemberWhoDeclinedCanProposeAtOnce(t *testing.T) {
@@ -114,7 +114,7 @@ func TestMemberWhoDeclinedCanProposeAtOnce(t *testing.T) {
 
 	scenario.recipient.AnswerHandshake(t, scenario.id, "decline").ExpectSuccess(t)
 
-	scenario.proposeInReverse(t).ExpectSuccess(t)
+	scenario.sendReverseProposal(t).ExpectSuccess(t)
 }
 
 func TestProposerMustNotAlreadyTestTheOtherApp(t *testing.T) {
@@ -123,7 +123,7 @@ func TestProposerMustNotAlreadyTestTheOtherApp(t *testing.T) {
 
 	scenario.server.CreateAssignment(t, scenario.proposer.Member, scenario.recipient.App.ID, db.AssignmentOriginInvite)
 
-	scenario.propose(t).ExpectProblem(t, http.StatusConflict, "already_testing")
+	scenario.sendProposal(t).ExpectProblem(t, http.StatusConflict, "already_testing")
 }
 
 func TestRecipientMustNotAlreadyTestThroughAHandshake(t *testing.T) {
@@ -175,7 +175,7 @@ func TestMetOrUnknownRequirementsDoNotBlock(t *testing.T) {
 	scenario.proposer.UpdateProfile(t, contract.MemberUpdate{Country: new("US"), AndroidAPILevel: new(29)})
 
 	expectSuggestedApps(t, scenario.proposer, "Ledger")
-	scenario.propose(t).ExpectSuccess(t)
+	scenario.sendProposal(t).ExpectSuccess(t)
 }
 
 func TestBatchRefusesEachProposalByItself(t *testing.T) {

@@ -35,21 +35,21 @@ func newHandshakeScenario(t *testing.T) handshakeScenario {
 func newProposalScenario(t *testing.T) handshakeScenario {
 	t.Helper()
 	scenario := newHandshakeScenario(t)
-	scenario.id = apitest.Decode[contract.Handshake](t, scenario.propose(t)).ID
+	scenario.id = apitest.Decode[contract.Handshake](t, scenario.sendProposal(t)).ID
 	return scenario
 }
 
-func (s handshakeScenario) propose(t *testing.T) *apitest.Response {
+func (s handshakeScenario) sendProposal(t *testing.T) *apitest.Response {
 	t.Helper()
 	return s.proposer.SendProposal(t, s.proposer.App.ID, s.recipient.App.ID)
 }
 
-func (s handshakeScenario) proposeInReverse(t *testing.T) *apitest.Response {
+func (s handshakeScenario) sendReverseProposal(t *testing.T) *apitest.Response {
 	t.Helper()
 	return s.recipient.SendProposal(t, s.recipient.App.ID, s.proposer.App.ID)
 }
 
-func (s handshakeScenario) accept(t *testing.T) *apitest.Response {
+func (s handshakeScenario) sendAcceptance(t *testing.T) *apitest.Response {
 	t.Helper()
 	return s.recipient.AnswerHandshake(t, s.id, "accept")
 }
@@ -62,8 +62,8 @@ func (s handshakeScenario) expectState(t *testing.T, expected contract.Handshake
 // expectRefusalsInBothDirections checks the code that each developer gets for proposing to the other.
 func (s handshakeScenario) expectRefusalsInBothDirections(t *testing.T, proposerCode, recipientCode string) {
 	t.Helper()
-	s.propose(t).ExpectProblem(t, http.StatusConflict, proposerCode)
-	s.proposeInReverse(t).ExpectProblem(t, http.StatusConflict, recipientCode)
+	s.sendProposal(t).ExpectProblem(t, http.StatusConflict, proposerCode)
+	s.sendReverseProposal(t).ExpectProblem(t, http.StatusConflict, recipientCode)
 }
 
 // expectHandshakeNotification checks that member has exactly one notification

@@ -2,9 +2,7 @@ package apitest_test
 
 import (
 	"bytes"
-	"image"
 	"image/png"
-	"io"
 	"net/http"
 	"strings"
 	"testing"
@@ -12,19 +10,10 @@ import (
 	"dozen/server/internal/apitest"
 )
 
-func newBlankPNGReader(t *testing.T) io.Reader {
-	t.Helper()
-	var encoded bytes.Buffer
-	if err := png.Encode(&encoded, image.NewGray(image.Rect(0, 0, 8, 8))); err != nil {
-		t.Fatal(err)
-	}
-	return &encoded
-}
-
 func TestIconIsPublicAndImmutable(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	key, err := server.Services.Images.NewBatch().SaveIcon(t.Context(), newBlankPNGReader(t))
+	key, err := server.Services.Images.NewBatch().SaveIcon(t.Context(), bytes.NewReader(encodeScreenshot(t, 8, 8)))
 	if err != nil {
 		t.Fatal(err)
 	}
@@ -41,7 +30,7 @@ func TestIconIsPublicAndImmutable(t *testing.T) {
 func TestIconRouteServesNoScreenshot(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	screenshot, err := server.Services.Images.NewBatch().SaveScreenshot(t.Context(), newBlankPNGReader(t))
+	screenshot, err := server.Services.Images.NewBatch().SaveScreenshot(t.Context(), bytes.NewReader(encodeScreenshot(t, 8, 8)))
 	if err != nil {
 		t.Fatal(err)
 	}

@@ -142,7 +142,7 @@ func TestInvitesStopAt100ExternalTesters(t *testing.T) {
 		func() *apitest.Response { return second.SendInviteAcceptance(t, scenario.invite.Token) },
 	)
 
-	expectOneWinner(t, responses, "external_tester_limit_reached")
+	expectOneConflict(t, responses, "external_tester_limit_reached")
 }
 
 func TestFullAppStillTakesExternalTesters(t *testing.T) {

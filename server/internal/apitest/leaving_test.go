@@ -75,11 +75,10 @@ func TestLeavingIsFreeOnlyIfTheOwnerIsTheBlocker(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
-	const insertBlock = "INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3)"
 
-	server.ExecuteSQL(t, insertBlock, test.Tester.ID, test.Owner.ID, server.Now())
+	test.Tester.Block(t, test.Owner)
 	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomePenalty), test.GetAssignment(t).LeaveOutcome)
-	server.ExecuteSQL(t, insertBlock, test.Owner.ID, test.Tester.ID, server.Now())
+	test.Owner.Block(t, test.Tester)
 
 	expectFreeLeave(t, test)
 }

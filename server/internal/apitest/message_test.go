@@ -83,7 +83,14 @@ func TestMessageLengthCountsCodePoints(t *testing.T) {
 
 	send(strings.Repeat("🌊\r\n", 999) + "ok").ExpectSuccess(t)
 	send(strings.Repeat("a", 2001)).ExpectFieldError(t, "text", "too_long")
-	send(" \n ").ExpectFieldError(t, "text", "required")
+}
+
+func TestBlankMessageIsRefused(t *testing.T) {
+	t.Parallel()
+	test := apitest.NewServer(t).CreateActiveTest(t)
+	submission := contract.MessageSubmission{ID: uuid.New(), Text: " \n "}
+
+	test.Tester.Post(t, apitest.GetThreadPath(test.ID), submission).ExpectFieldError(t, "text", "required")
 }
 
 func TestMessageAboutAReportShowsInTheThreadAndUnderTheReport(t *testing.T) {
@@ -162,7 +169,7 @@ func TestBlockClosesTheThreadForBothMembers(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
-	server.ExecuteSQL(t, "INSERT INTO blocks VALUES ($1, $2, $3)", test.Owner.ID, test.Tester.ID, server.Now())
+	test.Owner.Block(t, test.Tester)
 
 	for _, member := range []*apitest.Member{test.Owner, test.Tester} {
 		submission := contract.MessageSubmission{ID: uuid.New(), Text: "Hello"}

@@ -192,7 +192,7 @@ func TestModeratorNeitherSeesNorDecidesACaseAboutTheirApp(t *testing.T) {
 	caseID := colleague.GetOnlyCase(t).ID
 
 	apitest.ExpectEqual(t, "listed case count", 0, len(moderator.ListCases(t, "")))
-	apitest.ExpectEqual(t, "notification count", 0, len(moderator.FindNotifications(t, notification.TypeModerationCaseOpened)))
+	expectNotified(t, moderator.Member, notification.TypeModerationCaseOpened, 0)
 	moderator.Get(t, "/admin/cases/"+caseID.String()).ExpectProblem(t, http.StatusConflict, "own_case")
 	moderator.SendDecision(t, caseID, contract.ModerationActionTypeDismissCase).ExpectProblem(t, http.StatusConflict, "own_case")
 	moderator.SendDismissal(t, []uuid.UUID{caseID}, nil).ExpectProblem(t, http.StatusConflict, "own_case")
@@ -211,12 +211,19 @@ func TestModeratorCannotActOnAnAssignmentOfTheirOwnOrOfTheirApp(t *testing.T) {
 	apitest.ExpectEqual(t, "flag group count", 0, len(listFlagGroups(t, moderator, "").Items))
 }
 
-func TestModeratorCannotSuspendThemselvesOrArchiveTheirApp(t *testing.T) {
+func TestModeratorCannotSuspendThemselves(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	moderator := server.CreateModerator(t)
 
 	moderator.SendAction(t, "members", moderator.ID, "suspend").ExpectProblem(t, http.StatusConflict, "own_case")
+}
+
+func TestModeratorCannotArchiveTheirOwnApp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+
 	moderator.SendAction(t, "apps", moderator.RegisterApp(t, "Tide").ID, "archive").ExpectProblem(t, http.StatusConflict, "own_case")
 }
 

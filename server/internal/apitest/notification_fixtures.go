@@ -8,14 +8,6 @@ import (
 	"dozen/server/internal/notification"
 )
 
-// RunTransaction commits operation, for the functions that services call inside their transactions.
-func (s *Server) RunTransaction(t testing.TB, operation func(tx *database.Tx) error) {
-	t.Helper()
-	if err := database.InTransaction(t.Context(), s.Pool, operation); err != nil {
-		t.Fatalf("run transaction: %v", err)
-	}
-}
-
 // SendNotification adds message to its recipient's inbox.
 func (s *Server) SendNotification(t testing.TB, message notification.Message) {
 	t.Helper()

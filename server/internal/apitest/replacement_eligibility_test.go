@@ -125,7 +125,7 @@ func TestMemberWhoBlockedOwnerGetsNoOffer(t *testing.T) {
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
 	candidate := server.SignUp(t, "Cleo")
-	server.ExecuteSQL(t, "INSERT INTO blocks VALUES ($1, $2, $3)", candidate.ID, test.Owner.ID, server.Now())
+	candidate.Block(t, test.Owner)
 
 	test.Leave(t)
 

@@ -1,23 +1,12 @@
 package apitest
 
 import (
-	"fmt"
 	"testing"
 
 	"github.com/google/uuid"
 
 	"dozen/server/internal/httpapi/contract"
 )
-
-// SignUpMembers returns count members without an app, named "Member 1" and so on.
-func (s *Server) SignUpMembers(t testing.TB, count int) []*Member {
-	t.Helper()
-	members := make([]*Member, count)
-	for index := range members {
-		members[index] = s.SignUp(t, fmt.Sprintf("Member %d", index+1))
-	}
-	return members
-}
 
 // ListOffers returns GET /replacement-offers.
 func (m *Member) ListOffers(t testing.TB) []contract.ReplacementOffer {
@@ -45,18 +34,6 @@ func (m *Member) AnswerOffer(t testing.TB, offerID uuid.UUID, answer string) *Re
 func (m *Member) AcceptOnlyOffer(t testing.TB) contract.Assignment {
 	t.Helper()
 	return Decode[contract.Assignment](t, m.AnswerOffer(t, m.GetOnlyOffer(t).ID, "accept"))
-}
-
-// ListOwnApps returns GET /me/apps.
-func (m *Member) ListOwnApps(t testing.TB) []contract.AppOverview {
-	t.Helper()
-	return Decode[contract.AppOverviewPage](t, m.Get(t, "/me/apps")).Items
-}
-
-// Leave taps "Stop testing".
-func (test AppTest) Leave(t testing.TB) {
-	t.Helper()
-	test.Tester.LeaveAssignment(t, test.ID)
 }
 
 // ListRequests returns the replacement requests of the test's app, newest first.

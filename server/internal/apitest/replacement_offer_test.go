@@ -23,6 +23,15 @@ func countMembersWithOffer(t *testing.T, members []*apitest.Member) int {
 	return memberCount
 }
 
+// createPendingOffer lets the test's tester leave, which sends an offer to the candidate, Cleo.
+func createPendingOffer(t *testing.T) (server *apitest.Server, test apitest.AppTest, candidate *apitest.Member) {
+	t.Helper()
+	server = apitest.NewServer(t)
+	test, candidate = server.CreateActiveTest(t), server.SignUp(t, "Cleo")
+	test.Leave(t)
+	return server, test, candidate
+}
+
 func TestRequestFirstGoesToThreeMembers(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -68,7 +77,7 @@ func TestAskedMemberIsNotified(t *testing.T) {
 
 	test.Leave(t)
 
-	apitest.ExpectEqual(t, "notification count", 1, len(candidate.FindNotifications(t, notification.TypeReplacementOffered)))
+	expectNotified(t, candidate, notification.TypeReplacementOffered, 1)
 }
 
 func TestOwnerSeesWhoIsAsked(t *testing.T) {
@@ -122,23 +131,17 @@ func TestAcceptedOfferCreatesPendingAssignmentForTesterOnly(t *testing.T) {
 
 func TestOwnerSeesWhoAccepted(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	test := server.CreateActiveTest(t)
-	candidate := server.SignUp(t, "Cleo")
-	test.Leave(t)
+	_, test, candidate := createPendingOffer(t)
 
 	candidate.AcceptOnlyOffer(t)
 
 	apitest.ExpectEqual(t, "acceptedByName", new("Cleo"), test.GetOnlyRequest(t).AcceptedByName)
-	apitest.ExpectEqual(t, "notification count", 1, len(test.Owner.FindNotifications(t, notification.TypeReplacementFilled)))
+	expectNotified(t, test.Owner, notification.TypeReplacementFilled, 1)
 }
 
 func TestRepeatedOfferAcceptReturnsSameAssignment(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	test := server.CreateActiveTest(t)
-	candidate := server.SignUp(t, "Cleo")
-	test.Leave(t)
+	_, _, candidate := createPendingOffer(t)
 	offerID := candidate.GetOnlyOffer(t).ID
 	first := candidate.AcceptOnlyOffer(t)
 
@@ -147,7 +150,7 @@ func TestRepeatedOfferAcceptReturnsSameAssignment(t *testing.T) {
 	apitest.ExpectEqual(t, "id", first.ID, second.ID)
 }
 
-func TestOneOfTwoConcurrentOfferAcceptsWins(t *testing.T) {
+func TestOnlyOneOfTwoConcurrentOfferAcceptsSucceeds(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
@@ -160,21 +163,13 @@ func TestOneOfTwoConcurrentOfferAcceptsWins(t *testing.T) {
 		func() *apitest.Response { return members[1].AnswerOffer(t, secondID, "accept") },
 	)
 
-	winner, loser := responses[0], responses[1]
-	if !winner.IsSuccess() {
-		winner, loser = loser, winner
-	}
-	winner.ExpectSuccess(t)
-	loser.ExpectProblem(t, http.StatusConflict, "offer_closed")
+	expectOneConflict(t, responses, "offer_closed")
 	apitest.ExpectEqual(t, "assignment count", 1, len(members[0].ListAssignments(t))+len(members[1].ListAssignments(t)))
 }
 
 func TestAnotherMembersOfferIsNotFound(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	test := server.CreateActiveTest(t)
-	candidate := server.SignUp(t, "Cleo")
-	test.Leave(t)
+	_, test, candidate := createPendingOffer(t)
 
 	response := test.Tester.AnswerOffer(t, candidate.GetOnlyOffer(t).ID, "accept")
 
@@ -196,10 +191,7 @@ func TestAcceptingOfferNeedsConsent(t *testing.T) {
 
 func TestMemberWhoDeclinedIsNotAskedAgain(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	test := server.CreateActiveTest(t)
-	candidate := server.SignUp(t, "Cleo")
-	test.Leave(t)
+	server, _, candidate := createPendingOffer(t)
 
 	candidate.AnswerOffer(t, candidate.GetOnlyOffer(t).ID, "decline").ExpectSuccess(t)
 	server.AdvanceClock(t, 7*time.Hour)
@@ -209,10 +201,7 @@ func TestMemberWhoDeclinedIsNotAskedAgain(t *testing.T) {
 
 func TestOfferIsWithdrawnWhenMemberJoinsAnotherWay(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	test := server.CreateActiveTest(t)
-	candidate := server.SignUp(t, "Cleo")
-	test.Leave(t)
+	server, test, candidate := createPendingOffer(t)
 
 	server.CreateAssignment(t, candidate, test.App.ID, db.AssignmentOriginInvite)
 

@@ -30,7 +30,7 @@ func TestOwnerIsNotifiedOfReplacementRequest(t *testing.T) {
 
 	test.Leave(t)
 
-	apitest.ExpectEqual(t, "notification count", 1, len(test.Owner.FindNotifications(t, notification.TypeReplacementRequested)))
+	expectNotified(t, test.Owner, notification.TypeReplacementRequested, 1)
 }
 
 func TestFlagWhileRecruitingOpensNoRequest(t *testing.T) {

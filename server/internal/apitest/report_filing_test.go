@@ -180,7 +180,7 @@ func TestSessionFailedReportsOfTwoTestersWarnTheOwner(t *testing.T) {
 		test.FileReport(t, apitest.ReportFields{"type": "session_failed"})
 	}
 
-	apitest.ExpectEqual(t, "warnings", 1, len(tests[0].Owner.FindNotifications(t, notification.TypeTrackMisconfigured)))
+	expectNotified(t, tests[0].Owner, notification.TypeTrackMisconfigured, 1)
 }
 
 func TestConcurrentReplaysStoreOneReport(t *testing.T) {

@@ -4,10 +4,8 @@ import (
 	"bytes"
 	"image"
 	"image/png"
-	"io/fs"
 	"net/http"
 	"os"
-	"path/filepath"
 	"slices"
 	"testing"
 
@@ -33,17 +31,11 @@ func encodeScreenshot(t *testing.T, width, height int) []byte {
 
 func countStoredImages(t *testing.T, server *apitest.Server) int {
 	t.Helper()
-	count := 0
-	err := filepath.WalkDir(server.ImageDirectory, func(_ string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
-			count++
-		}
-		return err
-	})
+	entries, err := os.ReadDir(server.ImageDirectory)
 	if err != nil {
 		t.Fatal(err)
 	}
-	return count
+	return len(entries)
 }
 
 func downloadImageSize(t *testing.T, member *apitest.Member, url string) image.Point {
@@ -173,13 +165,21 @@ func TestScreenshotNeedsAToken(t *testing.T) {
 	server.Anonymous().Get(t, report.ImageUrls[0]).ExpectProblem(t, http.StatusUnauthorized, "unauthenticated")
 }
 
-func TestModeratorReadsAReportButCannotChangeIt(t *testing.T) {
+func TestModeratorLoadsTheScreenshotOfAReport(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	report := server.CreateActiveTest(t).FileReport(t, nil, encodeScreenshot(t, 40, 80))
 	moderator := server.SignUpModerator(t, "Mo")
 
 	moderator.Get(t, report.ImageUrls[0]).ExpectSuccess(t)
+}
+
+func TestModeratorCannotChangeTheStatusOfAReport(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	report := server.CreateActiveTest(t).FileReport(t, nil, encodeScreenshot(t, 40, 80))
+	moderator := server.SignUpModerator(t, "Mo")
+
 	apitest.ExpectEqual(t, "allowedStatuses", []contract.BugReportStatus{}, moderator.GetReport(t, report.ID).AllowedStatuses)
 	moderator.SendReportStatus(t, report.ID, contract.BugReportStatusClosed).ExpectProblem(t, http.StatusNotFound, "not_found")
 }

@@ -64,12 +64,19 @@ func TestApprovalWithdrawsTheWaitingPeriodOfARejection(t *testing.T) {
 	expectEligibleAt(t, test, new(server.Now()))
 }
 
-func TestOutcomeAndNewRoundNeedACompletedApp(t *testing.T) {
+func TestOutcomeNeedsACompletedApp(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
 
 	test.SendOutcome(t, contract.OutcomeRejected).ExpectProblem(t, http.StatusConflict, "app_not_completed")
+}
+
+func TestNewRoundNeedsACompletedApp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+
 	test.Owner.Post(t, test.GetAppPath("/rounds"), nil).ExpectProblem(t, http.StatusConflict, "app_not_completed")
 }
 

@@ -127,21 +127,37 @@ func TestQueuedSessionKeepsItsDay(t *testing.T) {
 	apitest.ExpectEqual(t, "isTodayCounted", false, test.GetAssignment(t).IsTodayCounted)
 }
 
-func TestSessionTimeIsLimited(t *testing.T) {
+func sendSessionOpenedAt(t *testing.T, test apitest.AppTest, openedAt time.Time) *apitest.Response {
+	t.Helper()
+	return test.Tester.Post(t, "/sessions", apitest.NewSessionReport(test.ID, openedAt))
+}
+
+func TestSessionCannotPrecedeItsAssignment(t *testing.T) {
+	t.Parallel()
+	test := apitest.NewServer(t).CreatePendingTest(t)
+
+	sendSessionOpenedAt(t, test, apitest.StartTime).ExpectSuccess(t)
+	sendSessionOpenedAt(t, test, apitest.StartTime.Add(-time.Second)).ExpectFieldError(t, "openedAt", "before_assignment")
+}
+
+func TestSessionIsAtMostTenMinutesInTheFuture(t *testing.T) {
+	t.Parallel()
+	test := apitest.NewServer(t).CreatePendingTest(t)
+	latestTime := apitest.StartTime.Add(10 * time.Minute)
+
+	sendSessionOpenedAt(t, test, latestTime).ExpectSuccess(t)
+	sendSessionOpenedAt(t, test, latestTime.Add(time.Second)).ExpectFieldError(t, "openedAt", "in_future")
+}
+
+func TestSessionIsAtMostSevenDaysOld(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	test := server.CreatePendingTest(t)
-	send := func(openedAt time.Time) *apitest.Response {
-		return test.Tester.Post(t, "/sessions", apitest.NewSessionReport(test.ID, openedAt))
-	}
-
-	send(apitest.StartTime).ExpectSuccess(t)
-	send(apitest.StartTime.Add(-time.Second)).ExpectFieldError(t, "openedAt", "before_assignment")
-	send(apitest.StartTime.Add(10 * time.Minute)).ExpectSuccess(t)
-	send(apitest.StartTime.Add(10*time.Minute+time.Second)).ExpectFieldError(t, "openedAt", "in_future")
 	server.JumpClock(8 * apitest.Day)
-	send(apitest.StartTime.Add(apitest.Day)).ExpectSuccess(t)
-	send(apitest.StartTime.Add(apitest.Day-time.Second)).ExpectFieldError(t, "openedAt", "too_old")
+	earliestTime := server.Now().Add(-7 * apitest.Day)
+
+	sendSessionOpenedAt(t, test, earliestTime).ExpectSuccess(t)
+	sendSessionOpenedAt(t, test, earliestTime.Add(-time.Second)).ExpectFieldError(t, "openedAt", "too_old")
 }
 
 func TestSessionWithUnknownTimeZoneIsRefused(t *testing.T) {

@@ -6,6 +6,8 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+
+	"dozen/server/internal/database"
 )
 
 // statementCounter is a pgx.QueryTracer that counts statements.
@@ -43,4 +45,12 @@ func QueryValue[Value any](t testing.TB, server *Server, query string, arguments
 		t.Fatalf("query %q: %v", query, err)
 	}
 	return value
+}
+
+// RunTransaction commits operation, for the functions that services call inside their transactions.
+func (s *Server) RunTransaction(t testing.TB, operation func(tx *database.Tx) error) {
+	t.Helper()
+	if err := database.InTransaction(t.Context(), s.Pool, operation); err != nil {
+		t.Fatalf("run transaction: %v", err)
+	}
 }

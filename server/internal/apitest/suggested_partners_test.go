@@ -55,7 +55,7 @@ func TestPairIsNotSuggestedToEitherSide(t *testing.T) {
 		},
 		"unanswered proposal": func(t *testing.T, scenario handshakeScenario) {
 			t.Helper()
-			scenario.propose(t).ExpectSuccess(t)
+			scenario.sendProposal(t).ExpectSuccess(t)
 		},
 		"accepted handshake": func(t *testing.T, scenario handshakeScenario) {
 			t.Helper()

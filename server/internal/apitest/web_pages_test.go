@@ -26,10 +26,12 @@ func confirmDeletion(t *testing.T, server *apitest.Server, address, code string)
 	return postForm(t, server, "/delete-account/confirm", url.Values{"email": {address}, "code": {code}})
 }
 
-func expectPageText(t *testing.T, response *apitest.Response, status int, text string) {
+func expectPageText(t *testing.T, response *apitest.Response, expectedStatus int, expectedTexts ...string) {
 	t.Helper()
-	if response.Status != status || !strings.Contains(string(response.Body), text) {
-		t.Errorf("expected status %d and the text %q, but %v", status, text, response)
+	for _, text := range expectedTexts {
+		if response.Status != expectedStatus || !strings.Contains(string(response.Body), text) {
+			t.Errorf("expected status %d and the text %q, but %v", expectedStatus, text, response)
+		}
 	}
 }
 

@@ -1,6 +1,7 @@
 package config_test
 
 import (
+	"slices"
 	"strings"
 	"testing"
 
@@ -18,12 +19,12 @@ var requiredVariables = []string{
 	"SMTP_FROM=Dozen <codes@dozen.example>",
 }
 
-func loadWith(overrides ...string) (config.Config, error) {
-	return config.Load(append(append([]string{}, requiredVariables...), overrides...))
+func loadWithOverrides(overrides ...string) (config.Config, error) {
+	return config.Load(slices.Concat(requiredVariables, overrides))
 }
 
-func TestLoadDerivesURLs(t *testing.T) {
-	loaded, err := loadWith()
+func TestLoadTrimsTheTrailingSlashOfPublicURL(t *testing.T) {
+	loaded, err := loadWithOverrides()
 	if err != nil {
 		t.Fatal(err)
 	}
@@ -31,6 +32,14 @@ func TestLoadDerivesURLs(t *testing.T) {
 	if expected, actual := "https://dozen.example", loaded.Settings.PublicURL; actual != expected {
 		t.Errorf("PublicURL: expected %q, actual %q", expected, actual)
 	}
+}
+
+func TestLoadDerivesGroupURLFromTheAddress(t *testing.T) {
+	loaded, err := loadWithOverrides()
+	if err != nil {
+		t.Fatal(err)
+	}
+
 	if expected, actual := "https://groups.google.com/g/dozen-testers", loaded.Settings.GroupURL; actual != expected {
 		t.Errorf("GroupURL: expected %q, actual %q", expected, actual)
 	}
@@ -57,7 +66,7 @@ func TestLoadNamesInvalidVariable(t *testing.T) {
 		"ANDROID_CERTIFICATE_FINGERPRINTS=14:6D":   "ANDROID_CERTIFICATE_FINGERPRINTS",
 		"TRUSTED_PROXIES=192.0.2.1":                "TrustedProxies",
 	} {
-		if _, err := loadWith(override); err == nil || !strings.Contains(err.Error(), expectedText) {
+		if _, err := loadWithOverrides(override); err == nil || !strings.Contains(err.Error(), expectedText) {
 			t.Errorf("%s: expected an error that names %s, actual %v", override, expectedText, err)
 		}
 	}

@@ -55,8 +55,8 @@ type receipt struct {
 	token    string
 }
 
-// verdict is the answer about a receipt, before it is recorded.
-type verdict struct {
+// verification is the store's result for a receipt, before it is recorded.
+type verification struct {
 	state   PurchaseState
 	credits int32
 }
@@ -69,10 +69,10 @@ func (s *Service) VerifyPurchase(ctx context.Context, memberID uuid.UUID, token 
 		return PurchaseResult{}, apperror.Conflict(CodePurchasesDisabled)
 	}
 	submitted := receipt{memberID: memberID, token: token}
-	answer := s.queryStore(ctx, submitted)
+	verified := s.queryStore(ctx, submitted)
 	now := s.clock.Now()
 	result, err := database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (PurchaseResult, error) {
-		result, _, err := recordVerdict(ctx, tx, now, submitted, answer)
+		result, _, err := recordVerification(ctx, tx, now, submitted, verified)
 		return result, err
 	})
 	if err != nil {
@@ -96,12 +96,12 @@ func (s *Service) RetryPurchase(ctx context.Context, unsettledPurchaseID uuid.UU
 	}
 	now := s.clock.Now()
 	stored := receipt{memberID: unsettled.MemberID, token: unsettled.Token}
-	answer := verdict{state: PurchaseInvalid}
+	verified := verification{state: PurchaseInvalid}
 	if s.store != nil && now.Sub(unsettled.CreatedAt) < MaxUnsettledAge {
-		answer = s.queryStore(ctx, stored)
+		verified = s.queryStore(ctx, stored)
 	}
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (PurchaseState, error) {
-		result, isGranted, err := recordVerdict(ctx, tx, now, stored, answer)
+		result, isGranted, err := recordVerification(ctx, tx, now, stored, verified)
 		if err != nil || !isGranted {
 			return result.State, err
 		}
@@ -112,31 +112,31 @@ func (s *Service) RetryPurchase(ctx context.Context, unsettledPurchaseID uuid.UU
 }
 
 // queryStore runs outside a transaction, so that a slow store holds no connection or lock.
-func (s *Service) queryStore(ctx context.Context, submitted receipt) verdict {
+func (s *Service) queryStore(ctx context.Context, submitted receipt) verification {
 	purchase, err := s.store.GetPurchase(ctx, submitted.token)
 	if errors.Is(err, playstore.ErrInvalidToken) {
-		return verdict{state: PurchaseInvalid}
+		return verification{state: PurchaseInvalid}
 	}
 	if err != nil {
 		slog.ErrorContext(ctx, "verify purchase with the store", "member_id", submitted.memberID, "error", err)
-		return verdict{state: PurchaseConfirming}
+		return verification{state: PurchaseConfirming}
 	}
 	pack, isKnownPack := findPack(purchase.ProductID)
 	switch {
 	case !isKnownPack, purchase.AccountID != s.deriveAccountID(submitted.memberID):
-		return verdict{state: PurchaseInvalid}
+		return verification{state: PurchaseInvalid}
 	case purchase.State == playstore.StatePending:
-		return verdict{state: PurchasePending}
+		return verification{state: PurchasePending}
 	case purchase.State == playstore.StatePurchased && purchase.Quantity == 1:
-		return verdict{state: PurchaseCredited, credits: pack.Credits}
+		return verification{state: PurchaseCredited, credits: pack.Credits}
 	default:
-		return verdict{state: PurchaseInvalid}
+		return verification{state: PurchaseInvalid}
 	}
 }
 
-// recordVerdict applies answer, unless the token is already settled. isGranted reports that this call granted credits.
-func recordVerdict(
-	ctx context.Context, tx *database.Tx, now time.Time, submitted receipt, answer verdict,
+// recordVerification applies verified, unless the token is already settled. isGranted reports that this call granted credits.
+func recordVerification(
+	ctx context.Context, tx *database.Tx, now time.Time, submitted receipt, verified verification,
 ) (result PurchaseResult, isGranted bool, err error) {
 	members, err := tx.LockMembers(ctx, []uuid.UUID{submitted.memberID})
 	if err != nil {
@@ -147,23 +147,23 @@ func recordVerdict(
 	}
 	balance := members[0].Credits
 
-	if answer.state == PurchaseCredited {
-		if isGranted, err = grantOnce(ctx, tx, now, submitted, answer.credits); err != nil {
+	if verified.state == PurchaseCredited {
+		if isGranted, err = grantOnce(ctx, tx, now, submitted, verified.credits); err != nil {
 			return PurchaseResult{}, false, err
 		}
 	}
 	if isGranted {
-		balance += answer.credits
-	} else if answer, err = preferSettledVerdict(ctx, tx, submitted, answer); err != nil {
+		balance += verified.credits
+	} else if verified, err = preferSettledVerification(ctx, tx, submitted, verified); err != nil {
 		return PurchaseResult{}, false, err
 	}
 
-	if answer.state == PurchasePending || answer.state == PurchaseConfirming {
-		err = storeUnsettled(ctx, tx, now, submitted, answer.state)
+	if verified.state == PurchasePending || verified.state == PurchaseConfirming {
+		err = storeUnsettled(ctx, tx, now, submitted, verified.state)
 	} else {
 		err = deleteUnsettled(ctx, tx, submitted)
 	}
-	return PurchaseResult{State: answer.state, Credits: answer.credits, Balance: balance}, isGranted, err
+	return PurchaseResult{State: verified.state, Credits: verified.credits, Balance: balance}, isGranted, err
 }
 
 // grantOnce grants credits and returns true, unless the token was credited or refunded before.
@@ -180,19 +180,19 @@ func grantOnce(ctx context.Context, tx *database.Tx, now time.Time, submitted re
 	return true, Grant(ctx, tx, now, Entry{MemberID: submitted.memberID, Amount: credits, Reason: db.CreditReasonPurchase})
 }
 
-// preferSettledVerdict returns the recorded verdict of a credited or refunded token, and answer for any other.
-func preferSettledVerdict(ctx context.Context, tx *database.Tx, submitted receipt, answer verdict) (verdict, error) {
+// preferSettledVerification returns the recorded verification of a credited or refunded token, and verified for any other.
+func preferSettledVerification(ctx context.Context, tx *database.Tx, submitted receipt, verified verification) (verification, error) {
 	purchase, err := tx.GetPurchase(ctx, hashToken(submitted.token))
 	if database.IsNoRows(err) {
-		return answer, nil
+		return verified, nil
 	}
 	if err != nil {
-		return verdict{}, fmt.Errorf("load purchase: %w", err)
+		return verification{}, fmt.Errorf("load purchase: %w", err)
 	}
 	if purchase.IsRefunded || purchase.MemberID == nil || *purchase.MemberID != submitted.memberID {
-		return verdict{state: PurchaseInvalid}, nil
+		return verification{state: PurchaseInvalid}, nil
 	}
-	return verdict{state: PurchaseCredited, credits: purchase.Credits}, nil
+	return verification{state: PurchaseCredited, credits: purchase.Credits}, nil
 }
 
 // storeUnsettled enqueues one job per stored receipt, however often the receipt is submitted.

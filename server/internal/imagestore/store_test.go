@@ -3,13 +3,11 @@ package imagestore
 import (
 	"errors"
 	"io"
-	"net/http/httptest"
 	"os"
 	"path/filepath"
 	"testing"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
+	"dozen/server/internal/imagestore/imagestoretest"
 )
 
 func TestFilesystemStore(t *testing.T) {
@@ -68,14 +66,10 @@ func TestIsIconKeyAcceptsOnlyIcons(t *testing.T) {
 
 func startFakeS3(t *testing.T) S3Config {
 	t.Helper()
-	const bucket = "images"
-	backend := s3mem.New()
-	if err := backend.CreateBucket(bucket); err != nil {
-		t.Fatal(err)
+	server := imagestoretest.StartS3Server(t)
+	return S3Config{
+		Endpoint: server.URL, Region: "us-east-1", Bucket: imagestoretest.Bucket, AccessKeyID: "id", SecretAccessKey: "secret",
 	}
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	return S3Config{Endpoint: server.URL, Region: "us-east-1", Bucket: bucket, AccessKeyID: "id", SecretAccessKey: "secret"}
 }
 
 func runStoreSuite(t *testing.T, store Store) {
@@ -89,7 +83,7 @@ func runStoreSuite(t *testing.T, store Store) {
 		}
 		return key
 	}
-	assertNotFound := func(t *testing.T, key string) {
+	expectNotFound := func(t *testing.T, key string) {
 		t.Helper()
 		if _, err := store.Get(t.Context(), key); !errors.Is(err, ErrNotFound) {
 			t.Errorf("Get(%q): expected ErrNotFound, actual %v", key, err)
@@ -110,10 +104,10 @@ func runStoreSuite(t *testing.T, store Store) {
 		}
 	})
 	t.Run("Get does not find an unknown key", func(t *testing.T) {
-		assertNotFound(t, generateKey(iconKeyFormat))
+		expectNotFound(t, generateKey(iconKeyFormat))
 	})
 	t.Run("Get does not resolve a path", func(t *testing.T) {
-		assertNotFound(t, "../images/"+putImage(t, screenshotKeyFormat))
+		expectNotFound(t, "../images/"+putImage(t, screenshotKeyFormat))
 	})
 	t.Run("Put refuses a malformed key", func(t *testing.T) {
 		if err := store.Put(t.Context(), "../icon.png", []byte(content)); err == nil {
@@ -125,7 +119,7 @@ func runStoreSuite(t *testing.T, store Store) {
 		if err := store.Delete(t.Context(), key); err != nil {
 			t.Fatal(err)
 		}
-		assertNotFound(t, key)
+		expectNotFound(t, key)
 	})
 	t.Run("Delete accepts an unknown key", func(t *testing.T) {
 		if err := store.Delete(t.Context(), generateKey(iconKeyFormat)); err != nil {
@@ -137,7 +131,7 @@ func runStoreSuite(t *testing.T, store Store) {
 		if err := DeleteAll(t.Context(), store, []string{"malformed", key}); err == nil {
 			t.Error("expected an error for the malformed key")
 		}
-		assertNotFound(t, key)
+		expectNotFound(t, key)
 	})
 }
 

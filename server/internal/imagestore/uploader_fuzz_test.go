@@ -30,6 +30,6 @@ func FuzzSaveScreenshot(f *testing.F) {
 		if err != nil {
 			t.Fatalf("expected success or an InvalidImageError, actual %v", err)
 		}
-		assertImageSize(t, uploader, screenshot.Key, image.Pt(screenshot.Width, screenshot.Height))
+		expectImageSize(t, uploader, screenshot.Key, image.Pt(screenshot.Width, screenshot.Height))
 	})
 }

@@ -90,14 +90,14 @@ func loadImage(t *testing.T, uploader *Uploader, key string) image.Image {
 	return decoded
 }
 
-func assertImageSize(t *testing.T, uploader *Uploader, key string, expected image.Point) {
+func expectImageSize(t *testing.T, uploader *Uploader, key string, expected image.Point) {
 	t.Helper()
 	if actual := loadImage(t, uploader, key).Bounds().Size(); actual != expected {
 		t.Errorf("size of %s: expected %v, actual %v", key, expected, actual)
 	}
 }
 
-func assertFileCount(t *testing.T, directory string, expected int) {
+func expectFileCount(t *testing.T, directory string, expected int) {
 	t.Helper()
 	entries, err := os.ReadDir(directory)
 	if err != nil {
@@ -122,8 +122,8 @@ func TestSaveScreenshotResizes(t *testing.T) {
 
 			screenshot := saveScreenshot(t, uploader, encodeSolidImage(t, testCase.upload.X, testCase.upload.Y, color.White, imaging.JPEG))
 
-			assertImageSize(t, uploader, screenshot.Key, testCase.full)
-			assertImageSize(t, uploader, screenshot.ThumbnailKey, testCase.thumbnail)
+			expectImageSize(t, uploader, screenshot.Key, testCase.full)
+			expectImageSize(t, uploader, screenshot.ThumbnailKey, testCase.thumbnail)
 			if actual := image.Pt(screenshot.Width, screenshot.Height); actual != testCase.full {
 				t.Errorf("reported size: expected %v, actual %v", testCase.full, actual)
 			}
@@ -137,7 +137,7 @@ func TestSaveScreenshotAcceptsWebP(t *testing.T) {
 
 	screenshot := saveScreenshot(t, uploader, readTestFile(t, webpName))
 
-	assertImageSize(t, uploader, screenshot.Key, image.Pt(40, 20))
+	expectImageSize(t, uploader, screenshot.Key, image.Pt(40, 20))
 }
 
 func TestSaveScreenshotAppliesTheOrientation(t *testing.T) {
@@ -146,7 +146,7 @@ func TestSaveScreenshotAppliesTheOrientation(t *testing.T) {
 
 	screenshot := saveScreenshot(t, uploader, readTestFile(t, rotatedJPEGName))
 
-	assertImageSize(t, uploader, screenshot.Key, image.Pt(20, 40))
+	expectImageSize(t, uploader, screenshot.Key, image.Pt(20, 40))
 	if red, _, blue, _ := loadImage(t, uploader, screenshot.Key).At(10, 5).RGBA(); red < blue {
 		t.Errorf("expected a red top half, actual red %d and blue %d", red, blue)
 	}
@@ -182,7 +182,7 @@ func TestSaveIconCropsToASquare(t *testing.T) {
 
 	key := saveIcon(t, uploader.NewBatch(), encodeSolidImage(t, 900, 600, color.White, imaging.JPEG))
 
-	assertImageSize(t, uploader, key, image.Pt(iconSideLength, iconSideLength))
+	expectImageSize(t, uploader, key, image.Pt(iconSideLength, iconSideLength))
 }
 
 func TestSaveIconKeepsTransparency(t *testing.T) {
@@ -228,7 +228,7 @@ func TestSaveScreenshotRefusesInvalidContent(t *testing.T) {
 			if !errors.Is(err, testCase.expected) {
 				t.Errorf("expected %v, actual %v", testCase.expected, err)
 			}
-			assertFileCount(t, directory, 0)
+			expectFileCount(t, directory, 0)
 		})
 	}
 }
@@ -245,7 +245,7 @@ func TestSaveScreenshotAcceptsAFileAtTheSizeLimit(t *testing.T) {
 
 	saveScreenshot(t, uploader, padToLength(readTestFile(t, rotatedJPEGName), MaxFileBytes))
 
-	assertFileCount(t, directory, 2)
+	expectFileCount(t, directory, 2)
 }
 
 func TestSaveScreenshotStopsReadingAtTheSizeLimit(t *testing.T) {
@@ -315,5 +315,5 @@ func TestDiscardLeavesKeptImages(t *testing.T) {
 
 	batch.Discard(t.Context())
 
-	assertFileCount(t, directory, 1)
+	expectFileCount(t, directory, 1)
 }

@@ -25,7 +25,7 @@ func expectTopics(t *testing.T, subscription *notification.Subscription, expecte
 	}
 }
 
-func TestSlowSubscriberBlocksNobodyAndLosesNoTopic(t *testing.T) {
+func TestSlowSubscriberReceivesMergedTopicsWithoutBlockingOthers(t *testing.T) {
 	t.Parallel()
 	const eventCount = 10_000
 	hub, memberID := notification.NewHub(nil), uuid.New()
