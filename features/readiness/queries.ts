@@ -4,6 +4,7 @@ import {
   acceptNewRound,
   deleteFeature,
   getApplication,
+  getNewestAppReadiness,
   getReadiness,
   getTestPlan,
   listFeatureNotes,
@@ -22,6 +23,7 @@ import {
   type AppRequirements,
   type LiveTopic,
   type Outcome,
+  type Readiness,
 } from '@/shared/api';
 
 /** Stays pending until the queries of `topics` are refetched, so that no screen shows the old value. */
@@ -37,8 +39,20 @@ function useInvalidatingMutation<Variables = void, Result = unknown>(
   });
 }
 
-export function useReadiness(appId: string) {
-  return useQuery({ queryKey: ['apps', appId, 'readiness'], queryFn: () => getReadiness(appId) });
+const getReadinessKey = (appId = 'newest') => ['apps', appId, 'readiness'];
+
+/** Without `appId`, the newest app's. That response is also the initial data for the app's id. */
+export function useReadiness(appId?: string) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getReadinessKey(appId),
+    queryFn: () => (appId ? getReadiness(appId) : getNewestAppReadiness()),
+    initialData() {
+      const readiness = queryClient.getQueryData<Readiness>(getReadinessKey());
+      return readiness?.app.id === appId ? readiness : undefined;
+    },
+    initialDataUpdatedAt: 0,
+  });
 }
 
 export function useRecordConsoleCount(appId: string) {

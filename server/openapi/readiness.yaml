@@ -13,6 +13,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Readiness' }
         default: { $ref: '#/components/responses/Problem' }
+  /me/readiness:
+    get:
+      operationId: getNewestAppReadiness
+      summary: The readiness of the first app of `GET /me/apps`
+      description: >-
+        Lets a client request both in parallel, before it knows an app's id. 404 for a member
+        without an app.
+      tags: [readiness]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Readiness' }
+        default: { $ref: '#/components/responses/Problem' }
   /apps/{id}/console-count:
     put:
       operationId: recordConsoleCount

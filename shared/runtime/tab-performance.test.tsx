@@ -77,6 +77,7 @@ test.each([
   ['Discovery', ['/apps', '/draft']],
   ['Handshakes', ['/handshakes', '/replacement-offers']],
   ['Testing', ['/assignments', '/bugs']],
+  ['My App', ['/me/apps', '/me/readiness']],
 ])('%s sends both requests before either is answered', async (name, expectedPaths) => {
   const { server, openTab } = await renderProfile();
   withholdResponses(server);

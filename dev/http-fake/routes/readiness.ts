@@ -37,6 +37,10 @@ export const readinessRoutes = [
     'GET /apps/{id}/readiness',
     ({ data, params }) => data.readiness ?? buildReadiness(findOwnApp(data, params.id)),
   ),
+  defineRoute<Readiness>(
+    'GET /me/readiness',
+    ({ data }) => data.readiness ?? buildReadiness(requireItem(data.overviews[0]).app),
+  ),
   defineRoute<void, ConsoleCountUpdate>(
     'PUT /apps/{id}/console-count',
     ({ data, params, body }) => {

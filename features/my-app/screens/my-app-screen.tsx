@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BoostCard } from '@/features/credits';
 import { InviteRow } from '@/features/invites';
-import { PreparationLinks, ReadinessCard } from '@/features/readiness';
+import { PreparationLinks, ReadinessCard, useReadiness } from '@/features/readiness';
 import { ContinueDraftBanner } from '@/features/registration';
-import type { AppOverview } from '@/shared/api';
+import type { AppOverview, Readiness } from '@/shared/api';
 import { EmptyState, QueryView, TabScreen } from '@/shared/components';
 import { appKeys, useOwnApps } from '@/shared/queries';
 
@@ -22,14 +22,19 @@ import { SetupChecklist } from '../components/setup-checklist';
 import { StatTiles } from '../components/stat-tiles';
 import { TestersCard } from '../components/testers-card';
 
-function AppSections({ overview }: { overview: AppOverview }) {
+interface AppSectionsProps {
+  overview: AppOverview;
+  readiness: Readiness | undefined;
+}
+
+function AppSections({ overview, readiness }: AppSectionsProps) {
   const { app, replacementRequests } = overview;
   const isCompleted = app.status === 'completed';
   return (
     <>
       <CelebrationCard app={app} />
       <ProgressCard overview={overview} />
-      {isCompleted && <ReadinessCard appId={app.id} />}
+      {isCompleted && <ReadinessCard appId={app.id} readiness={readiness} />}
       <SetupChecklist app={app} />
       <StatTiles overview={overview} />
       <InviteRow overview={overview} />
@@ -38,7 +43,7 @@ function AppSections({ overview }: { overview: AppOverview }) {
       ))}
       <FindPartnersCard overview={overview} />
       <TestersCard overview={overview} />
-      {!isCompleted && <ReadinessCard appId={app.id} />}
+      {!isCompleted && <ReadinessCard appId={app.id} readiness={readiness} />}
       <BoostCard app={app} />
       <PreparationLinks appId={app.id} />
       <ManageLinks app={app} />
@@ -67,7 +72,10 @@ export function MyAppScreen() {
   const { appId } = useLocalSearchParams<{ appId?: string }>();
   const query = useOwnApps();
   const queryClient = useQueryClient();
-  const overview = query.data?.find(({ app }) => app.id === appId) ?? query.data?.[0];
+  const namedOverview = query.data?.find(({ app }) => app.id === appId);
+  const overview = namedOverview ?? query.data?.[0];
+  // Requested here, and not by its card, so that it does not wait for the list of apps.
+  const readiness = useReadiness(query.data ? namedOverview?.app.id : appId).data;
 
   return (
     <TabScreen
@@ -87,7 +95,7 @@ export function MyAppScreen() {
               {overviews.length > 1 && (
                 <AppSwitcher apps={overviews.map(({ app }) => app)} selectedId={overview.app.id} />
               )}
-              <AppSections key={overview.app.id} overview={overview} />
+              <AppSections key={overview.app.id} overview={overview} readiness={readiness} />
             </>
           ) : (
             <NoAppState />

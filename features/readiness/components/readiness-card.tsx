@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Readiness, ReadinessGap } from '@/shared/api';
 import { Button, Card, ListGroup, ListRow } from '@/shared/components';
 
-import { useReadiness } from '../queries';
 import { CheckSummary } from './check-summary';
 import { GapNotice } from './gap-notice';
 
@@ -22,16 +21,20 @@ function getActionKey({ app, outcome }: Readiness) {
   return app.status === 'completed' && !outcome ? 'card.recordOutcome' : 'card.open';
 }
 
-/** The gaps of an app, for My App. Until they load, it is a link to the readiness screen. */
-export function ReadinessCard({ appId }: { appId: string }) {
+interface ReadinessCardProps {
+  appId: string;
+  readiness: Readiness | undefined;
+}
+
+/** The gaps of an app, for My App. Without its `readiness`, a link to the readiness screen. */
+export function ReadinessCard({ appId, readiness }: ReadinessCardProps) {
   const { t } = useTranslation('readiness');
-  const readiness = useReadiness(appId).data;
 
   function openReadiness() {
     router.push(`/my-apps/${appId}/readiness`);
   }
 
-  if (!readiness) {
+  if (readiness?.app.id !== appId) {
     return (
       <ListGroup>
         <ListRow

@@ -143,6 +143,7 @@ func listAccessExpectations(t *testing.T, server *apitest.Server, r protectedRes
 		{"ListReplacementRequests", accessParties, app, nil},
 		{"ListSuggestedPartners", accessParties, app, nil},
 		{"GetReadiness", accessParties, app, nil},
+		{"GetNewestAppReadiness", accessParties, nil, nil},
 		{"GetTestPlan", accessParties, app, nil},
 		{"ListFeatureNotes", accessParties, app, nil},
 		{"ListReleases", accessParties, app, nil},

@@ -202,10 +202,34 @@ func TestReadinessReadsRunAtMostFourStatements(t *testing.T) {
 		test.GetAppPath("/test-plan"):       test.Owner,
 		test.GetAppPath("/test-plan/notes"): test.Owner,
 		test.GetAppPath("/releases"):        test.Owner,
+		"/me/readiness":                     test.Owner,
 		"/assignments":                      test.Tester,
 	} {
 		if actual := server.CountStatements(func() { member.Get(t, path).ExpectSuccess(t) }); actual > 4 {
 			t.Errorf("statements of GET %s: expected at most 4, actual %d", path, actual)
 		}
 	}
+}
+
+func TestOwnReadinessDescribesTheNewestAppThatIsNotArchived(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner := server.SignUpDeveloper(t, "Mara", "Ledger")
+	server.SkipTime(t, time.Minute)
+	expectedApp := owner.RegisterApp(t, "Atlas")
+	server.SkipTime(t, time.Minute)
+	owner.ArchiveApp(t, owner.RegisterApp(t, "Compass").ID)
+	server.SignUpDeveloper(t, "Idris", "Pantry")
+
+	readiness := apitest.Decode[contract.Readiness](t, owner.Get(t, "/me/readiness"))
+
+	apitest.ExpectEqual(t, "app", expectedApp.ID, readiness.App.ID)
+}
+
+func TestOwnReadinessIsNotFoundWithoutAnApp(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).SignUpDeveloper(t, "Mara", "Ledger")
+	owner.ArchiveApp(t, owner.App.ID)
+
+	owner.Get(t, "/me/readiness").ExpectProblem(t, http.StatusNotFound, "not_found")
 }

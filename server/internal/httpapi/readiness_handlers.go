@@ -14,11 +14,25 @@ import (
 func (h *handler) GetReadiness(
 	ctx context.Context, request contract.GetReadinessRequestObject,
 ) (contract.GetReadinessResponseObject, error) {
-	facts, err := h.Readiness.GetFacts(ctx, getMemberID(ctx), request.ID)
+	facts, err := h.Readiness.GetFacts(ctx, getMemberID(ctx), &request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return contract.GetReadiness200JSONResponse{
+	return contract.GetReadiness200JSONResponse(newReadiness(facts)), nil
+}
+
+func (h *handler) GetNewestAppReadiness(
+	ctx context.Context, _ contract.GetNewestAppReadinessRequestObject,
+) (contract.GetNewestAppReadinessResponseObject, error) {
+	facts, err := h.Readiness.GetFacts(ctx, getMemberID(ctx), nil)
+	if err != nil {
+		return nil, err
+	}
+	return contract.GetNewestAppReadiness200JSONResponse(newReadiness(facts)), nil
+}
+
+func newReadiness(facts *readiness.Facts) contract.Readiness {
+	return contract.Readiness{
 		App:          newAppSummary(facts.App),
 		Round:        int(facts.App.Round),
 		DayNumber:    facts.DayNumber,
@@ -29,7 +43,7 @@ func (h *handler) GetReadiness(
 		ConsoleCount: newConsoleCount(facts.ConsoleCount),
 		Outcome:      (*contract.Outcome)(facts.App.Outcome),
 		OutcomeAt:    facts.App.OutcomeAt,
-	}, nil
+	}
 }
 
 func (h *handler) RecordConsoleCount(

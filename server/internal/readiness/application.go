@@ -45,7 +45,7 @@ type storedApplication struct {
 // GetApplication returns the application of round, or of the current round if
 // round is nil. A round that has not started is NotFound.
 func (s *Service) GetApplication(ctx context.Context, ownerID, appID uuid.UUID, round *int32) (Application, error) {
-	evidence, err := loadEvidence(ctx, s.queries, ownerID, appID, round)
+	evidence, err := loadEvidence(ctx, s.queries, ownerID, &appID, round)
 	if err != nil {
 		return Application{}, err
 	}
@@ -90,7 +90,7 @@ func (s *Service) SaveAnswer(ctx context.Context, ownerID, appID uuid.UUID, ques
 
 // storeSnapshot fixes the documents of the app's current round, unless it already has a snapshot.
 func storeSnapshot(ctx context.Context, tx *database.Tx, now time.Time, app db.App) error {
-	evidence, err := loadEvidence(ctx, tx.Queries, app.OwnerID, app.ID, nil)
+	evidence, err := loadEvidence(ctx, tx.Queries, app.OwnerID, &app.ID, nil)
 	if err != nil {
 		return err
 	}

@@ -59,8 +59,9 @@ type Tester struct {
 	CountedDayCount int
 }
 
-// GetFacts returns the facts of the app's current round.
-func (s *Service) GetFacts(ctx context.Context, ownerID, appID uuid.UUID) (*Facts, error) {
+// GetFacts returns the facts of the app's current round. A nil appID selects the
+// owner's newest app that is not archived.
+func (s *Service) GetFacts(ctx context.Context, ownerID uuid.UUID, appID *uuid.UUID) (*Facts, error) {
 	evidence, err := loadEvidence(ctx, s.queries, ownerID, appID, nil)
 	if err != nil {
 		return nil, err
@@ -73,7 +74,9 @@ func (f *Facts) CountReports() int { return f.BugCount + f.FeedbackCount }
 
 func (f *Facts) countTriedFeatures() int { return f.FeatureCount - len(f.UntriedFeatures) }
 
-func loadEvidence(ctx context.Context, queries *db.Queries, ownerID, appID uuid.UUID, round *int32) (db.GetRoundEvidenceRow, error) {
+func loadEvidence(
+	ctx context.Context, queries *db.Queries, ownerID uuid.UUID, appID *uuid.UUID, round *int32,
+) (db.GetRoundEvidenceRow, error) {
 	evidence, err := queries.GetRoundEvidence(ctx, db.GetRoundEvidenceParams{AppID: appID, OwnerID: ownerID, Round: round})
 	return evidence, database.NotFoundIfNoRows(err)
 }

@@ -13,7 +13,8 @@ WITH own_apps AS (
 UPDATE feature_ticks SET note = '' WHERE feature_ticks.tester_id = @member_id AND feature_ticks.note <> '';
 
 -- name: GetRoundEvidence :one
--- No row unless owner_id owns the app. Only answers and snapshot depend on round, which defaults to the current one.
+-- No row unless owner_id owns the app. app_id defaults to the owner's newest app that is not archived.
+-- Only answers and snapshot depend on round, which defaults to the current one.
 SELECT
     sqlc.embed(apps),
     applications.answers,
@@ -49,7 +50,12 @@ LEFT JOIN applications ON applications.app_id = apps.id AND applications.round =
 LEFT JOIN console_counts ON console_counts.app_id = apps.id
 LEFT JOIN releases AS latest_release ON latest_release.app_id = apps.id
     AND latest_release.version_code = (SELECT max(releases.version_code) FROM releases WHERE releases.app_id = apps.id)
-WHERE apps.id = @app_id AND apps.owner_id = @owner_id;
+WHERE apps.owner_id = @owner_id AND apps.id = coalesce(sqlc.narg(app_id)::uuid, (
+    SELECT own_apps.id FROM apps AS own_apps
+    WHERE own_apps.owner_id = @owner_id AND own_apps.status <> 'archived'
+    ORDER BY own_apps.created_at DESC, own_apps.id DESC
+    LIMIT 1
+));
 
 -- name: ListRoundReports :many
 -- The valid bugs and feedback that are open, or were received or fixed since started_at.
