@@ -73,6 +73,28 @@ describe('progress', () => {
     expect(screen.queryByText(/is approved|is eligible/i)).toBeNull();
   });
 
+  test('defers the celebration until My App is in front', async () => {
+    const play = jest.fn();
+    const overview = buildAppOverview({ app: buildOwnApp({ testerCount: 11 }) });
+    const { user, server } = await renderApp('/my-app', {
+      data: { overviews: [overview] },
+      services: { haptics: { play } },
+    });
+    await screen.findByText('Day 0 of 14');
+    await user.press(screen.getByRole('tab', { name: 'Profile' }));
+
+    Object.assign(overview.app, { status: 'testing', testerCount: 12, dayNumber: 1 });
+    server.publish('apps');
+    await advanceTime(1_000);
+    await screen.findByText('Day 1 of 14', { includeHiddenElements: true });
+    expect(play).not.toHaveBeenCalled();
+
+    await user.press(screen.getByRole('tab', { name: 'My App' }));
+
+    await screen.findByText('That’s a dozen!');
+    expect(play.mock.calls).toEqual([['success']]);
+  });
+
   test('celebrates the 12th tester until dismissed', async () => {
     const { press, restart } = await renderMyApp({
       status: 'testing',

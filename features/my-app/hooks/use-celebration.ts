@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { z } from 'zod';
 
 import type { App } from '@/shared/api';
@@ -8,6 +9,7 @@ import { getMemberKey, readStoredValue, writeStoredValue } from '@/shared/storag
 /** Visible on the first day of each round's test, until the owner dismisses it. */
 export function useCelebration(app: App) {
   const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
   const storageKey = getMemberKey(app.ownerId, `celebrated-round:${app.id}`);
   const queryKey = ['celebrated-round', storageKey];
   const round = app.settings?.round ?? 1;
@@ -17,7 +19,8 @@ export function useCelebration(app: App) {
   const { data: celebratedRound } = useQuery({
     queryKey,
     queryFn: async () => (await readStoredValue(storageKey, z.number())) ?? 0,
-    enabled: hasJustStarted,
+    // A live update also reaches a hidden tab, where the animation would end unseen.
+    enabled: hasJustStarted && isFocused,
   });
 
   return {
