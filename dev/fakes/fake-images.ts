@@ -4,12 +4,26 @@ import { createUriPart } from '@/shared/services/android/uri-part';
 import gallery from './gallery.json';
 import type { PhoneStore } from './phone-state';
 
+function waitForNextChange(phone: PhoneStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = phone.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function createFakeImagePicker(phone: PhoneStore): ImagePicker {
   return {
     async pick(purpose, maxCount) {
+      while (phone.getState().isPickerBusy) await waitForNextChange(phone);
       const { pickOutcome, pickedImages } = phone.getState();
       if (pickOutcome !== 'picked') return { status: pickOutcome };
-      return { status: 'picked', images: (pickedImages ?? gallery[purpose]).slice(0, maxCount) };
+      return {
+        status: 'picked',
+        images: (pickedImages ?? gallery[purpose]).slice(0, maxCount),
+        skippedCount: pickedImages?.slice(maxCount).length,
+      };
     },
 
     async getPendingResult() {

@@ -63,6 +63,8 @@ export interface PhoneState {
   pickOutcome: (typeof PICK_OUTCOMES)[number];
   /** What the member picks. Null picks as many sample images as allowed. */
   pickedImages: LocalImage[] | null;
+  /** While true, the picker withholds its result, as it does while it converts images. */
+  isPickerBusy: boolean;
   pendingPickResult: PickResult | null;
   persistedUris: string[];
 
@@ -103,6 +105,7 @@ export const DEFAULT_PHONE_STATE: PhoneState = {
   googleEmail: 'google.member@gmail.com',
   pickOutcome: 'picked',
   pickedImages: null,
+  isPickerBusy: false,
   pendingPickResult: null,
   persistedUris: [],
   openedUrls: [],

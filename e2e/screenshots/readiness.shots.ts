@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, findAssignment, logSession, test } from '../support';
+import { captureScreen, findAssignment, logSession, signUpOwner, test } from '../support';
+import { captureRequestStates } from '../support/capture-request-states';
+import { LONGEST_APP_NAME } from '../support/long-names';
 import { findEndedAssignmentId, signInSeededOwner } from '../support/readiness-scenarios';
 
 test.use({ isSeeded: true });
@@ -35,6 +37,10 @@ test('an app on track', async ({ server, openApp }) => {
   await page.getByText('How did you recruit testers?').waitFor();
   await captureScreen(page, 'readiness-drafts');
   await captureAtText(page, 'readiness-drafts-changes', 'What did you change');
+  await captureScreen(page, 'readiness-drafts-end', { scrollsToEnd: true });
+
+  await page.getByRole('button', { name: 'Edit: How did you recruit testers?' }).click();
+  await captureScreen(page, 'readiness-draft-edit');
 });
 
 test('the test plan, releases and requirements', async ({ server, openApp }) => {
@@ -52,6 +58,15 @@ test('the test plan, releases and requirements', async ({ server, openApp }) => 
   await page.getByRole('button', { name: 'Add a feature' }).click();
   await page.getByLabel('What should testers try?').waitFor();
   await captureScreen(page, 'readiness-add-feature');
+  await page.keyboard.press('Escape');
+
+  await captureScreen(page, 'readiness-test-plan-notes', { scrollsToEnd: true });
+  await page.getByRole('button', { name: 'Actions for Set a reminder' }).click();
+  await captureScreen(page, 'readiness-feature-menu');
+
+  await restart(`/my-apps/${owner.app.id}/requirements`);
+  await page.getByRole('button', { name: /^Minimum Android version/ }).click();
+  await captureScreen(page, 'readiness-android-version');
 });
 
 test('an app at risk', async ({ server, openApp }) => {
@@ -64,6 +79,9 @@ test('an app at risk', async ({ server, openApp }) => {
   await restart(`/my-apps/${owner.app.id}/readiness`);
   await page.getByText('Testers with 14 days').waitFor();
   await captureScreen(page, 'readiness-at-risk');
+
+  await page.getByRole('button', { name: /^Count in Play Console/ }).click();
+  await captureScreen(page, 'readiness-console-count');
 });
 
 test('a rejected app, and the offer of its new round', async ({ server, openApp }) => {
@@ -80,9 +98,12 @@ test('a rejected app, and the offer of its new round', async ({ server, openApp 
   await owner.api.startRound(owner.app.id);
   const tester = await signInSeededOwner(server, 'lena@example.com');
   const route = `/assignments/${await findEndedAssignmentId(tester, owner)}`;
-  const { page: testerPage } = await openApp(tester, { route });
+  const { page: testerPage, restart } = await openApp(tester, { route });
   await testerPage.getByText('Join the new round?').waitFor();
   await captureScreen(testerPage, 'readiness-new-round-offer');
+
+  await restart('/testing');
+  await captureAtText(testerPage, 'testing-new-round', 'Join the new round?');
 });
 
 test('a tester’s suggestion, update prompt and tick', async ({ server, openApp }) => {
@@ -101,4 +122,17 @@ test('a tester’s suggestion, update prompt and tick', async ({ server, openApp
   await returnToForeground();
   await page.getByRole('checkbox', { name: /^I tried/ }).waitFor();
   await captureScreen(page, 'readiness-tick');
+});
+
+test('request states of a new app with the longest name', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server, 'Rosa Lindqvist', LONGEST_APP_NAME);
+  const appRoute = `/my-apps/${owner.app.id}`;
+
+  await captureRequestStates(server, await openApp(owner), [
+    ['readiness', `${appRoute}/readiness`, 'Testers with 14 days'],
+    ['readiness-drafts', `${appRoute}/application`, 'How did you recruit testers?'],
+    ['readiness-requirements', `${appRoute}/requirements`, 'Minimum Android version'],
+    ['readiness-test-plan', `${appRoute}/test-plan`, 'Give testers something to try'],
+    ['readiness-releases', `${appRoute}/releases`, 'No versions seen yet'],
+  ]);
 });

@@ -3,9 +3,17 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { captureScreen, logSession, test, type TestServer } from '../support';
-import { createActiveTest, fileReport, getGalleryScreenshots } from '../support/report-scenarios';
+import { captureRequestStates } from '../support/capture-request-states';
+import {
+  createActiveTest,
+  createLongNameTest,
+  fileReport,
+  getGalleryScreenshots,
+} from '../support/report-scenarios';
 
 const CRASH_TITLE = 'Crash when saving a note with a photo';
+const LONGEST_TITLE =
+  'Scanning a crumpled receipt twice in a row adds its total to the wrong household';
 const CRASH_STEPS =
   '1. Start a new note\n2. Attach a photo\n3. Tap Save\n\nThe app closes and the note is gone.';
 
@@ -50,7 +58,7 @@ async function createReports(server: TestServer) {
 }
 
 test('filing a report', async ({ server, openApp }) => {
-  const { tester, assignment } = await createActiveTest(server);
+  const { owner, tester, assignment } = await createActiveTest(server);
   const app = await openApp(tester, {
     route: `/assignments/${assignment.id}/report`,
     phone: { pickOutcome: 'denied' },
@@ -63,11 +71,23 @@ test('filing a report', async ({ server, openApp }) => {
   await pressButton(page, 'Send report');
   await captureScreen(page, 'report-form-errors');
 
-  await app.setPhone({ pickOutcome: 'picked', pickedImages: getGalleryScreenshots(2) });
+  const pickedImages = getGalleryScreenshots(2);
+  await app.setPhone({ pickOutcome: 'picked', pickedImages, isPickerBusy: true });
   await page.getByLabel('Title').fill(CRASH_TITLE);
   await page.getByLabel('Steps').fill(CRASH_STEPS);
   await pressButton(page, 'Add screenshots');
+  await captureScreen(page, 'report-form-converting', { scrollsToEnd: true });
+
+  await app.setPhone({ isPickerBusy: false });
+  await page.getByRole('button', { name: 'View screenshot 2' }).waitFor();
   await captureScreen(page, 'report-form');
+
+  await pressButton(page, 'Add screenshots');
+  await page.getByText('A report holds 3 screenshots').waitFor();
+  await captureScreen(page, 'report-form-too-many', { scrollsToEnd: true });
+
+  await pressButton(page, 'Discard report');
+  await captureScreen(page, 'report-form-discard');
 
   await app.restart(`/assignments/${assignment.id}/troubleshoot`);
   await pressButton(page, 'Still not available');
@@ -76,6 +96,18 @@ test('filing a report', async ({ server, openApp }) => {
   await app.restart('/reports');
   await page.getByText('No reports yet').waitFor();
   await captureScreen(page, 'own-reports-empty');
+
+  await app.restart(`/assignments/${assignment.id}/thread`);
+  await page.getByText('No messages yet').waitFor();
+  await captureScreen(page, 'thread-empty');
+
+  await app.restart(`/reports/${randomUUID()}`);
+  await page.getByText('This report is gone').waitFor();
+  await captureScreen(page, 'report-gone');
+
+  const { page: ownerPage } = await openApp(owner, { route: `/my-apps/${owner.app.id}/reports` });
+  await ownerPage.getByText('No reports yet').waitFor();
+  await captureScreen(ownerPage, 'app-reports-empty');
 });
 
 test('the tester’s reports', async ({ server, openApp }) => {
@@ -100,6 +132,12 @@ test('the tester’s reports', async ({ server, openApp }) => {
   await page.getByText('Waiting to send').waitFor();
   await captureScreen(page, 'own-reports');
 
+  await app.restart('/queue');
+  await page.getByText('Not sent').waitFor();
+  await captureScreen(page, 'queue-refused');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'queue-discard');
+
   await app.setOffline(false);
   await app.restart(`/reports/${fixed.id}`);
   await page.getByText('Fixed in version 12').waitFor();
@@ -111,6 +149,11 @@ test('the owner’s reports', async ({ server, openApp }) => {
   const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/reports` });
   await page.getByText(CRASH_TITLE).waitFor();
   await captureScreen(page, 'app-reports');
+
+  await page.getByRole('checkbox', { name: 'Verified' }).click();
+  await page.getByText('No reports match').waitFor();
+  await captureScreen(page, 'app-reports-no-match');
+  await pressButton(page, 'Show all reports');
 
   await page.getByText(CRASH_TITLE).click();
   await page.getByRole('button', { name: 'View screenshot 1' }).locator('img').waitFor();
@@ -128,10 +171,28 @@ test('the owner’s reports', async ({ server, openApp }) => {
   await captureScreen(page, 'report-fix');
   await page.keyboard.press('Escape');
 
-  await page.getByRole('button', { name: 'Message Idris' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'report-messages');
+  await captureScreen(page, 'report-messages', { scrollsToEnd: true });
 
   await pressButton(page, 'Message Idris');
   await page.getByText('The charts look great.').waitFor();
   await captureScreen(page, 'thread');
+});
+
+test('request states of reports, with the longest names', async ({ server, openApp }) => {
+  const { owner, tester, assignment } = await createLongNameTest(server);
+  const assignmentId = assignment.id;
+  const fields = { assignmentId, title: LONGEST_TITLE, steps: CRASH_STEPS };
+  const { id: reportId } = await fileReport(server, tester, fields, 1);
+  const text = 'Does it also happen with a flat receipt?';
+  await owner.api.sendMessage(assignmentId, { id: randomUUID(), text, reportId });
+
+  await captureRequestStates(server, await openApp(tester), [
+    ['report-form', `/assignments/${assignmentId}/report`, 'Send report'],
+    ['own-reports', '/reports', LONGEST_TITLE],
+    ['thread', `/assignments/${assignmentId}/thread`, text],
+  ]);
+  await captureRequestStates(server, await openApp(owner), [
+    ['app-reports', `/my-apps/${owner.app.id}/reports`, LONGEST_TITLE],
+    ['report', `/reports/${reportId}`, text],
+  ]);
 });

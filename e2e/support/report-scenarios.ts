@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import gallery from '@/dev/fakes/gallery.json';
 import type { BugReportSubmission } from '@/shared/api/generated/client';
 
+import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from './long-names';
 import { signUpOwner, startTesting } from './scenarios';
 import type { TestMember, TestServer } from './test-server';
 
@@ -10,6 +11,13 @@ import type { TestMember, TestServer } from './test-server';
 export async function createActiveTest(server: TestServer) {
   const owner = await signUpOwner(server, 'Mara', 'Tide Notes');
   const tester = await signUpOwner(server, 'Idris', 'Pantry Pal');
+  return { owner, tester, assignment: await startTesting(server, tester, owner) };
+}
+
+/** Both members have a name of the maximum length, and so has the owner's app. */
+export async function createLongNameTest(server: TestServer) {
+  const owner = await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME);
+  const tester = await signUpOwner(server, LONGEST_MEMBER_NAME.replace(/.$/, 'Y'), 'Pantry Pal');
   return { owner, tester, assignment: await startTesting(server, tester, owner) };
 }
 
