@@ -17,7 +17,7 @@ import { CelebrationCard } from '../components/celebration-card';
 import { FindPartnersCard } from '../components/find-partners-card';
 import { ManageLinks } from '../components/manage-links';
 import { ProgressCard } from '../components/progress-card';
-import { ReplacementCard } from '../components/replacement-card';
+import { ReplacementsCard } from '../components/replacements-card';
 import { SetupChecklist } from '../components/setup-checklist';
 import { StatTiles } from '../components/stat-tiles';
 import { TestersCard } from '../components/testers-card';
@@ -38,9 +38,7 @@ function AppSections({ overview, readiness }: AppSectionsProps) {
       <SetupChecklist app={app} />
       <StatTiles overview={overview} />
       <InviteRow overview={overview} />
-      {replacementRequests.map((request) => (
-        <ReplacementCard key={request.id} request={request} />
-      ))}
+      <ReplacementsCard requests={replacementRequests} />
       <FindPartnersCard overview={overview} />
       <TestersCard overview={overview} />
       {!isCompleted && <ReadinessCard appId={app.id} readiness={readiness} />}

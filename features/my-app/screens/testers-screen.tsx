@@ -59,4 +59,4 @@ export function TestersScreen() {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ card: { paddingTop: spacing.sm, paddingBottom: spacing.md } });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import X from 'lucide-react-native/icons/x';
@@ -6,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReplacementRequest } from '@/shared/api';
 import {
-  Button,
   confirm,
   IconButton,
-  SectionCard,
+  ListRow,
   showSnackbar,
   useMemberLabels,
   useShowError,
@@ -36,7 +34,7 @@ function useProgressText(request: ReplacementRequest): string {
     : t('replacement.nobody');
 }
 
-export function ReplacementCard({ request }: { request: ReplacementRequest }) {
+export function ReplacementRow({ request }: { request: ReplacementRequest }) {
   const { t } = useTranslation('my-app');
   const { formatName } = useMemberLabels();
   const showError = useShowError();
@@ -60,7 +58,7 @@ export function ReplacementCard({ request }: { request: ReplacementRequest }) {
   if (request.state === 'filled') {
     const acceptedBy = formatName({ displayName: request.acceptedByName ?? '' });
     return (
-      <SectionCard
+      <ListRow
         icon={UserCheck}
         tone="success"
         title={t('replacement.filled.title', { name: acceptedBy })}
@@ -70,7 +68,7 @@ export function ReplacementCard({ request }: { request: ReplacementRequest }) {
   }
 
   return (
-    <SectionCard
+    <ListRow
       icon={UserSearch}
       tone="warning"
       title={t('replacement.title', { name })}
@@ -84,14 +82,6 @@ export function ReplacementCard({ request }: { request: ReplacementRequest }) {
           onPress={() => void confirmAndCancel().catch(showError)}
         />
       }
-    >
-      {request.progress === 'allowance_reached' && (
-        <Button
-          variant="outline"
-          label={t('replacement.browse')}
-          onPress={() => router.navigate('/')}
-        />
-      )}
-    </SectionCard>
+    />
   );
 }
