@@ -31,6 +31,7 @@ export function StatTile({ icon, value, label, tone, onPress }: StatTileProps) {
         flexBasis: MIN_TILE_WIDTH * fontScale,
         flexDirection: 'row',
         alignItems: 'center',
+        gap: spacing.sm,
         padding: spacing.md,
       }}
     >

@@ -17,7 +17,11 @@ export function ReplacementsCard({ requests }: { requests: ReplacementRequest[] 
         <ReplacementRow key={request.id} request={request} />
       ))}
       {requests.some(({ progress }) => progress === 'allowance_reached') && (
-        <ListRow icon={Compass} title={t('replacement.browse')} onPress={() => router.navigate('/')} />
+        <ListRow
+          icon={Compass}
+          title={t('replacement.browse')}
+          onPress={() => router.navigate('/')}
+        />
       )}
     </ListGroup>
   );

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
@@ -15,6 +16,7 @@ import {
   Row,
   StatusChip,
   useCopyText,
+  useShowError,
 } from '@/shared/components';
 import { useFormatters, useProblemMessages } from '@/shared/i18n';
 import { useOfflineQueue } from '@/shared/runtime';
@@ -29,7 +31,7 @@ export function QueuedReportCard({ item }: { item: QueuedReport }) {
   const { formatRelativeTime } = useFormatters();
   const { getProblemMessage } = useProblemMessages();
   const queue = useOfflineQueue();
-  const editRefusedReport = useEditRefusedReport();
+  const edit = useMutation({ mutationFn: useEditRefusedReport(), onError: useShowError() });
   const copyText = useCopyText();
   const { body, images, refusal } = item;
   const caption = [t(`shortType.${body.type}`), item.appName, formatRelativeTime(body.createdAt)];
@@ -69,7 +71,8 @@ export function QueuedReportCard({ item }: { item: QueuedReport }) {
           fill
           icon={Pencil}
           label={t('queued.edit')}
-          onPress={() => void editRefusedReport(item)}
+          loading={edit.isPending}
+          onPress={() => edit.mutate(item)}
         />
         <ActionMenu
           title={body.title}
