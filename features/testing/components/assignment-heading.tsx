@@ -6,8 +6,9 @@ import { AppIcon, Column, REQUIRED_DAY_COUNT, Row, Text } from '@/shared/compone
 import type { TodayItem } from '../today';
 import { TodayChip } from './assignment-chips';
 
-/** At a large font scale, the chip moves to its own line instead of narrowing the name further. */
-const MIN_NAME_WIDTH = 100;
+/** Beyond either limit, the chip joins the caption, so that the name has the full width. */
+const MAX_INLINE_NAME_LENGTH = 20;
+const MAX_INLINE_FONT_SCALE = 1.15;
 
 interface AssignmentHeadingProps {
   item: TodayItem;
@@ -18,6 +19,8 @@ export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps
   const { t } = useTranslation(['testing', 'common']);
   const { fontScale } = useWindowDimensions();
   const { app, dayNumber, countedDayCount } = item.assignment;
+  const isChipInline =
+    app.name.length <= MAX_INLINE_NAME_LENGTH && fontScale <= MAX_INLINE_FONT_SCALE;
 
   function formatCaption(): string {
     if (item.status === 'setup') return t('caption.notStarted');
@@ -30,17 +33,20 @@ export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps
   }
 
   return (
-    <Row wrap>
+    <Row align={isChipInline ? 'center' : 'flex-start'}>
       <AppIcon app={app} />
-      <Column fill gap="none" style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
+      <Column fill gap={isChipInline ? 'none' : 'xs'}>
         <Text variant="cardTitle" numberOfLines={2}>
           {app.name || t('common:deletedApp')}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatCaption()}
-        </Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="caption" color="textSecondary">
+            {formatCaption()}
+          </Text>
+          {!isChipInline && <TodayChip item={item} />}
+        </Row>
       </Column>
-      <TodayChip item={item} />
+      {isChipInline && <TodayChip item={item} />}
     </Row>
   );
 }
