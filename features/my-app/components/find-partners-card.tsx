@@ -10,19 +10,28 @@ import { TARGET_TESTER_COUNT } from '../tester-target';
 
 export function FindPartnersCard({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
-  const { app, openAssignmentCount, pendingProposalCount } = overview;
+  const { app, openAssignmentCount, pendingOptInCount, flaggedCount, pendingProposalCount } =
+    overview;
   const missingCount = TARGET_TESTER_COUNT - openAssignmentCount;
   if (!isLiveApp(app) || missingCount <= 0) return null;
+
+  // The tester count above this card leaves these out, so the two would not add up to the target.
+  const uncountedCount = pendingOptInCount + flaggedCount;
+  const sentences = [
+    t(uncountedCount > 0 ? 'partners.totalWithUncounted' : 'partners.total', {
+      target: TARGET_TESTER_COUNT,
+      uncountedCount,
+    }),
+    pendingProposalCount > 0
+      ? t('partners.pending', { count: pendingProposalCount })
+      : t('partners.message'),
+  ];
 
   return (
     <SectionCard
       icon={Handshake}
-      title={t('partners.title', { count: missingCount, target: TARGET_TESTER_COUNT })}
-      description={
-        pendingProposalCount > 0
-          ? t('partners.pending', { count: pendingProposalCount })
-          : t('partners.message')
-      }
+      title={t('partners.title', { count: missingCount })}
+      description={sentences.join(' ')}
     >
       <Button
         label={t('partners.action')}

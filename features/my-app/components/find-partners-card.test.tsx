@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAppOverview, buildOwnApp, renderApp } from '@/dev/testing';
+
+test('names the uncounted testers that the target of 16 includes', async () => {
+  const overview = buildAppOverview({
+    app: buildOwnApp({ testerCount: 9 }),
+    openAssignmentCount: 12,
+    pendingOptInCount: 2,
+    flaggedCount: 1,
+  });
+
+  await renderApp('/my-app', { data: { overviews: [overview] } });
+
+  expect(await screen.findByText('Find 4 more testers')).toBeOnTheScreen();
+  expect(screen.getByText(/That makes 16, with 3 setting up or flagged/)).toBeOnTheScreen();
+});
