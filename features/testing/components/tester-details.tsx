@@ -5,6 +5,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadRow } from '@/features/messages';
@@ -44,6 +45,8 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
   const item = useCreateTodayItem()(assignment);
   const { id, owner, joinedAt, countedDayCount, earnedCredits } = assignment;
   const isOpen = item.status !== 'ended';
+  const canReportAfterEnd =
+    assignment.state === 'completed' && assignment.app.status !== 'archived';
 
   return (
     <>
@@ -85,6 +88,13 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
       )}
       <ListGroup>
         <ThreadRow assignment={assignment} />
+        {canReportAfterEnd && (
+          <ListRow
+            icon={MessageSquarePlus}
+            title={t('actions.reportBug')}
+            onPress={() => router.push(`/assignments/${id}/report`)}
+          />
+        )}
         <ListRow
           icon={Bug}
           title={t('actions.myReports')}
