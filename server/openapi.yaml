@@ -3310,7 +3310,11 @@ components:
         - message_received # assignment
         - dispute_decided # report
         - start_failure_confirmed # assignment
-        - content_removed
+        - content_removed # no longer sent, but stored inboxes hold it
+        - name_removed
+        - app_content_removed
+        - report_removed # assignment
+        - message_removed # assignment
         - app_archived_by_moderator
         - draft_reminder
         - purchase_credited
@@ -3983,7 +3987,8 @@ components:
         height:
           type: integer
     BugReportFix:
-      description: Present while the status is `fixed` or `verified`.
+      description: >-
+        Present while the status is `fixed` or `verified`, except for a reporter who blocked the owner or is blocked by them.
       type: object
       required: [versionCode, fixedAt, isInstalledByReporter]
       properties:

@@ -17,10 +17,15 @@ test.each(Object.values(NotificationType))('%s has a title, a sentence and a rou
 
 test.each([
   ['handshake_received', '/handshakes/target'],
-  ['tester_flagged', '/my-apps/app/testers'],
+  ['tester_joined', '/my-apps/app/testers'],
+  ['tester_dropped', '/assignments/target'],
   ['test_started', '/my-app?appId=app'],
   ['new_round_offered', '/assignments/target'],
   ['message_received', '/assignments/target/thread'],
+  ['name_removed', '/settings/profile'],
+  ['app_content_removed', '/my-apps/app/edit'],
+  ['report_removed', '/reports?assignmentId=target'],
+  ['message_removed', '/assignments/target/thread'],
   ['moderation_case_opened', '/admin/cases/target'],
 ] as const)('%s opens %s', (type, expectedHref) => {
   expect(describeWith({ type, appId: 'app', targetId: 'target' }).href).toBe(expectedHref);

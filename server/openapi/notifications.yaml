@@ -125,7 +125,11 @@ components:
         - message_received # assignment
         - dispute_decided # report
         - start_failure_confirmed # assignment
-        - content_removed
+        - content_removed # no longer sent, but stored inboxes hold it
+        - name_removed
+        - app_content_removed
+        - report_removed # assignment
+        - message_removed # assignment
         - app_archived_by_moderator
         - draft_reminder
         - purchase_credited

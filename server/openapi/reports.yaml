@@ -184,7 +184,9 @@ components:
         width: { type: integer }
         height: { type: integer }
     BugReportFix:
-      description: Present while the status is `fixed` or `verified`.
+      description: >-
+        Present while the status is `fixed` or `verified`, except for a reporter who blocked the
+        owner or is blocked by them.
       type: object
       required: [versionCode, fixedAt, isInstalledByReporter]
       properties:

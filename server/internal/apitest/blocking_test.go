@@ -100,6 +100,43 @@ func TestReportOfABlockedTesterDoesNotNotifyTheOwner(t *testing.T) {
 	apitest.ExpectEqual(t, "notification count", 0, len(test.Owner.FindNotifications(t, notification.TypeReportReceived)))
 }
 
+func TestFixIsHiddenFromAReporterWhoBlockedTheOwner(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	report := test.FileReport(t, nil)
+	test.Tester.Block(t, test.Owner)
+
+	test.Owner.MarkReportFixed(t, report.ID, 12, "Unblock me")
+
+	apitest.ExpectEqual(t, "reporter's fix", nil, test.Tester.GetReport(t, report.ID).Fix)
+	apitest.ExpectEqual(t, "owner's note", new("Unblock me"), test.Owner.GetReport(t, report.ID).Fix.Note)
+}
+
+func TestRetestIsNotRequestedAcrossABlock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.Owner.MarkReportFixed(t, test.FileReport(t, nil).ID, 12, "")
+	test.Tester.Block(t, test.Owner)
+
+	test.OpenVersion(t, 12)
+
+	expectNotified(t, test.Tester, notification.TypeRetestRequested, 0)
+}
+
+func TestFixIsNotAnnouncedToABlockedReporter(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	report := test.FileReport(t, nil)
+	test.Owner.Block(t, test.Tester)
+
+	test.Owner.MarkReportFixed(t, report.ID, 12, "")
+
+	expectNotified(t, test.Tester, notification.TypeReportFixed, 0)
+}
+
 func TestBlockListHoldsOwnBlocksOnceEachLatestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -59,6 +59,37 @@ func TestSuspensionHidesTheMembersAppAndPausesItsTesters(t *testing.T) {
 	apitest.ExpectEqual(t, "leaveOutcome", new(contract.LeaveOutcomeFree), test.GetAssignment(t).LeaveOutcome)
 }
 
+func TestDaysOfAnOwnersRunningSuspensionArePaused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	server.SkipTime(t, 2*apitest.Day)
+
+	server.CreateModerator(t).Suspend(t, test.Owner)
+	server.SkipTime(t, 2*apitest.Day)
+
+	expected := []contract.DayState{
+		contract.DayStateCounted, contract.DayStateMissed, contract.DayStatePaused, contract.DayStatePaused, contract.DayStateToday,
+	}
+	apitest.ExpectEqual(t, "days", expected, test.GetAssignment(t).Days[:len(expected)])
+}
+
+func TestDaysOfAnOwnersLiftedSuspensionStayPaused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, test := server.CreateModerator(t), server.CreateActiveTest(t)
+	moderator.Suspend(t, test.Owner)
+	server.SkipTime(t, 2*apitest.Day)
+
+	moderator.Unsuspend(t, test.Owner)
+	server.SkipTime(t, 2*apitest.Day)
+
+	expected := []contract.DayState{
+		contract.DayStateCounted, contract.DayStatePaused, contract.DayStatePaused, contract.DayStateMissed, contract.DayStateToday,
+	}
+	apitest.ExpectEqual(t, "days", expected, test.GetAssignment(t).Days[:len(expected)])
+}
+
 func TestUnsuspendingRestoresAccessAndRefundsThePenalty(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -76,6 +76,10 @@ func loadReports(ctx context.Context, queries *db.Queries, viewerID uuid.UUID, r
 
 	return pagination.MapItems(rows, func(row reportRow) Report {
 		progress := progressByReportID[row.BugReport.ID]
+		if progress.IsBlocked && viewerID == row.BugReport.ReporterID {
+			// A fix is the owner's message to the reporter, which a block stops.
+			row.BugReport.FixedVersionCode, row.BugReport.FixedAt, row.BugReport.FixNote = nil, nil, ""
+		}
 		return Report{
 			BugReport:          row.BugReport,
 			App:                row.App,

@@ -22,7 +22,7 @@ func SuspendMember(ctx context.Context, tx *database.Tx, now time.Time, memberID
 	if err := CancelMemberProposals(ctx, tx, now, memberID); err != nil {
 		return err
 	}
-	return setOwnerSuspended(ctx, tx, memberID, true, func(assignment *Assignment) error {
+	return setOwnerSuspended(ctx, tx, now, memberID, true, func(assignment *Assignment) error {
 		return saveAssignment(ctx, tx, now, assignment)
 	})
 }
@@ -45,7 +45,7 @@ func UnsuspendMember(ctx context.Context, tx *database.Tx, now time.Time, member
 	if err != nil {
 		return err
 	}
-	return setOwnerSuspended(ctx, tx, memberID, false, func(assignment *Assignment) error {
+	return setOwnerSuspended(ctx, tx, now, memberID, false, func(assignment *Assignment) error {
 		if err := restartDeadlines(ctx, tx, now, assignment); err != nil {
 			return err
 		}
@@ -55,13 +55,14 @@ func UnsuspendMember(ctx context.Context, tx *database.Tx, now time.Time, member
 
 // setOwnerSuspended marks a member's apps, then calls update for each of their open assignments.
 func setOwnerSuspended(
-	ctx context.Context, tx *database.Tx, ownerID uuid.UUID, isSuspended bool, update func(*Assignment) error,
+	ctx context.Context, tx *database.Tx, now time.Time, ownerID uuid.UUID, isSuspended bool, update func(*Assignment) error,
 ) error {
 	appIDs, err := tx.LockOwnApps(ctx, ownerID)
 	if err != nil {
 		return err
 	}
-	if err := tx.SetOwnerSuspended(ctx, db.SetOwnerSuspendedParams{OwnerID: ownerID, IsOwnerSuspended: isSuspended}); err != nil {
+	change := db.SetOwnerSuspendedParams{OwnerID: ownerID, IsOwnerSuspended: isSuspended, Now: now}
+	if err := tx.SetOwnerSuspended(ctx, change); err != nil {
 		return err
 	}
 	for _, appID := range appIDs {

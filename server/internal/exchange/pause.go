@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
@@ -76,8 +77,15 @@ func (a *Assignment) isWithinPause(instant time.Time) bool {
 	return a.isPausedByReport(instant) && !instant.Before(*a.PausedAt)
 }
 
-// isDayPaused reports whether any part of the tester's calendar day lies within the pause.
+// isDayPaused reports whether any part of the tester's calendar day lies within
+// the pause or a suspension of the owner.
 func (a *Assignment) isDayPaused(day time.Time) bool {
+	for _, period := range a.OwnerSuspensionPeriods {
+		hasEnded := period.UpperType != pgtype.Unbounded && day.After(a.GetTesterDay(period.Upper.Time))
+		if !hasEnded && !day.Before(a.GetTesterDay(period.Lower.Time)) {
+			return true
+		}
+	}
 	return a.PausedAt != nil && !day.Before(a.GetTesterDay(*a.PausedAt)) && !day.After(a.GetTesterDay(*a.PausedUntil))
 }
 

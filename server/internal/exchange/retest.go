@@ -13,8 +13,8 @@ import (
 )
 
 // RequestRetests asks a tester to retest each of their reports on an app that
-// is fixed in a version they have. It asks once per fix, and returns the ids of
-// those reports.
+// is fixed in a version they have. It asks once per fix and never across a
+// block, and returns the ids of those reports.
 func RequestRetests(ctx context.Context, tx *database.Tx, now time.Time, testerID, appID uuid.UUID) ([]uuid.UUID, error) {
 	reportIDs, err := tx.ClaimDueRetests(ctx, db.ClaimDueRetestsParams{Now: now, TesterID: testerID, AppID: appID})
 	if err != nil {

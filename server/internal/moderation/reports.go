@@ -12,6 +12,7 @@ import (
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/jobargs"
 	"dozen/server/internal/notification"
+	"dozen/server/internal/readiness"
 )
 
 // lockedReport is a locked bug report and the id of its app's owner.
@@ -85,14 +86,26 @@ func confirmStartFailure(ctx context.Context, tx *database.Tx, now time.Time, re
 	})
 }
 
-func deleteReport(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) error {
+// deleteReport removes a report with its effects, images and quotes, and returns the id of its assignment.
+func deleteReport(ctx context.Context, tx *database.Tx, now time.Time, reportID uuid.UUID) (uuid.UUID, error) {
 	locked, err := lockReportWithParties(ctx, tx, reportID)
 	if err != nil {
-		return err
+		return uuid.Nil, err
 	}
-	if err := withdrawReportEffects(ctx, tx, now, locked.BugReport); err != nil {
-		return err
+	report := locked.BugReport
+	if err := withdrawReportEffects(ctx, tx, now, report); err != nil {
+		return uuid.Nil, err
 	}
+	if err := readiness.RedactReportTitle(ctx, tx, report); err != nil {
+		return uuid.Nil, err
+	}
+	if err := enqueueImageDeletion(ctx, tx, reportID); err != nil {
+		return uuid.Nil, err
+	}
+	return report.AssignmentID, tx.DeleteBugReport(ctx, reportID)
+}
+
+func enqueueImageDeletion(ctx context.Context, tx *database.Tx, reportID uuid.UUID) error {
 	images, err := tx.ListBugReportImages(ctx, []uuid.UUID{reportID})
 	if err != nil {
 		return err
@@ -101,10 +114,7 @@ func deleteReport(ctx context.Context, tx *database.Tx, now time.Time, reportID 
 	for _, image := range images {
 		imageKeys = append(imageKeys, image.ImageKey, image.ThumbnailKey)
 	}
-	if err := jobargs.EnqueueDeleteImages(ctx, tx.Pgx, imageKeys...); err != nil {
-		return err
-	}
-	return tx.DeleteBugReport(ctx, reportID)
+	return jobargs.EnqueueDeleteImages(ctx, tx.Pgx, imageKeys...)
 }
 
 // withdrawReportEffects takes back the report's score and its session_failed

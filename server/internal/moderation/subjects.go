@@ -71,31 +71,31 @@ func newReportSubject(report db.BugReport) subject {
 func joinParagraphs(first, second string) string { return strings.TrimSpace(first + "\n\n" + second) }
 
 // removeContent deletes a message or a bug report, clears an app's description
-// and icon, or resets a member's name. It tells the author.
+// and icon, or resets a member's name. It tells the author which of those it was.
 func removeContent(ctx context.Context, tx *database.Tx, now time.Time, decided Case) error {
+	message := notification.Message{MemberID: decided.AccusedID}
+	if decided.AppID != nil {
+		message.AppID = *decided.AppID
+	}
 	var err error
 	switch decided.SubjectType {
 	case db.CaseSubjectTypeMember:
+		message.Type = notification.TypeNameRemoved
 		err = tx.SetDisplayName(ctx, db.SetDisplayNameParams{ID: decided.SubjectID, DisplayName: neutralDisplayName})
 	case db.CaseSubjectTypeApp:
+		message.Type = notification.TypeAppContentRemoved
 		err = clearAppContent(ctx, tx, decided.SubjectID)
 	case db.CaseSubjectTypeReport:
-		err = deleteReport(ctx, tx, now, decided.SubjectID)
+		message.Type = notification.TypeReportRemoved
+		message.TargetID, err = deleteReport(ctx, tx, now, decided.SubjectID)
 	case db.CaseSubjectTypeMessage:
-		err = tx.DeleteMessage(ctx, decided.SubjectID)
+		message.Type = notification.TypeMessageRemoved
+		message.TargetID, err = tx.DeleteMessage(ctx, decided.SubjectID)
 	}
 	if err != nil {
 		return fmt.Errorf("remove %s %s: %w", decided.SubjectType, decided.SubjectID, err)
 	}
 	notification.Publish(tx, notification.TopicResync, decided.AccusedID, decided.ReporterID)
-	return notifyOfRemoval(tx, now, decided.AccusedID, decided.AppID)
-}
-
-func notifyOfRemoval(tx *database.Tx, now time.Time, authorID uuid.UUID, appID *uuid.UUID) error {
-	message := notification.Message{MemberID: authorID, Type: notification.TypeContentRemoved}
-	if appID != nil {
-		message.AppID = *appID
-	}
 	return notification.Send(tx, now, message)
 }
 

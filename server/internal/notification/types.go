@@ -42,7 +42,11 @@ const (
 	TypeMessageReceived        Type = "message_received"        // assignment
 	TypeDisputeDecided         Type = "dispute_decided"         // report
 	TypeStartFailureConfirmed  Type = "start_failure_confirmed" // assignment
-	TypeContentRemoved         Type = "content_removed"
+	TypeContentRemoved         Type = "content_removed"         // no longer sent, but stored inboxes hold it
+	TypeNameRemoved            Type = "name_removed"
+	TypeAppContentRemoved      Type = "app_content_removed"
+	TypeReportRemoved          Type = "report_removed"  // assignment
+	TypeMessageRemoved         Type = "message_removed" // assignment
 	TypeAppArchivedByModerator Type = "app_archived_by_moderator"
 	TypeDraftReminder          Type = "draft_reminder"
 	TypePurchaseCredited       Type = "purchase_credited"
@@ -103,6 +107,10 @@ var categoryByType = map[Type]Category{
 	TypeDisputeDecided:         CategoryReports,
 	TypeStartFailureConfirmed:  CategoryReports,
 	TypeContentRemoved:         CategoryReports,
+	TypeNameRemoved:            CategoryReports,
+	TypeAppContentRemoved:      CategoryReports,
+	TypeReportRemoved:          CategoryReports,
+	TypeMessageRemoved:         CategoryReports,
 	TypeAppArchivedByModerator: CategoryReports,
 	TypeDraftReminder:          CategoryDrafts,
 	TypePurchaseCredited:       CategoryDeadlines,

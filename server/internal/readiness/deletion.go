@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 )
 
@@ -30,6 +31,20 @@ func DeleteMemberData(ctx context.Context, tx *database.Tx, memberID uuid.UUID) 
 	}
 	if err := tx.DeleteMemberReadinessData(ctx, memberID); err != nil {
 		return fmt.Errorf("delete readiness data: %w", err)
+	}
+	return nil
+}
+
+// RedactReportTitle removes the quotes of a report's title from the snapshots of its app.
+func RedactReportTitle(ctx context.Context, tx *database.Tx, report db.BugReport) error {
+	app, err := tx.GetApp(ctx, report.AppID)
+	if err != nil {
+		return fmt.Errorf("get app %s: %w", report.AppID, err)
+	}
+	for round := report.Round; round <= app.Round; round++ {
+		if err := redactSnapshot(ctx, tx, app.ID, round, []string{report.Title}); err != nil {
+			return fmt.Errorf("redact round %d of app %s: %w", round, app.ID, err)
+		}
 	}
 	return nil
 }

@@ -97,4 +97,10 @@ SET completed_test_count = completed_test_count + @completed_delta::integer,
 WHERE id = @id;
 
 -- name: SetOwnerSuspended :exec
-UPDATE apps SET is_owner_suspended = @is_owner_suspended WHERE owner_id = @owner_id;
+UPDATE apps
+SET is_owner_suspended = @is_owner_suspended,
+    owner_suspension_periods = CASE
+        WHEN @is_owner_suspended THEN coalesce(owner_suspension_periods, '{}') + multirange(tstzrange(@now::timestamptz, NULL))
+        ELSE owner_suspension_periods - multirange(tstzrange(@now::timestamptz, NULL))
+    END
+WHERE owner_id = @owner_id;

@@ -7,6 +7,9 @@ DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2;
 -- name: HasBlocked :one
 SELECT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2);
 
+-- name: HasBlockBetween :one
+SELECT EXISTS (SELECT FROM mutual_blocks WHERE member_id = @member_id::uuid AND other_member_id = @other_member_id::uuid);
+
 -- name: ListBlocks :many
 SELECT members.id, members.display_name, blocks.created_at
 FROM blocks

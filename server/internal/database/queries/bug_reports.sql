@@ -61,6 +61,10 @@ SELECT
         WHERE assignments.tester_id = bug_reports.reporter_id AND assignments.app_id = bug_reports.app_id
             AND assignments.version_code >= bug_reports.fixed_version_code
     ) AS is_fix_installed,
+    EXISTS (
+        SELECT FROM apps JOIN mutual_blocks ON mutual_blocks.other_member_id = apps.owner_id
+        WHERE apps.id = bug_reports.app_id AND mutual_blocks.member_id = bug_reports.reporter_id
+    ) AS is_blocked,
     (
         SELECT count(*) FROM messages
         WHERE messages.report_id = bug_reports.id AND messages.sender_id <> @viewer_id AND NOT messages.is_read
@@ -99,5 +103,9 @@ WHERE bug_reports.reporter_id = @tester_id AND bug_reports.app_id = @app_id
         SELECT FROM assignments
         WHERE assignments.tester_id = bug_reports.reporter_id AND assignments.app_id = bug_reports.app_id
             AND assignments.version_code >= bug_reports.fixed_version_code
+    )
+    AND NOT EXISTS (
+        SELECT FROM apps JOIN mutual_blocks ON mutual_blocks.other_member_id = apps.owner_id
+        WHERE apps.id = bug_reports.app_id AND mutual_blocks.member_id = bug_reports.reporter_id
     )
 RETURNING bug_reports.id;

@@ -47,8 +47,8 @@ UPDATE bug_reports SET dispute_state = @dispute_state::dispute_state WHERE id = 
 -- name: DeleteBugReport :exec
 DELETE FROM bug_reports WHERE id = $1;
 
--- name: DeleteMessage :exec
-DELETE FROM messages WHERE id = $1;
+-- name: DeleteMessage :one
+DELETE FROM messages WHERE id = $1 RETURNING assignment_id;
 
 -- name: ClearAppContent :exec
 UPDATE apps SET description = '', icon_key = NULL WHERE id = $1;
