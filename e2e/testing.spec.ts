@@ -8,7 +8,7 @@ import {
   test,
   type TestServer,
 } from './support';
-import { addActiveTesters, reportMissingApp, signUpPartners } from './support/testing-scenarios';
+import { addActiveTesters, logMissingSession, signUpPartners } from './support/testing-scenarios';
 
 async function setUpActiveTest(server: TestServer) {
   const owner = await signUpOwner(server, 'Priya', 'Tide Notes');
@@ -41,7 +41,7 @@ test('acceptance 8: a flag left for 24 h drops the tester, reverses the credits 
 }) => {
   const { owner, tester, assignment } = await setUpActiveTest(server);
   await signUpOwner(server, 'Mara', 'Trail Log');
-  await reportMissingApp(server, tester, assignment.id);
+  await logMissingSession(server, tester, assignment.id);
   expect((await tester.api.getMe()).credits).toBe(1);
 
   await server.advanceClock({ hours: 24 });

@@ -11,7 +11,7 @@ import {
 import { captureRequestStates } from '../support/capture-request-states';
 import { LONGEST_APP_NAME } from '../support/long-names';
 import { createLongNameTest } from '../support/report-scenarios';
-import { addActiveTesters, reportMissingApp } from '../support/testing-scenarios';
+import { addActiveTesters, logMissingSession } from '../support/testing-scenarios';
 
 const DAY_COUNT = 5;
 const COMPLETED_DAY_COUNT = 14;
@@ -61,7 +61,7 @@ test('a test from its first day to a dropout', async ({ server, openApp }) => {
     await Promise.all(openers.map((tester) => logSession(server, tester, tester.assignmentId)));
   }
   for (const tester of testers.slice(0, 1)) {
-    await reportMissingApp(server, tester, tester.assignmentId);
+    await logMissingSession(server, tester, tester.assignmentId);
   }
   await restart('/my-app');
   await page.getByText('Flagged', { exact: true }).waitFor();
@@ -134,7 +134,7 @@ test('a boosted app', async ({ server, openApp }) => {
 
 test('request states of My App, with the longest names', async ({ server, openApp }) => {
   const { owner, tester, assignment } = await createLongNameTest(server);
-  await reportMissingApp(server, tester, assignment.id);
+  await logMissingSession(server, tester, assignment.id);
 
   await captureRequestStates(server, await openApp(owner), [
     ['my-app', '/my-app', 'Day 0 of 14'],

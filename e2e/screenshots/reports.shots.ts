@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
-import { captureScreen, logSession, test, type TestServer } from '../support';
+import { captureScreen, logSession, pressButton, test, type TestServer } from '../support';
 import { captureRequestStates } from '../support/capture-request-states';
 import {
   createActiveTest,
@@ -16,10 +14,6 @@ const LONGEST_TITLE =
   'Scanning a crumpled receipt twice in a row adds its total to the wrong household';
 const CRASH_STEPS =
   '1. Start a new note\n2. Attach a photo\n3. Tap Save\n\nThe app closes and the note is gone.';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** One report of each type, of which one is fixed and one has a conversation. */
 async function createReports(server: TestServer) {

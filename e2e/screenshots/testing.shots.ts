@@ -11,7 +11,7 @@ import {
 import { captureRequestStates } from '../support/capture-request-states';
 import { LONGEST_APP_NAME } from '../support/long-names';
 import { createLongNameTest, fileReport } from '../support/report-scenarios';
-import { reportMissingApp } from '../support/testing-scenarios';
+import { logMissingSession } from '../support/testing-scenarios';
 
 const MISSED_DAY = 4;
 const LAST_DAY = 9;
@@ -35,7 +35,7 @@ async function setUpNinthDay(server: TestServer) {
   }
   await server.advanceClock({ days: 1 });
   await logSession(server, tester, done.id);
-  await reportMissingApp(server, tester, flagged.id);
+  await logMissingSession(server, tester, flagged.id);
   await server.advanceClock({ hours: 2 });
   return { tester, flagged, due, stopped };
 }

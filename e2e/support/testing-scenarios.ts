@@ -23,7 +23,7 @@ export async function addActiveTesters(server: TestServer, owner: TestOwner, cou
 }
 
 /** Logs a Session that found the app missing, which flags an active assignment. */
-export async function reportMissingApp(
+export async function logMissingSession(
   server: TestServer,
   tester: TestMember,
   assignmentId: string,

@@ -16,12 +16,8 @@ import type { App, AppOverview, BoostRequest, ReplacementRequest } from '@/share
 async function renderMyApp(appFields?: Partial<App>, overviewFields?: Partial<AppOverview>) {
   const overview = buildAppOverview({ app: buildOwnApp(appFields), ...overviewFields });
   const app = await renderApp('/my-app', { data: { overviews: [overview] } });
-  /** Presses the last match, which is the dialog's while one is open. */
-  async function press(name: string | RegExp) {
-    await app.user.press((await screen.findAllByRole('button', { name })).at(-1)!);
-    await advanceTime(0);
-  }
-  return { ...app, appId: overview.app.id, press };
+
+  return { ...app, appId: overview.app.id };
 }
 
 test('leads a member without an app to Register App', async () => {
@@ -96,14 +92,14 @@ describe('progress', () => {
   });
 
   test('celebrates the 12th tester until dismissed', async () => {
-    const { press, restart } = await renderMyApp({
+    const { pressButton, restart } = await renderMyApp({
       status: 'testing',
       testerCount: 12,
       dayNumber: 1,
     });
     await screen.findByText('That’s a dozen!');
 
-    await press('Close');
+    await pressButton('Close');
     await restart('/my-app');
 
     await screen.findByText('Day 1 of 14');
@@ -112,17 +108,26 @@ describe('progress', () => {
 });
 
 describe('the setup checklist', () => {
-  test('saves each tick and disappears after the last', async () => {
-    const { user, server } = await renderMyApp();
-
+  async function tickAllSteps() {
+    const app = await renderMyApp();
     for (const name of [/release is published/, /opt-in link works/, /Countries are set/]) {
-      await user.press(await screen.findByRole('checkbox', { name }));
+      await app.user.press(await screen.findByRole('checkbox', { name }));
     }
-
     await screen.findByText('Your track is ready for testers.');
-    expect(server.getRequests('PATCH /apps/{id}').at(-1)?.body).toEqual({
+    return app;
+  }
+
+  test('saves the ticked steps', async () => {
+    const { server } = await tickAllSteps();
+
+    expect(server.getRequestBodies('PATCH /apps/{id}').at(-1)).toEqual({
       completedSetupSteps: ['release_published', 'opt_in_link_checked', 'countries_set'],
     });
+  });
+
+  test('is hidden once every step is ticked', async () => {
+    await tickAllSteps();
+
     expect(screen.queryByText('Before testers arrive')).toBeNull();
   });
 
@@ -152,12 +157,12 @@ test('omits "Opened today" once every tester of a completed app has finished', a
 });
 
 test('opens the reports from the tile that counts unread ones', async () => {
-  const { press, getPathname, appId } = await renderMyApp(
+  const { pressButton, getPathname, appId } = await renderMyApp(
     {},
     { reportCount: 7, unreadReportCount: 2 },
   );
 
-  await press(/Reports · 2 new/);
+  await pressButton(/Reports · 2 new/);
 
   expect(getPathname()).toBe(`/my-apps/${appId}/reports`);
 });
@@ -181,48 +186,48 @@ describe('Boost', () => {
     return {
       ...app,
       getRequestIds: () =>
-        app.server.getRequests<BoostRequest>('POST /apps/{id}/boosts').map(({ body }) => body.id),
-      async boost() {
-        await app.press(/for 10 credits/);
-        await app.press('Spend 10 credits');
+        app.server.getRequestBodies<BoostRequest>('POST /apps/{id}/boosts').map(({ id }) => id),
+      async buyBoost() {
+        await app.pressButton(/for 10 credits/);
+        await app.pressButton('Spend 10 credits');
       },
     };
   }
 
   test('shows the time left after a confirmed boost', async () => {
-    const { boost } = await renderBoost();
+    const { buyBoost } = await renderBoost();
 
-    await boost();
+    await buyBoost();
 
     expect(await screen.findByText(/Boosted · 2[34] h left/)).toBeOnTheScreen();
   });
 
   test('retries a failed request with the same id', async () => {
-    const { boost, server, getRequestIds } = await renderBoost();
+    const { buyBoost, server, getRequestIds } = await renderBoost();
     const restoreRoute = server.refuse('POST /apps/{id}/boosts', 504, 'unavailable');
-    await boost();
+    await buyBoost();
 
     restoreRoute();
-    await boost();
+    await buyBoost();
 
     const [firstId] = getRequestIds();
     expect(getRequestIds()).toEqual([firstId, firstId]);
   });
 
   test('uses a new id for the next boost', async () => {
-    const { boost, getRequestIds } = await renderBoost();
+    const { buyBoost, getRequestIds } = await renderBoost();
 
-    await boost();
-    await boost();
+    await buyBoost();
+    await buyBoost();
 
     expect(new Set(getRequestIds()).size).toBe(2);
   });
 
   test('leads to Credits when the balance is too low', async () => {
-    const { boost, server, getPathname } = await renderBoost();
+    const { buyBoost, server, getPathname } = await renderBoost();
     server.refuse('POST /apps/{id}/boosts', 409, 'insufficient_credits');
 
-    await boost();
+    await buyBoost();
 
     expect(getPathname()).toBe('/credits');
   });
@@ -256,10 +261,10 @@ describe('a replacement request', () => {
   });
 
   test('is cancelled after a confirmation', async () => {
-    const { press } = await renderRequest({ progress: 'nobody_available' });
+    const { pressButton } = await renderRequest({ progress: 'nobody_available' });
 
-    await press(/Stop looking .* Idris/);
-    await press('Stop looking');
+    await pressButton(/Stop looking .* Idris/);
+    await pressButton('Stop looking');
 
     await screen.findByText('We stopped looking.');
     expect(screen.queryByText('Replacing Idris')).toBeNull();
@@ -292,9 +297,9 @@ describe('testers', () => {
   });
 
   test('opens on the past testers of a completed app', async () => {
-    const { press } = await renderMyApp({ status: 'completed', dayNumber: 14 });
+    const { pressButton } = await renderMyApp({ status: 'completed', dayNumber: 14 });
 
-    await press('See all');
+    await pressButton('See all');
 
     expect(await screen.findByRole('tab', { name: 'Past' })).toBeSelected();
   });

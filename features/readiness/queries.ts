@@ -7,6 +7,7 @@ import {
   getNewestAppReadiness,
   getReadiness,
   getTestPlan,
+  invalidateTopics,
   listFeatureNotes,
   listReleases,
   recordConsoleCount,
@@ -34,8 +35,7 @@ function useInvalidatingMutation<Variables = void, Result = unknown>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () =>
-      Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: [topic] }))),
+    onSuccess: () => invalidateTopics(queryClient, topics),
   });
 }
 
