@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { findListedItem, getAssignment, type Assignment } from '@/shared/api';
 
@@ -6,12 +6,13 @@ import { findListedItem, getAssignment, type Assignment } from '@/shared/api';
 export const ASSIGNMENT_LISTS_KEY = ['assignments', 'list'] as const;
 
 /** One assignment. It starts from a cached list, so that its screens also open offline. */
-export function useAssignment(id: string) {
+export function useAssignment(id: string | undefined) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['assignments', 'detail', id],
-    queryFn: () => getAssignment(id),
-    initialData: () => findListedItem<Assignment>(queryClient, ASSIGNMENT_LISTS_KEY, id),
+    queryFn: id ? () => getAssignment(id) : skipToken,
+    initialData: () =>
+      id ? findListedItem<Assignment>(queryClient, ASSIGNMENT_LISTS_KEY, id) : undefined,
     initialDataUpdatedAt: 0,
   });
 }

@@ -20,6 +20,7 @@ import { useMe } from '@/shared/runtime';
 import { spacing } from '@/shared/theme';
 
 import { useFormatAppName } from '../hooks/use-format-app-name';
+import { useIsSetUp } from '../hooks/use-is-set-up';
 import { AcceptedEmblem } from './accepted-emblem';
 
 const STEPS = ['joinGroup', 'optIn', 'install', 'confirm', 'open'] as const;
@@ -77,6 +78,7 @@ function SetupSteps({ appName }: { appName: string }) {
 export function AcceptedHandshake({ handshake }: { handshake: Handshake }) {
   const { t } = useTranslation('handshakes');
   const formatAppName = useFormatAppName();
+  const isSetUp = useIsSetUp(handshake);
   const { partner, partnerApp, ownApp } = handshake;
   const name = useMemberLabels().formatName(partner);
   const partnerAppName = formatAppName(partnerApp);
@@ -101,7 +103,7 @@ export function AcceptedHandshake({ handshake }: { handshake: Handshake }) {
           url={handshake.ownAppOptInUrl}
         />
       </Card>
-      <SetupSteps appName={partnerAppName} />
+      {!isSetUp && <SetupSteps appName={partnerAppName} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHandshake, renderApp } from '@/dev/testing';
+import { buildAssignment, buildHandshake, renderApp } from '@/dev/testing';
 import type { Handshake } from '@/shared/api';
 
 async function renderHandshake(overrides?: Partial<Handshake>) {
@@ -40,6 +40,18 @@ test('leads from an accepted handshake to the setup', async () => {
   await pressButton('Set up your test');
 
   expect(getPathname()).toBe('/assignments/assignment-id/setup');
+});
+
+test('leads to the test, and not its setup, once it has started', async () => {
+  const assignment = buildAssignment({ state: 'active' });
+  const handshake = buildHandshake({ state: 'accepted', assignmentId: assignment.id });
+  const { pressButton, getPathname } = await renderApp(`/handshakes/${handshake.id}`, {
+    data: { handshakes: [handshake], assignments: [assignment] },
+  });
+
+  await pressButton('Go to your test');
+
+  expect(getPathname()).toBe(`/assignments/${assignment.id}`);
 });
 
 test('shows the current state after an acceptance came too late', async () => {

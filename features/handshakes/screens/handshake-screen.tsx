@@ -19,6 +19,7 @@ import { AcceptedHandshake } from '../components/accepted-handshake';
 import { CommitmentCard } from '../components/commitment';
 import { HandshakeSummary } from '../components/handshake-summary';
 import { ProposalActions } from '../components/proposal-actions';
+import { useIsSetUp } from '../hooks/use-is-set-up';
 import { useAcceptHandshake, useHandshake } from '../queries';
 
 function HandshakeContent({ handshake }: { handshake: Handshake }) {
@@ -41,11 +42,12 @@ function HandshakeContent({ handshake }: { handshake: Handshake }) {
 }
 
 function HandshakeFooter({ handshake }: { handshake: Handshake }) {
-  const { t } = useTranslation('handshakes');
+  const { t } = useTranslation(['handshakes', 'discovery']);
   const { haptics } = useServices();
   const showError = useShowError();
   const ensureConsent = useEnsureConsent();
   const acceptHandshake = useAcceptHandshake();
+  const isSetUp = useIsSetUp(handshake);
   const { state, assignmentId, partnerApp } = handshake;
 
   async function acceptWithConsent() {
@@ -70,8 +72,8 @@ function HandshakeFooter({ handshake }: { handshake: Handshake }) {
     return (
       <Button
         size="large"
-        label={t('accepted.start')}
-        onPress={() => router.push(`/assignments/${assignmentId}/setup`)}
+        label={isSetUp ? t('discovery:detail.openAssignment') : t('accepted.start')}
+        onPress={() => router.push(`/assignments/${assignmentId}${isSetUp ? '' : '/setup'}`)}
       />
     );
   }
