@@ -4,6 +4,7 @@ export { FollowUpCard } from './components/follow-up-card';
 export { GuidanceNotices } from './components/guidance-notices';
 export { PreparationLinks } from './components/preparation-links';
 export { ReadinessCard } from './components/readiness-card';
+export { isAwaitingDate } from './outlook';
 export { useReadiness } from './queries';
 export { ApplicationScreen } from './screens/application-screen';
 export { ReadinessScreen } from './screens/readiness-screen';

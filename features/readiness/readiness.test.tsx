@@ -101,6 +101,42 @@ describe('My App', () => {
     expect(await screen.findByText(/at the earliest\. An estimate/)).toBeOnTheScreen();
   });
 
+  test('does not ask for Google’s answer before the date to apply', async () => {
+    const estimate = buildEstimate({ outlook: 'at_risk', eligibleAt: ELIGIBLE_AT });
+
+    await renderOwnApp('my-app', { status: 'completed', estimate });
+
+    expect(await screen.findByRole('button', { name: 'See readiness' })).toBeOnTheScreen();
+    expect(screen.queryByText('Record Google’s answer')).toBeNull();
+  });
+
+  test('says why a completed app cannot apply yet', async () => {
+    const estimate = buildEstimate({ outlook: 'on_track', eligibleAt: ELIGIBLE_AT });
+
+    await renderOwnApp('my-app', { status: 'completed', estimate });
+
+    expect(await screen.findByText(/Google counts each tester’s own 14/)).toBeOnTheScreen();
+  });
+
+  test('leads to the application drafts once the date is reached', async () => {
+    const estimate = buildEstimate({ outlook: 'reached', eligibleAt: ELIGIBLE_AT });
+    const { app, pressButton, getPathname } = await renderOwnApp('my-app', {
+      status: 'completed',
+      estimate,
+    });
+
+    await pressButton('Application drafts');
+
+    expect(getPathname()).toBe(`/my-apps/${app.id}/application`);
+  });
+
+  test('lists no checks after an approval', async () => {
+    await renderOwnApp('my-app', { status: 'completed' }, { outcome: 'approved' });
+
+    expect(await screen.findByText(/testers have been thanked/)).toBeOnTheScreen();
+    expect(screen.queryByText(/in place/)).toBeNull();
+  });
+
   test('suggests publishing an update', async () => {
     const checks = buildGapChecks('updates', 'update_due');
 

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { AppStatusChip } from '@/features/discovery';
-import { EstimateNotice } from '@/features/readiness';
+import { EstimateNotice, isAwaitingDate } from '@/features/readiness';
 import type { App, AppOverview, DayState } from '@/shared/api';
 import {
   Card,
@@ -45,6 +45,9 @@ function StatusNotices({ app: { status, testerCount, estimate } }: { app: App })
           title={t('progress.belowRequired.title', counts)}
           message={t('progress.belowRequired.message', counts)}
         />
+      )}
+      {status === 'completed' && estimate && isAwaitingDate(estimate) && (
+        <Notice message={t('progress.lateTesters')} />
       )}
       {estimate && (estimate.eligibleAt || !isBelowRequired) && (
         <EstimateNotice estimate={estimate} />

@@ -4,6 +4,8 @@ import type { EligibilityEstimate, Outlook } from '@/shared/api';
 import { Column, Notice, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
+import { isAwaitingDate } from '../outlook';
+
 const OUTLOOK_TONES = {
   too_few_testers: 'warning',
   at_risk: 'warning',
@@ -53,7 +55,7 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
         message={t(`estimate.${getMessageKey()}`, { date, testerCount })}
         emphasis={date}
       />
-      {(outlook === 'on_track' || outlook === 'at_risk') && (
+      {isAwaitingDate(estimate) && (
         <Text variant="label" weight="regular" color="textSecondary">
           {sentences.filter(Boolean).join(' ')}
         </Text>

@@ -10,14 +10,16 @@ import { CheckSummary } from '../components/check-summary';
 import { EstimateNotice } from '../components/estimate-notice';
 import { OutcomeCard } from '../components/outcome-card';
 import { PreparationLinks } from '../components/preparation-links';
+import { isAwaitingDate } from '../outlook';
 import { useReadiness } from '../queries';
 
 function ReadinessSections({ readiness }: { readiness: Readiness }) {
   const { t } = useTranslation('readiness');
   const { app, checks, estimate } = readiness;
+  const outcomeCard = app.status === 'completed' && <OutcomeCard readiness={readiness} />;
   return (
     <>
-      {app.status === 'completed' && <OutcomeCard readiness={readiness} />}
+      {!isAwaitingDate(estimate) && outcomeCard}
       <Card>
         <CheckSummary checks={checks} />
         <EstimateNotice estimate={estimate} />
@@ -25,6 +27,7 @@ function ReadinessSections({ readiness }: { readiness: Readiness }) {
       {checks.map((check) => (
         <CheckCard key={check.kind} readiness={readiness} check={check} />
       ))}
+      {isAwaitingDate(estimate) && outcomeCard}
       <PreparationLinks appId={app.id} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('disclaimer')}
