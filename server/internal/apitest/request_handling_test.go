@@ -2,6 +2,7 @@ package apitest_test
 
 import (
 	"net/http"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -141,4 +142,15 @@ func TestWriteLimitAffectsNeitherReadsNorOtherMembers(t *testing.T) {
 
 	limited.Get(t, "/me").ExpectSuccess(t)
 	other.Patch(t, "/me", contract.MemberUpdate{}).ExpectSuccess(t)
+}
+
+func TestLongJSONResponseDeclaresItsLength(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).SignUp(t, "Mara")
+	app := owner.RegisterApp(t, "Tide Notes")
+
+	response := owner.Patch(t, "/apps/"+app.ID.String(), contract.AppUpdate{Description: new(strings.Repeat("🌊", 1000))})
+
+	response.ExpectSuccess(t)
+	apitest.ExpectEqual(t, "Content-Length", strconv.Itoa(len(response.Body)), response.Header.Get("Content-Length"))
 }

@@ -86,7 +86,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	})
 	// Inline middleware runs after routing, so the enforcer knows the route pattern.
 	contract.HandlerWithOptions(strictHandler, contract.ChiServerOptions{
-		BaseRouter:       router.With(enforcer.wrapHandler),
+		BaseRouter:       router.With(enforcer.wrapHandler, setContentLength),
 		ErrorHandlerFunc: writeBindingError,
 	})
 	return router, nil
