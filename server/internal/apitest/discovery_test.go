@@ -83,7 +83,7 @@ func TestDiscoveryOrdersByBoostScoreTestersAgeAndIDAcrossPages(t *testing.T) {
 	server.GrantCredits(t, boosted.Member, credit.BoostCost)
 	sendBoost(t, boosted, uuid.New()).ExpectSuccess(t)
 
-	for _, parameters := range []string{"", "limit=1", "limit=1&query=example", "limit=4&query=example"} {
+	for _, parameters := range []string{"", "limit=1", "limit=1&query=example", "limit=4&query=example", "query=example"} {
 		expectDiscoveredApps(t, tested.Member, parameters,
 			"Boosted", "Active owner", "Older", "Newer, lower id", "Newer, higher id", "One tester")
 	}

@@ -17,6 +17,8 @@ LIMIT sqlc.arg(row_limit);
 -- name: SearchLeadingApps :many
 -- Searches only the next 300 apps of apps_search_order_idx, which fill a page for a common term.
 -- That number is a literal so that the generic plan is costed with it.
+-- Without MATERIALIZED, that plan would convert the term again for each row.
+WITH term AS MATERIALIZED (SELECT lower(sqlc.arg(term)::text) AS lowercase)
 SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
 FROM (
     SELECT ranked.id, ranked.name, ranked.package_id, ranked.boosted_until IS NULL AS is_unboosted,
@@ -32,7 +34,7 @@ FROM (
 ) AS next_apps
 JOIN apps ON apps.id = next_apps.id
 JOIN member_summaries ON member_summaries.id = apps.owner_id
-WHERE strpos(get_app_search_text(next_apps.name, next_apps.package_id), lower(sqlc.arg(term)::text)) > 0
+WHERE strpos(get_app_search_text(next_apps.name, next_apps.package_id), (SELECT lowercase FROM term)) > 0
     AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
     AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
 ORDER BY next_apps.is_unboosted, next_apps.negated_score, next_apps.tester_count, next_apps.created_at, next_apps.id
@@ -40,29 +42,30 @@ LIMIT sqlc.arg(row_limit);
 
 -- name: SearchAllApps :many
 -- Sorts every match of the trigram index, which is fast for a rare term.
+WITH term AS MATERIALIZED (
+    SELECT lower(sqlc.arg(term)::text) AS lowercase, sqlc.arg(term)::text ~ '[[:alnum:]]{3}' AS has_trigram
+)
 SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
 FROM apps
 JOIN member_summaries ON member_summaries.id = apps.owner_id
 WHERE apps.id = ANY(ARRAY(
-    SELECT matched.id
-    FROM apps AS matched
-    WHERE NOT matched.is_owner_suspended
-        AND (matched.boosted_until IS NULL, -matched.owner_activity_score, matched.tester_count, matched.created_at, matched.id) > (
+    SELECT matched.app_id
+    FROM (
+        SELECT * FROM app_search_texts
+        WHERE (SELECT has_trigram FROM term)
+            AND search_text LIKE (SELECT '%' || regexp_replace(lowercase, '[\\%_]', '\\\&', 'g') || '%' FROM term)
+        UNION ALL
+        -- Without a trigram, reading the table is ten times faster than reading the whole index.
+        SELECT * FROM app_search_texts
+        WHERE NOT (SELECT has_trigram FROM term) AND strpos(search_text, (SELECT lowercase FROM term)) > 0
+    ) AS matched
+    WHERE (matched.is_unboosted, matched.negated_score, matched.tester_count, matched.created_at, matched.app_id) > (
             sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
             sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
         )
-        AND matched.id = ANY(ARRAY(
-            SELECT app_id FROM app_search_texts
-            WHERE sqlc.arg(term)::text ~ '[[:alnum:]]{3}'
-                AND search_text LIKE '%' || regexp_replace(lower(sqlc.arg(term)::text), '[\\%_]', '\\\&', 'g') || '%'
-            UNION ALL
-            -- Without a trigram, reading the table is ten times faster than reading the whole index.
-            SELECT app_id FROM app_search_texts
-            WHERE sqlc.arg(term)::text !~ '[[:alnum:]]{3}' AND strpos(search_text, lower(sqlc.arg(term)::text)) > 0
-        ))
         AND (NOT sqlc.arg(needs_testers)::boolean OR matched.tester_count < sqlc.arg(required_tester_count)::integer)
         AND matched.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
-    ORDER BY matched.boosted_until IS NULL, -matched.owner_activity_score, matched.tester_count, matched.created_at, matched.id
+    ORDER BY matched.is_unboosted, matched.negated_score, matched.tester_count, matched.created_at, matched.app_id
     LIMIT sqlc.arg(row_limit)
 ))
 ORDER BY apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id;
