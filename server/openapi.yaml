@@ -1434,7 +1434,7 @@ paths:
       operationId: recordOutcome
       summary: Record Google's answer to the application
       description: >-
-        A repeat changes nothing. 409 `app_not_completed`, `already_approved`, `app_archived`.
+        For a completed app, or while `isPreviousOutcomePending`. A repeat changes nothing. 409 `app_not_completed`, `already_approved`, `app_archived`.
       tags: [readiness]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1664,6 +1664,18 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Assignment'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: declineNewRound
+      summary: Decline the new round that a completed assignment is offered
+      description: Changes nothing without an offer.
+      tags: [readiness]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Success.
         default:
           $ref: '#/components/responses/Problem'
   /replacement-offers:
@@ -2526,6 +2538,12 @@ components:
         nextCursor:
           type: string
           nullable: true
+        roundOffers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+          description: >-
+            On the first page of `GET /assignments?scope=ended`, the assignments of all pages that are offered a new round.
     SessionReport:
       type: object
       required: [id, assignmentId, openedAt, timeZone, installed]
@@ -3490,6 +3508,10 @@ components:
         outcomeAt:
           type: string
           format: date-time
+        isPreviousOutcomePending:
+          type: boolean
+          description: >-
+            The round began before Google answered the previous one. A rejection then only moves the estimate, and an approval becomes `outcome`.
     ReadinessCheck:
       type: object
       required: [kind, status]

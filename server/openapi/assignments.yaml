@@ -255,6 +255,12 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Assignment' } }
         nextCursor: { type: string, nullable: true }
+        roundOffers:
+          type: array
+          items: { $ref: '#/components/schemas/Assignment' }
+          description: >-
+            On the first page of `GET /assignments?scope=ended`, the assignments of all pages that
+            are offered a new round.
     SessionReport:
       type: object
       required: [id, assignmentId, openedAt, timeZone, installed]

@@ -51,7 +51,8 @@ paths:
       operationId: recordOutcome
       summary: Record Google's answer to the application
       description: >-
-        A repeat changes nothing. 409 `app_not_completed`, `already_approved`, `app_archived`.
+        For a completed app, or while `isPreviousOutcomePending`. A repeat changes nothing.
+        409 `app_not_completed`, `already_approved`, `app_archived`.
       tags: [readiness]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -254,6 +255,16 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Assignment' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: declineNewRound
+      summary: Decline the new round that a completed assignment is offered
+      description: Changes nothing without an offer.
+      tags: [readiness]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   parameters:
     FeatureId:
@@ -329,6 +340,11 @@ components:
         consoleCount: { $ref: '#/components/schemas/ConsoleCount' }
         outcome: { $ref: '#/components/schemas/Outcome' }
         outcomeAt: { type: string, format: date-time }
+        isPreviousOutcomePending:
+          type: boolean
+          description: >-
+            The round began before Google answered the previous one. A rejection then only moves the
+            estimate, and an approval becomes `outcome`.
     ReadinessCheck:
       type: object
       required: [kind, status]

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/exchange"
@@ -137,4 +138,27 @@ func TestApplicationOfAFutureRoundIsNotFound(t *testing.T) {
 	test := server.CreateActiveTest(t)
 
 	test.Owner.Get(t, test.GetAppPath("/application?round=2")).ExpectProblem(t, http.StatusNotFound, "not_found")
+}
+
+func TestDraftCountsButDoesNotQuoteAReportFromBeforeABlock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.FileReport(t, nil)
+	server.JumpClock(time.Minute)
+
+	test.Owner.Block(t, test.Tester)
+
+	expectDraftText(t, test, contract.ApplicationQuestionFeedback, new("I collected 1 bug report through the forms in the Dozen app."))
+}
+
+func TestDraftOmitsAReportFromAfterABlock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	test.Owner.Block(t, test.Tester)
+
+	test.FileReport(t, nil)
+
+	expectDraftText(t, test, contract.ApplicationQuestionFeedback, nil)
 }

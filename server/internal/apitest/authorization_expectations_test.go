@@ -122,6 +122,7 @@ func listAccessExpectations(t *testing.T, server *apitest.Server, r protectedRes
 		{"ConfirmOptIn", accessParties, assignment, nil},
 		{"ListMessages", accessParties, assignment, nil},
 		{"AcceptNewRound", accessParties, assignment, nil},
+		{"DeclineNewRound", accessParties, assignment, nil},
 		{"SendMessage", accessParties, assignment, object{"id": uuid.New(), "text": "Hello"}},
 		{"MarkMessagesRead", accessParties, assignment, object{"lastMessageId": r.messageID}},
 		{"TickFeature", accessParties, []any{r.test.ID, r.featureID}, object{}},

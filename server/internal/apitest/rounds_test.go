@@ -232,3 +232,80 @@ func TestFixAfterARejectionCountsForTheNewRoundButItsReportDoesNot(t *testing.T)
 	facts := test.GetReadiness(t).Facts
 	apitest.ExpectEqual(t, "fixCount and reportCount", []int{1, 0}, []int{facts.FixCount, facts.ReportCount})
 }
+
+func TestPreviousOutcomeIsNotPendingIfItPrecededTheNewRound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	test.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+
+	test.StartRound(t)
+
+	apitest.ExpectEqual(t, "isPreviousOutcomePending", nil, test.GetReadiness(t).IsPreviousOutcomePending)
+}
+
+func TestRejectionDuringANewRoundMovesEligibleAtOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	test.StartRound(t)
+	server.AddActiveTesters(t, test.Owner, test.App, 12)
+	server.SkipTime(t, apitest.Day)
+	apitest.ExpectEqual(t, "isPreviousOutcomePending", new(true), test.GetReadiness(t).IsPreviousOutcomePending)
+
+	test.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+	rejectedAt := server.Now()
+	server.SkipTime(t, time.Hour)
+	test.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+
+	expectEligibleAt(t, test, new(rejectedAt.Add(testDuration)))
+	apitest.ExpectEqual(t, "outcome of the new round", nil, test.GetReadiness(t).Outcome)
+}
+
+func TestApprovalDuringANewRoundThanksThePreviousRoundsTesters(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+	test.StartRound(t)
+
+	test.SendOutcome(t, contract.OutcomeApproved).ExpectSuccess(t)
+
+	expectNotified(t, test.Tester, notification.TypeAppApproved, 1)
+	expectFollowUp(t, test, contract.FollowUpApproved)
+	expectOutlook(t, test, contract.OutlookApproved)
+}
+
+// createCarriedOverTest returns an active assignment that joined 12 days before
+// its app's rejection and new round, and has not opened the app today.
+func createCarriedOverTest(t *testing.T, server *apitest.Server) apitest.AppTest {
+	t.Helper()
+	tests := server.CreateAppWithActiveTesters(t, 12)
+	server.OpenAppsEverySecondDay(t, 2, tests...)
+	lateTest := server.AddActiveTesters(t, tests[0].Owner, tests[0].App, 1)[0]
+	server.OpenAppsEverySecondDay(t, 10, append(tests, lateTest)...)
+	server.SkipTime(t, 2*apitest.Day)
+	lateTest.SendOutcome(t, contract.OutcomeRejected).ExpectSuccess(t)
+	lateTest.StartRound(t)
+	return lateTest
+}
+
+func TestReadinessCountsACarriedOverTestersDaysFromTheNewRound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := createCarriedOverTest(t, server)
+	test.OpenApp(t)
+
+	server.OpenAppsDaily(t, 2, test)
+
+	readiness := test.GetReadiness(t)
+	apitest.ExpectEqual(t, "countedDayCount", 3, readiness.Testers[0].CountedDayCount)
+	apitest.ExpectEqual(t, "fullTermTesterCount", 0, readiness.Facts.FullTermTesterCount)
+}
+
+func TestCarriedOverTesterIsNoEngagementGapOnTheRoundsFirstDay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := createCarriedOverTest(t, server)
+
+	expectCheckStatus(t, test, contract.ReadinessCheckKindEngagement, contract.ReadinessCheckStatusPending)
+}

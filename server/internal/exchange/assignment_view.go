@@ -53,6 +53,16 @@ type AssignmentView struct {
 	AccessNotes         *string
 	LeaveOutcome        *LeaveOutcome
 	UnreadMessageCount  int
+
+	// location is the tester's time zone.
+	location *time.Location
+}
+
+// ListDaysSince returns Days as if the tester had joined at startAt.
+func (v *AssignmentView) ListDaysSince(startAt, now time.Time) []DayState {
+	assignment := Assignment{AssignmentDetail: v.Row, location: v.location}
+	assignment.JoinedAt = &startAt
+	return assignment.listDayStates(now)
 }
 
 // NewAssignmentViews converts rows of the SQL view assignment_details. The
@@ -148,6 +158,7 @@ func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {
 	today := a.GetTesterDay(now)
 	view := AssignmentView{
 		Row:             a.AssignmentDetail,
+		location:        a.location,
 		DayNumber:       GetDayNumber(a.JoinedAt, *cmp.Or(a.EndedAt, &now)),
 		Days:            a.listDayStates(now),
 		MissedDays:      a.countMissedDays(now),

@@ -17,11 +17,21 @@ func (h *handler) ListAssignments(
 	if err != nil {
 		return nil, err
 	}
-	assignments, err := h.loadGuidedAssignments(ctx, page.Items...)
+	var roundOffers []exchange.AssignmentView
+	if scope == exchange.AssignmentScopeEnded && request.Params.Cursor == nil {
+		if roundOffers, err = h.Readiness.ListRoundOffers(ctx, getMemberID(ctx)); err != nil {
+			return nil, err
+		}
+	}
+	assignments, err := h.loadGuidedAssignments(ctx, append(page.Items, roundOffers...)...)
 	if err != nil {
 		return nil, err
 	}
-	return contract.ListAssignments200JSONResponse{Items: assignments, NextCursor: page.NextCursor}, nil
+	response := contract.ListAssignments200JSONResponse{Items: assignments[:len(page.Items)], NextCursor: page.NextCursor}
+	if len(roundOffers) > 0 {
+		response.RoundOffers = new(assignments[len(page.Items):])
+	}
+	return response, nil
 }
 
 func (h *handler) ListAppAssignments(

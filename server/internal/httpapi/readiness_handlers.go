@@ -43,6 +43,8 @@ func newReadiness(facts *readiness.Facts) contract.Readiness {
 		ConsoleCount: newConsoleCount(facts.ConsoleCount),
 		Outcome:      (*contract.Outcome)(facts.App.Outcome),
 		OutcomeAt:    facts.App.OutcomeAt,
+
+		IsPreviousOutcomePending: database.NullIfZero(facts.App.IsPreviousOutcomePending),
 	}
 }
 
@@ -85,6 +87,15 @@ func (h *handler) AcceptNewRound(
 		return nil, err
 	}
 	return contract.AcceptNewRound200JSONResponse(newAssignment(view)), nil
+}
+
+func (h *handler) DeclineNewRound(
+	ctx context.Context, request contract.DeclineNewRoundRequestObject,
+) (contract.DeclineNewRoundResponseObject, error) {
+	if err := h.Readiness.DeclineNewRound(ctx, getMemberID(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return contract.DeclineNewRound204Response{}, nil
 }
 
 func (h *handler) GetApplication(

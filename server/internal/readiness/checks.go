@@ -97,7 +97,7 @@ func (f *Facts) findTesterGap() Gap {
 }
 
 func (f *Facts) findEngagementGap() Gap {
-	if f.EngagedTesterCount < min(len(f.Testers), exchange.RequiredTesterCount) {
+	if f.EngagedTesterCount+f.UnratedTesterCount < min(len(f.Testers), exchange.RequiredTesterCount) {
 		return GapLowEngagement
 	}
 	return ""

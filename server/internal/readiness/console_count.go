@@ -42,7 +42,7 @@ func requestOptInRechecks(ctx context.Context, tx *database.Tx, now time.Time, a
 	if app.Outcome == nil {
 		states = append(states, db.AssignmentStateCompleted)
 	}
-	testers, err := listRoundTesters(ctx, tx, app, states...)
+	testers, err := listRoundTesters(ctx, tx, app.ID, app.Round, states...)
 	if err != nil {
 		return err
 	}

@@ -3,6 +3,7 @@ package readiness
 import (
 	"context"
 	"math"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,7 +30,9 @@ type Facts struct {
 	ExternalTesterCount int
 	FullTermTesterCount int
 	EngagedTesterCount  int
-	ConsoleCount        *db.ConsoleCount
+	// UnratedTesterCount is the number of carried-over testers without a finished or counted day in this round.
+	UnratedTesterCount int
+	ConsoleCount       *db.ConsoleCount
 
 	FeatureCount    int
 	UntriedFeatures []string
@@ -87,7 +90,9 @@ func loadFacts(ctx context.Context, queries *db.Queries, now time.Time, evidence
 	if err != nil {
 		return nil, err
 	}
-	reports, err := queries.ListRoundReports(ctx, db.ListRoundReportsParams{AppID: app.ID, StartedAt: getRoundStart(app)})
+	reports, err := queries.ListRoundReports(ctx, db.ListRoundReportsParams{
+		AppID: app.ID, OwnerID: app.OwnerID, StartedAt: getRoundStart(app),
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -114,31 +119,50 @@ func loadFacts(ctx context.Context, queries *db.Queries, now time.Time, evidence
 		facts.addTester(assignment, now)
 	}
 	for _, report := range reports {
+		if report.IsBlocked {
+			// The report counts, but a draft skips a blank quote.
+			report.Title = ""
+		}
 		facts.addReport(report)
 		facts.addFix(report, now)
 	}
 	return facts, nil
 }
 
+// addTester leaves out what a carried-over tester did in an earlier round.
 func (f *Facts) addTester(assignment *exchange.AssignmentView, now time.Time) {
+	countedSince := slices.MaxFunc([]time.Time{*assignment.Row.JoinedAt, getTesterDaysStart(f.App)}, time.Time.Compare)
+	days := assignment.ListDaysSince(countedSince, now)
 	dayCounts := map[exchange.DayState]int{}
-	for _, day := range assignment.Days {
+	for _, day := range days {
 		dayCounts[day]++
 	}
 	f.Testers = append(f.Testers, Tester{
 		AssignmentID: assignment.Row.ID, DisplayName: assignment.Row.TesterDisplayName,
-		Days: assignment.Days, CountedDayCount: dayCounts[exchange.DayStateCounted],
+		Days: days, CountedDayCount: dayCounts[exchange.DayStateCounted],
 	})
+	if days[0] == exchange.DayStateToday {
+		f.UnratedTesterCount++
+	}
 	if assignment.Row.External {
 		f.ExternalTesterCount++
 	}
-	if now.Sub(*assignment.Row.JoinedAt) >= exchange.TestDuration {
+	if now.Sub(countedSince) >= exchange.TestDuration {
 		f.FullTermTesterCount++
 	}
 	// A pause excuses the tester, but the drafts state on how many days the app was opened.
 	if dayCounts[exchange.DayStateCounted] > dayCounts[exchange.DayStateMissed]+dayCounts[exchange.DayStatePaused] {
 		f.EngagedTesterCount++
 	}
+}
+
+// getTesterDaysStart returns the start of the round, or a rejection of the previous one that arrived later.
+func getTesterDaysStart(app db.App) time.Time {
+	roundStart := getRoundStart(app)
+	if app.Outcome == nil && app.RejectedAt != nil && app.RejectedAt.After(roundStart) {
+		return *app.RejectedAt
+	}
+	return roundStart
 }
 
 func (f *Facts) addReport(report db.ListRoundReportsRow) {

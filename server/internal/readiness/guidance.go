@@ -76,7 +76,7 @@ func newGuidance(assignment *db.AssignmentDetail, source db.ListTesterGuidanceRo
 		guidance.Suggestion = selectSuggestion(source, assignment.TesterID, today)
 		guidance.NewerRelease = findNewerRelease(assignment, source)
 	case assignment.State == db.AssignmentStateCompleted && !source.HasLaterAssignment:
-		guidance.FollowUp = getFollowUp(assignment, now)
+		guidance.FollowUp = getFollowUp(assignment, source, now)
 	}
 	if guidance.FollowUp == FollowUpStayOptedIn {
 		guidance.StayOptedInUntil = new(assignment.EndedAt.Add(exchange.StayOptedInDuration))
@@ -111,14 +111,14 @@ func findNewerRelease(assignment *db.AssignmentDetail, source db.ListTesterGuida
 }
 
 // getFollowUp expects a completed assignment.
-func getFollowUp(assignment *db.AssignmentDetail, now time.Time) FollowUp {
+func getFollowUp(assignment *db.AssignmentDetail, source db.ListTesterGuidanceRow, now time.Time) FollowUp {
 	switch {
-	case isNewRoundOffered(assignment):
+	case source.IsRoundOffered:
 		return FollowUpNewRoundOffered
-	case assignment.Round != assignment.AppRound:
-		return FollowUpReleased
 	case assignment.AppOutcome != nil && *assignment.AppOutcome == db.RoundOutcomeApproved:
 		return FollowUpApproved
+	case assignment.Round != assignment.AppRound && !source.IsOutcomePending:
+		return FollowUpReleased
 	case assignment.AppStatus == db.AppStatusArchived:
 		return FollowUpReleased
 	case assignment.AppOutcome != nil:

@@ -52,11 +52,13 @@ func (s *Service) changeOwnApp(
 	})
 }
 
-// listRoundTesters returns each tester of the app's current round who has an
+// listRoundTesters returns each tester of one round of an app who has an
 // assignment in one of states, except those blocked by or blocking the owner.
-func listRoundTesters(ctx context.Context, tx *database.Tx, app db.App, states ...db.AssignmentState) ([]db.ListRoundTestersRow, error) {
+func listRoundTesters(
+	ctx context.Context, tx *database.Tx, appID uuid.UUID, round int32, states ...db.AssignmentState,
+) ([]db.ListRoundTestersRow, error) {
 	stateNames := pagination.MapItems(states, func(state db.AssignmentState) string { return string(state) })
-	return tx.ListRoundTesters(ctx, db.ListRoundTestersParams{AppID: app.ID, States: stateNames})
+	return tx.ListRoundTesters(ctx, db.ListRoundTestersParams{AppID: appID, Round: round, States: stateNames})
 }
 
 // notifyTesters sends each tester a notification about their assignment on app.

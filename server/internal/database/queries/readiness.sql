@@ -58,10 +58,19 @@ WHERE apps.owner_id = @owner_id AND apps.id = coalesce(sqlc.narg(app_id)::uuid, 
 ));
 
 -- name: ListRoundReports :many
--- The valid bugs and feedback that are open, or were received or fixed since started_at.
-SELECT type, title, status, fixed_version_code, fixed_at, received_at FROM bug_reports
+-- The valid bugs and feedback that are open, or were received or fixed since started_at. Like
+-- ListAppBugReports, it omits what a tester filed after the owner blocked them.
+SELECT
+    type, title, status, fixed_version_code, fixed_at, received_at,
+    (reporter_id IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = @owner_id::uuid))::boolean AS is_blocked
+FROM bug_reports
 WHERE app_id = @app_id AND type <> 'session_failed' AND dispute_state IS DISTINCT FROM 'upheld'
     AND (status = 'open' OR greatest(received_at, fixed_at) >= @started_at::timestamptz)
+    AND NOT EXISTS (
+        SELECT FROM blocks
+        WHERE blocks.blocker_id = @owner_id::uuid AND blocks.blocked_id = bug_reports.reporter_id
+            AND blocks.created_at <= bug_reports.received_at
+    )
 ORDER BY created_at, id;
 
 -- name: GetConsoleCount :one
@@ -77,11 +86,11 @@ ON CONFLICT (app_id) DO UPDATE SET
     recheck_requested_at = excluded.recheck_requested_at;
 
 -- name: ListRoundTesters :many
--- Each tester of the current round once, with their latest assignment in one of states.
+-- Each tester of the given round once, with their latest assignment in one of states.
 SELECT DISTINCT ON (assignments.tester_id) assignments.id, assignments.tester_id
 FROM assignments
-JOIN apps ON apps.id = assignments.app_id AND apps.round = assignments.round
-WHERE assignments.app_id = @app_id AND assignments.state::text = ANY(@states::text[])
+JOIN apps ON apps.id = assignments.app_id
+WHERE assignments.app_id = @app_id AND assignments.round = @round AND assignments.state::text = ANY(@states::text[])
     AND assignments.tester_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = apps.owner_id)
 ORDER BY assignments.tester_id, assignments.created_at DESC;
 
@@ -89,8 +98,12 @@ ORDER BY assignments.tester_id, assignments.created_at DESC;
 -- An approval clears rejected_at, because no later round is a reapplication.
 UPDATE apps
 SET outcome = @outcome::round_outcome, outcome_at = @now::timestamptz,
-    rejected_at = CASE WHEN @outcome::round_outcome = 'rejected' THEN @now::timestamptz END
+    rejected_at = CASE WHEN @outcome::round_outcome = 'rejected' THEN @now::timestamptz END,
+    is_previous_outcome_pending = false
 WHERE id = @id;
+
+-- name: RejectPreviousRound :exec
+UPDATE apps SET rejected_at = @now::timestamptz, is_previous_outcome_pending = false WHERE id = @id;
 
 -- name: StartAppRound :exec
 WITH deleted_console_count AS (
@@ -98,7 +111,8 @@ WITH deleted_console_count AS (
 )
 UPDATE apps
 SET round = round + 1, status = 'recruiting', test_start_at = NULL,
-    previous_round_ended_at = coalesce(outcome_at, @now::timestamptz), outcome = NULL, outcome_at = NULL
+    previous_round_ended_at = coalesce(outcome_at, @now::timestamptz), is_previous_outcome_pending = outcome IS NULL,
+    outcome = NULL, outcome_at = NULL
 WHERE apps.id = @id;
 
 -- name: FindNextAssignmentID :one
@@ -127,7 +141,13 @@ SELECT
     (assignments.state = 'completed' AND EXISTS (
         SELECT FROM assignments AS later
         WHERE later.app_id = assignments.app_id AND later.tester_id = assignments.tester_id AND later.round > assignments.round
-    ))::boolean AS has_later_assignment
+    ))::boolean AS has_later_assignment,
+    (assignments.state = 'completed' AND EXISTS (
+        SELECT FROM round_offers WHERE round_offers.assignment_id = assignments.id
+    ))::boolean AS is_round_offered,
+    (assignments.state = 'completed' AND EXISTS (
+        SELECT FROM apps WHERE apps.id = assignments.app_id AND apps.round = assignments.round + 1 AND apps.is_previous_outcome_pending
+    ))::boolean AS is_outcome_pending
 FROM assignments
 LEFT JOIN feature_ticks ON feature_ticks.id = (
     SELECT tick.id FROM feature_ticks AS tick
