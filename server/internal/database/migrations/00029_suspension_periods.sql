@@ -24,20 +24,14 @@ SELECT
     testers.rank AS tester_rank,
     testers.completed_test_count AS tester_completed_test_count,
     testers.ended_test_count AS tester_ended_test_count,
-    members.time_zone AS tester_time_zone,
+    testers.time_zone AS tester_time_zone,
     flags.id AS flag_id,
     flags.reason AS flag_reason,
     flags.detected_at AS flag_detected_at,
     flags.drop_at AS flag_drop_at,
     flags.created_at AS flag_created_at,
-    (
-        SELECT count(*) FROM messages
-        WHERE messages.assignment_id = assignments.id AND NOT messages.is_read AND messages.sender_id = apps.owner_id
-    ) AS tester_unread_message_count,
-    (
-        SELECT count(*) FROM messages
-        WHERE messages.assignment_id = assignments.id AND NOT messages.is_read AND messages.sender_id <> apps.owner_id
-    ) AS owner_unread_message_count,
+    unread_counts.tester_unread_message_count,
+    unread_counts.owner_unread_message_count,
     -- Whether the owner or the app has released the tester from the commitment.
     (assignments.ended_at IS NULL AND (
         apps.is_owner_suspended
@@ -46,7 +40,8 @@ SELECT
             WHERE partner.handshake_id = assignments.handshake_id AND partner.id <> assignments.id
                 AND (partner.is_penalized OR partner.drop_reason = 'opt_in_deadline')
         )
-        OR EXISTS (SELECT FROM blocks WHERE blocker_id = apps.owner_id AND blocked_id = assignments.tester_id)
+        -- Without OFFSET, the planner may hash the whole table for a list.
+        OR EXISTS (SELECT FROM blocks WHERE blocker_id = apps.owner_id AND blocked_id = assignments.tester_id OFFSET 0)
         OR assignments.start_failure_count > 0 AND (assignments.is_start_failure_confirmed OR EXISTS (
             SELECT FROM assignments AS other
             WHERE other.app_id = assignments.app_id AND other.round = assignments.round
@@ -56,10 +51,15 @@ SELECT
     apps.owner_suspension_periods
 FROM assignments
 JOIN apps ON apps.id = assignments.app_id
-JOIN members ON members.id = assignments.tester_id
 JOIN member_summaries AS owners ON owners.id = apps.owner_id
-JOIN member_summaries AS testers ON testers.id = assignments.tester_id
-LEFT JOIN flags ON flags.assignment_id = assignments.id AND NOT flags.resolved;
+JOIN ranked_members AS testers ON testers.id = assignments.tester_id
+LEFT JOIN flags ON flags.assignment_id = assignments.id AND NOT flags.resolved
+CROSS JOIN LATERAL (
+    SELECT count(*) FILTER (WHERE messages.sender_id = apps.owner_id) AS tester_unread_message_count,
+        count(*) FILTER (WHERE messages.sender_id <> apps.owner_id) AS owner_unread_message_count
+    FROM messages
+    WHERE messages.assignment_id = assignments.id AND NOT messages.is_read
+) AS unread_counts;
 
 -- +goose Down
 DROP VIEW assignment_details;

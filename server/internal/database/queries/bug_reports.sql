@@ -26,8 +26,8 @@ JOIN apps ON apps.id = bug_reports.app_id
 JOIN member_summaries ON member_summaries.id = bug_reports.reporter_id
 WHERE bug_reports.app_id = @app_id AND apps.owner_id = @owner_id
     AND (bug_reports.created_at, bug_reports.id) < (@before_time::timestamptz, @before_id::uuid)
-    AND bug_reports.type = coalesce(sqlc.narg(type), bug_reports.type)
-    AND bug_reports.status = coalesce(sqlc.narg(status), bug_reports.status)
+    AND coalesce(bug_reports.type = sqlc.narg(type), true)
+    AND coalesce(bug_reports.status = sqlc.narg(status), true)
     AND NOT (@unread_only::boolean AND bug_reports.is_read_by_owner)
     AND NOT EXISTS (
         SELECT FROM blocks
@@ -44,8 +44,8 @@ JOIN apps ON apps.id = bug_reports.app_id
 JOIN member_summaries ON member_summaries.id = bug_reports.reporter_id
 WHERE bug_reports.reporter_id = @reporter_id
     AND (bug_reports.created_at, bug_reports.id) < (@before_time::timestamptz, @before_id::uuid)
-    AND bug_reports.assignment_id = coalesce(sqlc.narg(assignment_id), bug_reports.assignment_id)
-    AND bug_reports.status = coalesce(sqlc.narg(status), bug_reports.status)
+    AND coalesce(bug_reports.assignment_id = sqlc.narg(assignment_id), true)
+    AND coalesce(bug_reports.status = sqlc.narg(status), true)
 ORDER BY bug_reports.created_at DESC, bug_reports.id DESC
 LIMIT @fetch_limit;
 

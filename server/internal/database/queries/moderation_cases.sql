@@ -29,7 +29,7 @@ SELECT * FROM moderation_case_details WHERE id = $1;
 -- name: ListOpenCases :many
 SELECT * FROM moderation_case_details
 WHERE action_id IS NULL AND reporter_id <> @moderator_id AND accused_id <> @moderator_id
-    AND kind = coalesce(sqlc.narg(kind), kind)
+    AND coalesce(kind = sqlc.narg(kind), true)
     AND (created_at, id) > (@after_time::timestamptz, @after_id::uuid)
 ORDER BY created_at, id
 LIMIT @fetch_limit;
