@@ -149,9 +149,9 @@ describe('the setup checklist', () => {
   });
 });
 
-test('omits "Opened today" once every tester of a completed app has finished', async () => {
-  await renderMyApp({ status: 'completed', dayNumber: 14 }, { activeCount: 0 });
-  await screen.findByText('Day 14 of 14');
+test('omits "Opened today" while no tester is active', async () => {
+  await renderMyApp({}, { activeCount: 0 });
+  await screen.findByText('Reports');
 
   expect(screen.queryByText('Opened today')).toBeNull();
 });
@@ -174,7 +174,7 @@ test.each([
   'with %i open assignments, shows "Find partners" %i times',
   async (openAssignmentCount, expectedCount) => {
     await renderMyApp({}, { openAssignmentCount });
-    await screen.findByText('Opened today');
+    await screen.findByText('Reports');
 
     expect(screen.queryAllByText('Find partners')).toHaveLength(expectedCount);
   },

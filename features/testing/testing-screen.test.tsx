@@ -122,6 +122,13 @@ describe('the list', () => {
     expect(await screen.findByText('Nothing to test right now')).toBeOnTheScreen();
   });
 
+  test('offers "Join with an invite" once when only past tests are left', async () => {
+    await renderTesting([buildAssignment({ state: 'completed' })]);
+    await screen.findByText('Past tests');
+
+    expect(screen.getAllByText('Join with an invite')).toHaveLength(1);
+  });
+
   test('asks on a completed test’s card to stay opted in', async () => {
     const guidance = { followUp: 'stay_opted_in' } as const;
     await renderTesting([buildAssignment({ state: 'completed', guidance })]);

@@ -10,10 +10,9 @@ export function StatTiles({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
   const { app, openedTodayCount, activeCount, reportCount = 0, unreadReportCount = 0 } = overview;
   const hasUnread = unreadReportCount > 0;
-  const isTestingOver = app.status === 'completed' && activeCount === 0;
   return (
     <Row wrap align="stretch">
-      {!isTestingOver && (
+      {activeCount > 0 && (
         <StatTile
           icon={CircleCheck}
           value={`${openedTodayCount}/${activeCount}`}

@@ -28,12 +28,14 @@ import { useToday } from '../hooks/use-today';
 import { useEndedAssignments } from '../queries';
 import { buildTestingRows, type TestingRow } from '../testing-rows';
 
-function TestingLinks() {
+function TestingLinks({ showsJoin }: { showsJoin: boolean }) {
   const { t } = useTranslation('testing');
   return (
     <ListGroup>
       <ListRow icon={Bug} title={t('actions.myReports')} onPress={() => router.push('/reports')} />
-      <ListRow icon={Link} title={t('empty.join')} onPress={() => router.push('/join')} />
+      {showsJoin && (
+        <ListRow icon={Link} title={t('empty.join')} onPress={() => router.push('/join')} />
+      )}
     </ListGroup>
   );
 }
@@ -110,7 +112,9 @@ export function TestingScreen() {
             />
           )
         }
-        footer={hasAssignments && <TestingLinks />}
+        footer={
+          hasAssignments && <TestingLinks showsJoin={!rows.some(({ type }) => type === 'empty')} />
+        }
       />
     </TabScreen>
   );
