@@ -1,17 +1,36 @@
 import { captureScreen, test } from '../support';
 
 test('sign-in and profile setup', async ({ server, openApp }) => {
-  const { page } = await openApp(null);
+  const { page, setOffline } = await openApp(null);
   await page.getByRole('button', { name: 'Continue with Google' }).waitFor();
   await captureScreen(page, 'auth-sign-in');
 
+  await page.getByRole('textbox', { name: 'Email' }).fill('sam@example');
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'auth-sign-in-invalid');
+
   await page.getByRole('textbox', { name: 'Email' }).fill('sam@example.com');
+  await setOffline(true);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByText('We can’t reach Dozen').waitFor();
+  await captureScreen(page, 'auth-sign-in-offline');
+
+  await setOffline(false);
   await page.getByRole('button', { name: 'Email me a code' }).click();
   await page.getByRole('textbox', { name: 'Code' }).fill('0123');
   await captureScreen(page, 'auth-code');
 
   const code = await server.readEmailCode('sam@example.com');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'auth-code-wrong');
+
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await page.getByRole('alert').first().waitFor();
+  await captureScreen(page, 'auth-profile-setup-errors', { scrollsToEnd: true });
+
   await page.getByRole('textbox', { name: 'Display name' }).fill('Sam Rivera');
   await captureScreen(page, 'auth-profile-setup');
 

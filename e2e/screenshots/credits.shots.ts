@@ -35,10 +35,12 @@ test('credits and purchases', async ({ server, openApp }) => {
   await page.getByText('Test ended early').waitFor();
   await captureScreen(page, 'credits');
 
-  await page.getByText('Bought a pack').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'credits-history');
+  await page.getByRole('button', { name: /^Boost/ }).click();
+  await captureScreen(page, 'credits-boost');
+  await page.getByRole('button', { name: 'Cancel' }).click();
 
-  await page.getByText('Each test you finish').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'credits-history', { scrollsToEnd: true });
+
   await setOffline(true);
   await captureScreen(page, 'credits-offline');
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  captureOffline,
   captureScreen,
   expect,
   findAssignment,
@@ -26,15 +27,7 @@ test('empty Discovery', async ({ server, openApp }) => {
   await setOffline(true);
   await page.getByRole('button', { name: /Tide Notes/ }).click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'app-detail-offline');
-});
-
-test('loading Discovery', async ({ server, openApp }) => {
-  const { page } = await openApp(await server.signUp('Sam'), { route: '/handshakes' });
-  await page.route(`${server.url}/apps*`, () => {});
-  await page.getByRole('tab', { name: 'Discovery' }).click();
-  await expect(page.getByRole('searchbox')).toBeVisible();
-  await captureScreen(page, 'discovery-loading', { isLoading: true });
+  await captureScreen(page, 'app-detail-offline-uncached');
 });
 
 test('Discovery, App Detail and a member', async ({ server, openApp }) => {
@@ -75,9 +68,11 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
     updatedAt: (await server.getNow()).toISOString(),
   });
 
-  const { page, restart } = await openApp(member);
+  const app = await openApp(member);
+  const { page, restart } = app;
   await expect(page.getByText('Finish registering Tide Notes')).toBeVisible();
   await captureScreen(page, 'discovery-list');
+  await captureOffline(app, 'discovery');
 
   await page.getByRole('searchbox').fill('household');
   await expect(page.getByText('Trail Log')).toBeHidden();
@@ -88,15 +83,25 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
   await captureScreen(page, 'discovery-no-results');
 
   for (const [name, route, text] of [
-    ['app-detail', `/apps/${owner.app.id}`, 'Who is testing'],
     ['app-detail-long-names', `/apps/${paidOwner.app.id}`, 'You already test this app.'],
     ['app-detail-own', `/apps/${member.app.id}`, 'This is your own app.'],
     ['app-detail-unavailable', `/apps/${randomUUID()}`, 'This app is no longer available'],
-    ['member', `/members/${owner.id}`, 'Completion'],
+    ['member-unavailable', `/members/${randomUUID()}`, 'Browse'],
     ['member-long-names', `/members/${paidOwner.id}`, 'Completion'],
   ] as const) {
     await restart(route);
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(page, name);
+  }
+
+  for (const [name, route, text] of [
+    ['app-detail', `/apps/${owner.app.id}`, 'Who is testing'],
+    ['member', `/members/${owner.id}`, 'Completion'],
+  ] as const) {
+    await restart(route);
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, name);
+    await captureScreen(page, `${name}-end`, { scrollsToEnd: true });
+    await captureOffline(app, name);
   }
 });

@@ -1,4 +1,4 @@
-import { captureScreen, signUpOwner, test, type TestServer } from '../support';
+import { captureOffline, captureScreen, signUpOwner, test, type TestServer } from '../support';
 import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from '../support/long-names';
 
 async function createInvite(server: TestServer, ownerName = 'Mara', appName = 'Trail Log') {
@@ -32,9 +32,12 @@ test('an invite before sign-in', async ({ server, openApp }) => {
 test('an invite with warnings and long names', async ({ server, openApp }) => {
   const { owner, invite } = await createInvite(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME);
   await owner.api.replaceAppRequirements(owner.app.id, { countries: ['DE'], price: '2.99 USD' });
-  const { page } = await openApp(await server.signUp('Rosa'), { route: `/invite/${invite.token}` });
+  const app = await openApp(await server.signUp('Rosa'), { route: `/invite/${invite.token}` });
+  const { page } = app;
   await page.getByRole('button', { name: 'Join the test' }).waitFor();
   await captureScreen(page, 'invite-warnings');
+  await captureScreen(page, 'invite-end', { scrollsToEnd: true });
+  await captureOffline(app, 'invite');
 });
 
 test('a used invite', async ({ server, openApp }) => {

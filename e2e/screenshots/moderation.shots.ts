@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { captureScreen, signUpOwner, startTesting, test, type TestServer } from '../support';
+import {
+  captureOffline,
+  captureScreen,
+  signUpOwner,
+  startTesting,
+  test,
+  type TestServer,
+} from '../support';
+import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from '../support/long-names';
 import {
   confirmAction,
   createReportedTest,
@@ -17,7 +25,7 @@ function pressButton(page: Page, name: string) {
 /** Three cases, one dropped test, and two flags of Omar. */
 async function fillQueue(server: TestServer) {
   const { owner, tester, assignment, report } = await createReportedTest(server);
-  const otherOwner = await signUpOwner(server, 'Kenji', 'Pixel Pond');
+  const otherOwner = await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME);
   const otherAssignment = await startTesting(server, tester, otherOwner);
   const dropped = await startTesting(server, otherOwner, owner);
   await reportMissingApp(server, otherOwner, dropped.id);
@@ -42,11 +50,38 @@ async function fillQueue(server: TestServer) {
   await reportMissingApp(server, tester, otherAssignment.id);
 }
 
+test('admin with nothing to review', async ({ server, openApp }) => {
+  const { page } = await openApp(await signUpModerator(server), { route: '/admin' });
+  for (const [segment, title] of [
+    ['Cases', 'No open cases'],
+    ['Flags', 'No flags'],
+    ['Dropped', 'Nobody was dropped'],
+  ] as const) {
+    await page.getByRole('tab', { name: segment }).click();
+    await page.getByText(title).waitFor();
+    await captureScreen(page, `admin-${segment.toLowerCase()}-empty`);
+  }
+
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'admin-menu');
+
+  await pressButton(page, 'Suspended members');
+  await page.getByText('Nobody is suspended').waitFor();
+  await captureScreen(page, 'admin-suspended-empty');
+
+  await pressButton(page, 'Back to the queue');
+  await pressButton(page, 'Open the audit log');
+  await page.getByText('No decisions yet').waitFor();
+  await captureScreen(page, 'admin-audit-log-empty');
+});
+
 test('admin', async ({ server, openApp }) => {
   await fillQueue(server);
-  const { page, restart } = await openApp(await signUpModerator(server), { route: '/admin' });
+  const app = await openApp(await signUpModerator(server), { route: '/admin' });
+  const { page, restart } = app;
   await page.getByText('Message from Omar').waitFor();
   await captureScreen(page, 'admin-cases');
+  await captureOffline(app, 'admin');
 
   await pressButton(page, 'Select several to dismiss');
   await page.getByRole('checkbox', { name: 'Package id claim' }).click();
@@ -63,11 +98,15 @@ test('admin', async ({ server, openApp }) => {
   await pressButton(page, 'Omar Rank');
   await page.getByText('Member since').waitFor();
   await captureScreen(page, 'admin-member');
+  await captureScreen(page, 'admin-member-end', { scrollsToEnd: true });
+  await captureOffline(app, 'admin-member');
 
   await restart('/admin');
   await pressButton(page, 'Message from Omar');
   await page.getByText('Wen says').waitFor();
   await captureScreen(page, 'admin-case');
+  await captureScreen(page, 'admin-case-end', { scrollsToEnd: true });
+  await captureOffline(app, 'admin-case');
 
   await pressButton(page, 'Suspend member');
   await page.getByRole('radio', { name: 'Spam or selling reviews' }).click();
@@ -81,10 +120,12 @@ test('admin', async ({ server, openApp }) => {
   await restart('/admin/suspended');
   await page.getByText('Spam or selling reviews').waitFor();
   await captureScreen(page, 'admin-suspended');
+  await captureOffline(app, 'admin-suspended');
 
   await restart('/admin/audit-log');
   await page.getByText('By Morgan').waitFor();
   await captureScreen(page, 'admin-audit-log');
+  await captureOffline(app, 'admin-audit-log');
 });
 
 test('reporting, blocking and deleting', async ({ server, openApp }) => {
@@ -92,7 +133,8 @@ test('reporting, blocking and deleting', async ({ server, openApp }) => {
   for (const text of ['Hi! I installed it.', 'I sell 5-star reviews, 50 for $20. Interested?']) {
     await tester.api.sendMessage(assignment.id, { id: randomUUID(), text });
   }
-  const { page, restart } = await openApp(owner, { route: `/reports/${report.id}` });
+  const app = await openApp(owner, { route: `/reports/${report.id}` });
+  const { page, restart } = app;
   await pressButton(page, 'More actions');
   await captureScreen(page, 'safety-report-menu');
 
@@ -107,15 +149,32 @@ test('reporting, blocking and deleting', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Report message' }).first().click();
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await captureScreen(page, 'safety-abuse-report');
+  await captureScreen(page, 'safety-abuse-report-end', { scrollsToEnd: true });
 
-  await owner.api.blockMember(tester.id);
   await restart('/settings/blocked');
-  await page.getByText('Since').waitFor();
+  await page.getByText('You haven’t blocked anyone').waitFor();
+  await captureScreen(page, 'safety-blocked-empty');
+
+  const longNamedMember = await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME);
+  await restart(`/members/${longNamedMember.id}`);
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'safety-member-menu');
+
+  await pressButton(page, `Block ${LONGEST_MEMBER_NAME}`);
+  await captureScreen(page, 'safety-block');
+
+  for (const { id } of [tester, longNamedMember]) await owner.api.blockMember(id);
+  await restart('/settings/blocked');
+  await page.getByText('Since').first().waitFor();
   await captureScreen(page, 'safety-blocked');
+  await captureOffline(app, 'safety-blocked');
 
   await restart('/settings/delete-account');
   await page.getByText('This can’t be undone').waitFor();
   await captureScreen(page, 'delete-account');
+
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await captureScreen(page, 'delete-account-confirm');
 });
 
 test('web pages', async ({ server, page }) => {

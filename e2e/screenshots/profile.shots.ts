@@ -1,12 +1,15 @@
-import { captureScreen, signUpOwner, startTesting, test } from '../support';
+import { captureOffline, captureScreen, signUpOwner, startTesting, test } from '../support';
+import { LONGEST_APP_NAME, LONGEST_MEMBER_NAME } from '../support/long-names';
 
 test('profile and its settings', async ({ server, openApp }) => {
   const member = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
   await startTesting(server, member, await signUpOwner(server, 'Mara', 'Trail Log'));
-  const { page } = await openApp(member, { route: '/profile' });
+  const app = await openApp(member, { route: '/profile' });
+  const { page } = app;
   const pressButton = (name: string) => page.getByRole('button', { name }).click();
   await page.getByText('Activity score').waitFor();
   await captureScreen(page, 'profile');
+  await captureOffline(app, 'profile');
 
   await pressButton('How ranking works');
   await captureScreen(page, 'profile-ranking');
@@ -14,10 +17,22 @@ test('profile and its settings', async ({ server, openApp }) => {
 
   await page.getByRole('switch', { name: 'Installed check' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-settings');
+  await captureScreen(page, 'profile-end', { scrollsToEnd: true });
+
+  for (const [name, control, closeButtonName] of [
+    ['profile-theme', page.getByRole('button', { name: 'Theme' }), 'Close'],
+    ['profile-withdraw-consent', page.getByRole('switch', { name: 'Installed check' }), 'Cancel'],
+    ['profile-sign-out', page.getByRole('button', { name: 'Sign out' }), 'Cancel'],
+  ] as const) {
+    await control.click();
+    await captureScreen(page, name);
+    await pressButton(closeButtonName);
+  }
 
   await pressButton('Help');
   await pressButton('When does a day count?');
   await captureScreen(page, 'profile-help');
+  await captureScreen(page, 'profile-help-end', { scrollsToEnd: true });
   await pressButton('Back');
 
   await pressButton('Edit profile');
@@ -29,9 +44,16 @@ test('profile and its settings', async ({ server, openApp }) => {
   await captureScreen(page, 'profile-discard-changes');
 });
 
+test('profile with the longest name', async ({ server, openApp }) => {
+  const { page } = await openApp(await server.signUp(LONGEST_MEMBER_NAME), { route: '/profile' });
+  await page.getByText('Activity score').waitFor();
+  await captureScreen(page, 'profile-long-names');
+});
+
 test('unsent items', async ({ server, openApp }) => {
   const member = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
-  const { id } = await startTesting(server, member, await signUpOwner(server, 'Mara', 'Trail Log'));
+  const owner = await signUpOwner(server, 'Mara', LONGEST_APP_NAME);
+  const { id } = await startTesting(server, member, owner);
   const { page, setOffline, restart } = await openApp(member, { route: '/queue' });
   await page.getByText('Everything is sent').waitFor();
   await captureScreen(page, 'queue-empty');
@@ -45,4 +67,15 @@ test('unsent items', async ({ server, openApp }) => {
   await restart('/queue');
   await page.getByText('Waiting').first().waitFor();
   await captureScreen(page, 'queue-pending');
+
+  await page.route(`${server.url}/bugs`, (route) =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { status: 409, code: 'assignment_ended' },
+    }),
+  );
+  await setOffline(false);
+  await page.getByRole('button', { name: 'Discard' }).waitFor();
+  await captureScreen(page, 'queue-refused');
 });

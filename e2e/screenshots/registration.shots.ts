@@ -1,4 +1,11 @@
-import { captureScreen, completeHandshake, expect, signUpOwner, test } from '../support';
+import {
+  captureOffline,
+  captureScreen,
+  completeHandshake,
+  expect,
+  signUpOwner,
+  test,
+} from '../support';
 import { LONGEST_APP_NAME } from '../support/long-names';
 import { fillBasics, showNextStep } from '../support/registration-form';
 
@@ -22,6 +29,10 @@ test('Register App', async ({ server, openApp }) => {
   await page.getByRole('checkbox').click();
   await captureScreen(page, 'register-group');
 
+  await page.getByRole('button', { name: 'Discard draft' }).click();
+  await captureScreen(page, 'register-discard');
+  await page.getByRole('button', { name: /^Keep/ }).click();
+
   await setOffline(true);
   await page.getByRole('button', { name: 'Submit' }).click();
   await expect(page.getByText('We can’t reach Dozen')).toBeVisible();
@@ -31,9 +42,12 @@ test('Register App', async ({ server, openApp }) => {
 test('editing an app', async ({ server, openApp }) => {
   const owner = await signUpOwner(server, 'Sam', LONGEST_APP_NAME);
   await completeHandshake(owner, await signUpOwner(server, 'Mara', 'Trail Log'));
-  const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/edit` });
+  const app = await openApp(owner, { route: `/my-apps/${owner.app.id}/edit` });
+  const { page } = app;
   await expect(page.getByRole('textbox', { name: 'App name' })).toBeVisible();
   await captureScreen(page, 'edit-app');
+  await captureScreen(page, 'edit-app-end', { scrollsToEnd: true });
+  await captureOffline(app, 'edit-app');
 
   await page.getByRole('button', { name: 'Archive app' }).click();
   await expect(page.getByRole('button', { name: 'Archive', exact: true })).toBeVisible();

@@ -19,14 +19,17 @@ export async function captureLoadFailure(app: AppDriver, scene: LoadFailureScene
   await page.route(scene.urlPattern, (request) => failure.then(() => request.abort()));
   await page.addInitScript(() => localStorage.clear());
 
-  const blockedRequest = page.waitForRequest(scene.urlPattern);
+  const pendingRequest = page.waitForRequest(scene.urlPattern);
   await app.restart(scene.route);
-  await blockedRequest;
+  const apiPattern = `${new URL((await pendingRequest).url()).origin}/**`;
   await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreen(page, `${scene.name}-loading`, { isLoading: true });
 
+  // Any answered request would remove the offline bar between two of the screenshots.
+  await page.route(apiPattern, (request) => request.abort());
   failRequests();
   await page.getByText('We couldn’t load this').last().waitFor();
   await captureScreen(page, `${scene.name}-error`);
+  await page.unroute(apiPattern);
   await page.unroute(scene.urlPattern);
 }
