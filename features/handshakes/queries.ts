@@ -39,9 +39,12 @@ export function useHandshakes(box: HandshakeBox) {
   });
 }
 
-/** The unanswered incoming proposals, including those on pages that are not loaded. */
-export function useIncomingProposalCount(): number {
-  const firstPage = useHandshakes('incoming').data?.pages[0] as HandshakePage | undefined;
+/** The unanswered incoming proposals, which every page reports, whichever `box` it lists. */
+export function useIncomingProposalCount(box: HandshakeBox): number {
+  const { data } = useHandshakes(box);
+  // The cached incoming list keeps the count on screen while another box loads.
+  const cachedData = useQueryClient().getQueryData<typeof data>(handshakeKeys.list('incoming'));
+  const firstPage = (data ?? cachedData)?.pages[0] as HandshakePage | undefined;
   return firstPage?.incomingCount ?? 0;
 }
 

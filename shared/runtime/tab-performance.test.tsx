@@ -9,6 +9,7 @@ import {
   buildHandshake,
   renderApp,
   type HttpFake,
+  type TestOptions,
 } from '@/dev/testing';
 
 const SETTLE_MS = 1_000;
@@ -42,8 +43,8 @@ function listReadPaths(server: HttpFake): string[] {
 }
 
 /** Starts on Profile, so that the requests of the tab bar and the header are not counted. */
-async function renderProfile() {
-  const app = await renderApp('/profile', { data: buildTabData() });
+async function renderProfile(data: TestOptions['data'] = buildTabData()) {
+  const app = await renderApp('/profile', { data });
   await advanceTime(SETTLE_MS);
   app.server.requests.length = 0;
 
@@ -70,6 +71,14 @@ test.each(TABS)('$name loads with at most 2 requests', async ({ name, content })
   await openTab(name);
 
   await screen.findByText(content);
+  expect(listReadPaths(server).length).toBeLessThanOrEqual(2);
+});
+
+test.each(TABS)('an empty $name loads with at most 2 requests', async ({ name }) => {
+  const { server, openTab } = await renderProfile({});
+
+  await openTab(name);
+
   expect(listReadPaths(server).length).toBeLessThanOrEqual(2);
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildAppOverview,
@@ -32,6 +32,12 @@ test('counts proposals and replacement offers as incoming', async () => {
   await renderApp('/handshakes', { data: { handshakes, replacementOffers: [buildOffer()] } });
 
   expect(await screen.findByRole('tab', { name: 'Incoming · 2' })).toBeSelected();
+});
+
+test('counts the incoming proposals while another list shows', async () => {
+  await renderApp('/handshakes?box=past', { data: { handshakes: [buildHandshake()] } });
+
+  expect(await screen.findByRole('tab', { name: 'Incoming · 1' })).not.toBeSelected();
 });
 
 test('shows the time left to answer a proposal', async () => {
@@ -155,12 +161,13 @@ test('leads from an empty list to the partners of the app with the fewest tester
 
   await pressButton('Find partners');
 
-  expect(getPathname()).toBe(`/my-apps/${overviews[1]?.app.id}/partners`);
+  await waitFor(() => expect(getPathname()).toBe(`/my-apps/${overviews[1]?.app.id}/partners`));
 });
 
 test('leads a member without an app from an empty list to Register App', async () => {
   const { pressButton, getPathname } = await renderApp('/handshakes');
 
+  await pressButton('Find partners');
   await pressButton('Register App');
 
   expect(getPathname()).toBe('/register');

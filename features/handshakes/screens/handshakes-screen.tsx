@@ -25,7 +25,7 @@ export function HandshakesScreen() {
   const handshakes = useHandshakes(box);
   const offersQuery = useReplacementOffers();
   const offers = offersQuery.data ?? [];
-  const incomingCount = useIncomingProposalCount() + offers.length;
+  const incomingCount = useIncomingProposalCount(box) + offers.length;
   // The sheets live outside the list, because accepting removes their row.
   const [handshakeToAccept, setHandshakeToAccept] = useState<Handshake>();
   const [offerToAccept, setOfferToAccept] = useState<ReplacementOffer>();

@@ -1,15 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
-import Plus from 'lucide-react-native/icons/plus';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryPlaceholder, StackScreen } from '@/shared/components';
+import { QueryPlaceholder, StackScreen } from '@/shared/components';
 import { isLiveApp, useApp, useOwnApps } from '@/shared/queries';
 
+import { NoLiveAppState } from '../components/no-live-app-state';
 import { OfferForm } from '../components/offer-form';
 
 export function OfferScreen() {
-  const { t } = useTranslation(['handshakes', 'discovery']);
+  const { t } = useTranslation('handshakes');
   const { id } = useLocalSearchParams<{ id: string }>();
   const partnerApp = useApp(id);
   const ownApps = useOwnApps();
@@ -31,16 +30,7 @@ export function OfferScreen() {
   }
   return (
     <StackScreen title={t('offer.title')}>
-      <EmptyState
-        icon={PackagePlus}
-        title={t('offer.noLiveApp.title')}
-        message={t('offer.noLiveApp.message', { appName: partnerApp.data.name })}
-        action={{
-          label: t('discovery:registerApp'),
-          icon: Plus,
-          onPress: () => router.replace('/register'),
-        }}
-      />
+      <NoLiveAppState message={t('offer.noLiveApp.message', { appName: partnerApp.data.name })} />
     </StackScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { FindPartnersScreen as default } from '@/features/handshakes';
