@@ -189,3 +189,14 @@ test('the audit log explains a reason that a deletion erased', async () => {
 
   expect(await screen.findByText(/erased with a deleted account/)).toBeOnTheScreen();
 });
+
+test('leads from a filter without matches back to all cases', async () => {
+  const { pressButton, pressControl } = await renderAdmin('/admin', {
+    moderationCases: [buildModerationCase({ kind: 'abuse' })],
+  });
+  await pressControl('checkbox', 'Disputes');
+
+  await pressButton('Show all');
+
+  expect(await screen.findByText('Message from Omar')).toBeOnTheScreen();
+});

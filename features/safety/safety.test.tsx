@@ -144,3 +144,13 @@ describe('a bug report’s menu', () => {
     expect(server.getRequests('POST /bugs/{id}/start-failure-review')).toHaveLength(1);
   });
 });
+
+test('shows progress on the menu while a block is sent', async () => {
+  const { pressButton, server } = await renderAppDetail();
+  server.override('PUT /blocks/{id}', () => new Promise(() => {}));
+
+  await pressButton('Block Omar');
+  await pressButton('Block');
+
+  expect(await screen.findByRole('button', { name: 'More actions', busy: true })).toBeDisabled();
+});

@@ -23,10 +23,18 @@ interface ActionMenuProps {
   /** Names the button for screen readers. The default is "More actions". */
   label?: string;
   variant?: 'plain' | 'square';
+  /** Shows a spinner while one of the actions runs. */
+  loading?: boolean;
 }
 
 /** An overflow button that opens a sheet of secondary actions. */
-export function ActionMenu({ title, actions, label, variant = 'square' }: ActionMenuProps) {
+export function ActionMenu({
+  title,
+  actions,
+  label,
+  variant = 'square',
+  loading,
+}: ActionMenuProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -34,6 +42,7 @@ export function ActionMenu({ title, actions, label, variant = 'square' }: Action
       <IconButton
         icon={EllipsisVertical}
         variant={variant}
+        loading={loading}
         label={label ?? t('actions.more')}
         onPress={() => setIsOpen(true)}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { createThemedStyles, FIXED_BAR_MAX_FONT_SCALE, radius, spacing } from '@/shared/theme';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -42,7 +42,7 @@ export function BottomSheet({
         ]}
       >
         <Row justify="space-between" style={styles.header}>
-          <Text role="heading" variant="section">
+          <Text role="heading" variant="section" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
             {title}
           </Text>
           <IconButton icon={X} variant="circle" label={t('actions.close')} onPress={onClose} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { opacity, radius, sizes, spacing, useTheme, type ColorName } from '@/shared/theme';
+import { radius, sizes, spacing, useTheme, type ColorName } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -16,6 +16,11 @@ const variantColors = {
   text: { background: null, border: null, content: 'primary' },
   destructive: { background: 'error', border: 'error', content: 'onPrimary' },
 } as const satisfies Record<string, Record<string, ColorName | null>>;
+
+const disabledColors = {
+  framed: { background: 'outline', border: 'outline', content: 'textSecondary' },
+  text: { background: null, border: null, content: 'outlineStrong' },
+} as const;
 
 export interface ButtonProps {
   label: string;
@@ -50,8 +55,11 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { background, border, content } = variantColors[variant];
   const isDisabled = disabled || Boolean(disabledReason);
+  const disabledVariant = variant === 'text' ? 'text' : 'framed';
+  const { background, border, content } = isDisabled
+    ? disabledColors[disabledVariant]
+    : variantColors[variant];
 
   return (
     <View style={[styles.container, fill && styles.fill, style]}>
@@ -66,7 +74,6 @@ export function Button({
           size === 'large' && styles.large,
           background ? { backgroundColor: colors[background] } : styles.borderless,
           border && { borderColor: colors[border] },
-          isDisabled && styles.disabled,
         ]}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
@@ -100,5 +107,4 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.mainButton },
   borderless: { borderWidth: 0, paddingHorizontal: spacing.sm },
-  disabled: { opacity: opacity.disabled },
 });

@@ -1,13 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
-import { spacing, type Tone } from '@/shared/theme';
+import { spacing, useIsShortWindow, type Tone } from '@/shared/theme';
 
 import { Button, type ButtonProps } from './button';
 import { IconTile } from './icon';
 import { Column } from './layout';
 import { TesterProgressRing } from './tester-progress-ring';
 import { Text } from './text';
+
+const LAYOUTS = {
+  regular: { ringSize: 132, iconSize: 72, gap: 'xl', paddingVertical: spacing.xxxl },
+  compact: { ringSize: 88, iconSize: 52, gap: 'md', paddingVertical: spacing.sm },
+} as const;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -27,10 +32,17 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps) {
+  const { ringSize, iconSize, gap, paddingVertical } =
+    LAYOUTS[useIsShortWindow() ? 'compact' : 'regular'];
   return (
-    <Column align="center" justify="center" gap="xl" style={styles.container}>
-      <TesterProgressRing testerCount={0} size={132} decorative>
-        <IconTile icon={icon} tone={tone} size={72} shape="circle" />
+    <Column
+      align="center"
+      justify="center"
+      gap={gap}
+      style={[styles.container, { paddingVertical }]}
+    >
+      <TesterProgressRing testerCount={0} size={ringSize} decorative>
+        <IconTile icon={icon} tone={tone} size={iconSize} shape="circle" />
       </TesterProgressRing>
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="section" align="center">
@@ -53,7 +65,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  container: { flexGrow: 1, paddingHorizontal: spacing.lg },
   text: { maxWidth: '100%' },
   actions: { minWidth: 220, maxWidth: '100%' },
 });

@@ -1,6 +1,9 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type FlexStyle, type ViewProps } from 'react-native';
 
 import { spacing } from '@/shared/theme';
+
+/** At the default font scale. It fits a long word. */
+const MIN_TEXT_COLUMN_WIDTH = 120;
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -33,4 +36,11 @@ export function Row({ wrap, style, align = 'center', ...props }: LayoutProps & {
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
     />
   );
+}
+
+/** Fills a `<Row wrap>`, and moves its siblings to another line when large text needs the width. */
+export function TextColumn({ gap = 'none', style, ...props }: Omit<LayoutProps, 'fill'>) {
+  const { fontScale } = useWindowDimensions();
+  const flexStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_COLUMN_WIDTH * fontScale };
+  return <Column {...props} gap={gap} style={[flexStyle, style]} />;
 }

@@ -4,7 +4,7 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'reac
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { sizes, spacing, type Tone } from '@/shared/theme';
+import { sizes, spacing, useIsLargeFontScale, type Tone } from '@/shared/theme';
 
 import { Card } from './card';
 import { Icon, IconTile } from './icon';
@@ -32,14 +32,20 @@ export function ListRow({
   description,
   icon,
   tone,
-  leading = icon && <IconTile icon={icon} tone={tone} />,
+  leading,
   value,
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} />,
 }: ListRowProps) {
+  const isLargeFontScale = useIsLargeFontScale();
+  const valueText = value ? (
+    <Text variant="caption" color="textSecondary" style={!isLargeFontScale && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && !isLargeFontScale && <IconTile icon={icon} tone={tone} />)}
       <Column fill gap="none">
         <Text weight="medium" color={tone === 'error' ? 'error' : 'text'}>
           {title}
@@ -49,12 +55,9 @@ export function ListRow({
             {description}
           </Text>
         ) : null}
+        {isLargeFontScale && valueText}
       </Column>
-      {value ? (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeFontScale && valueText}
       {trailing}
     </>
   );
@@ -88,5 +91,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -55,10 +55,8 @@ export function MemberLine({ member, trailing, onPress }: MemberLineProps) {
     <>
       <Avatar name={member.displayName} />
       <Column fill gap="none">
-        <Row justify="space-between" gap="sm">
-          <Text variant="cardTitle" numberOfLines={2}>
-            {formatName(member)}
-          </Text>
+        <Row wrap justify="space-between" gap="xs">
+          <Text variant="cardTitle">{formatName(member)}</Text>
           {trailing}
         </Row>
         {!isDeleted && (

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing, toneColors, useTheme } from '@/shared/theme';
+import { radius, sizes, spacing, toneColors, useIsLargeFontScale, useTheme } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -25,7 +25,9 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', title, emphasis, icon, action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone === 'info' ? 'neutral' : tone];
-  const isActionInline = action && action.label.length <= MAX_INLINE_ACTION_LENGTH;
+  const isLargeFontScale = useIsLargeFontScale();
+  const isActionInline =
+    action && !isLargeFontScale && action.label.length <= MAX_INLINE_ACTION_LENGTH;
 
   const actionButton = action && (
     <Touchable

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOffline, useQueueItems } from '@/shared/runtime';
-import { createThemedStyles, sizes, spacing } from '@/shared/theme';
+import { createThemedStyles, FIXED_BAR_MAX_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -35,7 +35,12 @@ export function OfflineBar() {
         color="onInverseSurface"
         size={sizes.iconSmall}
       />
-      <Text aria-live="polite" variant="caption" color="onInverseSurface">
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+      >
         {getMessage()}
       </Text>
     </>

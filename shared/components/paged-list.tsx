@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { spacing } from '@/shared/theme';
 
+import type { ErrorStateProps } from './error-state';
 import { Notice } from './notice';
 import { QueryPlaceholder, type QueryStatus } from './query-view';
 import { useRefreshControl, useScreenContentStyle } from './screen-body';
@@ -30,6 +31,7 @@ interface PagedListProps<Item> {
   /** Shown after the last page. */
   footer?: ReactNode;
   skeleton?: ReactNode;
+  errorVariant?: ErrorStateProps['variant'];
   /** Replaces `query.refetch`, for a screen that shows more than one query. */
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlatList<Item>>;
@@ -44,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   skeleton = <Skeleton />,
+  errorVariant,
   onRefresh = query.refetch,
   ref,
   onScrollToIndexFailed,
@@ -73,7 +76,11 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
       ListEmptyComponent={
-        query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty
+        query.data === undefined ? (
+          <QueryPlaceholder query={query} skeleton={skeleton} errorVariant={errorVariant} />
+        ) : (
+          empty
+        )
       }
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
       onEndReached={query.loadMore}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from './error-state';
+import { ErrorState, type ErrorStateProps } from './error-state';
 import { Skeleton } from './skeleton';
 
 /** The part of a TanStack Query result that the placeholders read. */
@@ -14,12 +14,15 @@ export interface QueryStatus {
 interface QueryPlaceholderProps {
   query: QueryStatus;
   skeleton?: ReactNode;
+  errorVariant?: ErrorStateProps['variant'];
 }
 
 /** Rendered while `query` has no data: its error with a retry, or a skeleton. */
-export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps) {
+export function QueryPlaceholder({ query, skeleton, errorVariant }: QueryPlaceholderProps) {
   if (query.isError || query.isPaused) {
-    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    return (
+      <ErrorState variant={errorVariant} error={query.error} onRetry={() => void query.refetch()} />
+    );
   }
   return skeleton ?? <Skeleton variant="card" />;
 }
@@ -30,7 +33,7 @@ interface QueryViewProps<Data> extends QueryPlaceholderProps {
 }
 
 /** Renders a query's data, including cached data after a failed refetch. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+export function QueryView<Data>({ query, children, ...props }: QueryViewProps<Data>) {
+  if (query.data === undefined) return <QueryPlaceholder query={query} {...props} />;
   return children(query.data);
 }

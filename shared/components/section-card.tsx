@@ -5,7 +5,7 @@ import type { Tone } from '@/shared/theme';
 
 import { Card } from './card';
 import { IconTile } from './icon';
-import { Column, Row } from './layout';
+import { Row, TextColumn } from './layout';
 import { SectionHeader } from './section-header';
 
 interface SectionCardProps extends PropsWithChildren {
@@ -28,11 +28,11 @@ export function SectionCard({
 }: SectionCardProps) {
   return (
     <Card>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <IconTile icon={icon} tone={tone} />
-        <Column fill>
+        <TextColumn>
           <SectionHeader title={title} description={description} />
-        </Column>
+        </TextColumn>
         {trailing}
       </Row>
       {children}

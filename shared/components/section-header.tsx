@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/shared/theme';
 
-import { Column, Row } from './layout';
+import { Row, TextColumn } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -14,8 +14,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, description, action }: SectionHeaderProps) {
   return (
-    <Row>
-      <Column fill gap="none">
+    <Row wrap>
+      <TextColumn>
         <Text role="heading" variant="cardTitle">
           {title}
         </Text>
@@ -24,7 +24,7 @@ export function SectionHeader({ title, description, action }: SectionHeaderProps
             {description}
           </Text>
         ) : null}
-      </Column>
+      </TextColumn>
       {action && (
         <Touchable
           aria-label={action.accessibilityLabel}

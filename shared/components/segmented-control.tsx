@@ -5,6 +5,9 @@ import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** More segments take the width of their labels, which an equal share would not fit. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -18,6 +21,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
+  const equalWidthStyle = { minWidth: `${Math.floor(100 / options.length)}%` } as const;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -28,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && equalWidthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -47,7 +52,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
+const useStyles = createThemedStyles(({ scheme, colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -70,7 +75,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   selected: {
     borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    // The dark surface is darker than the track, and would look recessed.
+    backgroundColor: scheme === 'dark' ? colors.outline : colors.surface,
     boxShadow: shadows.card,
   },
 }));

@@ -3,10 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, opacity, radius, sizes, spacing } from '@/shared/theme';
+import {
+  createThemedStyles,
+  opacity,
+  radius,
+  sizes,
+  spacing,
+  useIsLargeFontScale,
+} from '@/shared/theme';
 
 import { Icon, IconTile } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { FieldMessage } from './text-field';
 import { Touchable } from './touchable';
@@ -28,20 +35,24 @@ interface ControlRowProps extends SelectionRowProps {
 /** The whole row is the control, so that screen readers focus it once and the label is tappable. */
 function ControlRow({ label, description, checked, leading, trailing, ...props }: ControlRowProps) {
   const styles = useStyles();
+  // The text is not faded, because the description can say why the row is disabled.
+  const controlStyle = props.disabled && styles.disabled;
   return (
     <Touchable
       {...props}
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={description}
-      style={[styles.row, props.disabled && styles.disabled]}
+      style={styles.row}
     >
-      {leading}
+      {leading && <Row style={controlStyle}>{leading}</Row>}
       <Column fill gap="none">
-        <Text weight="medium">{label}</Text>
+        <Text weight="medium" color={props.disabled ? 'textSecondary' : 'text'}>
+          {label}
+        </Text>
         <FieldMessage hint={description} />
       </Column>
-      {trailing}
+      {trailing && <View style={controlStyle}>{trailing}</View>}
     </Touchable>
   );
 }
@@ -112,13 +123,14 @@ interface SwitchRowProps extends SelectionRowProps {
 
 export function SwitchRow({ value, onChange, icon, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <ControlRow
       {...rowProps}
       role="switch"
       checked={value}
       onPress={() => onChange(!value)}
-      leading={icon && <IconTile icon={icon} />}
+      leading={icon && !isLargeFontScale && <IconTile icon={icon} />}
       trailing={
         <View style={[styles.track, value && styles.filled, value && styles.activeTrack]}>
           <View style={value ? styles.activeThumb : styles.thumb} />

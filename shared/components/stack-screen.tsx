@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing } from '@/shared/theme';
+import { createThemedStyles, FIXED_BAR_MAX_FONT_SCALE, spacing } from '@/shared/theme';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -74,12 +74,22 @@ export function StackScreen({
           )}
           <Column fill gap="none">
             {title ? (
-              <Text role="heading" variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                role="heading"
+                variant="section"
+                numberOfLines={2}
+                maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+              >
                 {title}
               </Text>
             ) : null}
             {subtitle ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : null}

@@ -6,7 +6,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '@/shared/runtime';
-import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
+import {
+  createThemedStyles,
+  FIXED_BAR_MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/shared/theme';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -15,9 +21,6 @@ import { BottomPaddingContext, ScrollBody, type ScreenBodyProps } from './screen
 import { ScreenFrame } from './screen-frame';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-/** The header does not scroll, so its text scales less than the content's. */
-const HEADER_MAX_FONT_SCALE = 1.3;
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -49,7 +52,7 @@ export function TabScreen({
             variant="title"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
           >
             {title}
           </Text>
@@ -58,7 +61,7 @@ export function TabScreen({
               variant="caption"
               color="textSecondary"
               numberOfLines={subtitleLineCount}
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
             >
               {subtitle}
             </Text>
@@ -93,7 +96,7 @@ function CreditBalance({ credits }: { credits: number }) {
     >
       <View style={styles.balance}>
         <Icon icon={Coins} color="accent" size={sizes.iconSmall} />
-        <Text weight="semibold" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        <Text weight="semibold" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
           {credits}
         </Text>
       </View>

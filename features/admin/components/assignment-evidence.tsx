@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ASSIGNMENT_STATE_TONES } from '@/features/testing';
 import type { Assignment } from '@/shared/api';
-import { AppIcon, Column, DailyProgressBar, Row, StatusChip, Text } from '@/shared/components';
+import {
+  AppIcon,
+  Column,
+  DailyProgressBar,
+  Row,
+  StatusChip,
+  Text,
+  TextColumn,
+} from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
 const APP_ICON_SIZE = 40;
@@ -19,15 +27,12 @@ export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
   ];
   return (
     <Column>
-      <Row>
+      <Row wrap>
         <AppIcon app={app} size={APP_ICON_SIZE} />
-        <Column fill gap="none">
-          <Row justify="space-between" gap="sm">
-            <Column fill>
-              <Text weight="semibold" numberOfLines={2}>
-                {app.name || t('assignment.deletedApp')}
-              </Text>
-            </Column>
+        <TextColumn>
+          <Row wrap justify="space-between" gap="xs">
+            <Text weight="semibold">{app.name || t('assignment.deletedApp')}</Text>
+
             <StatusChip
               tone={ASSIGNMENT_STATE_TONES[state]}
               label={flag ? formatTimeLeft(flag.dropAt) : t(`assignment.state.${state}`)}
@@ -36,7 +41,7 @@ export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
           <Text variant="caption" color="textSecondary">
             {facts.filter(Boolean).join(' · ')}
           </Text>
-        </Column>
+        </TextColumn>
       </Row>
       {assignment.joinedAt && <DailyProgressBar days={days} />}
     </Column>

@@ -1,5 +1,5 @@
 import type { ModerationCase } from '@/shared/api';
-import { Column, IconTile, Row, Text } from '@/shared/components';
+import { IconTile, Row, Text, TextColumn } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
 import { CASE_APPEARANCE } from '../appearance';
@@ -9,13 +9,12 @@ export function CaseHeading({ item }: { item: ModerationCase }) {
   const { formatRelativeTime } = useFormatters();
   const { formatCaseTitle, formatCaseSubject } = useCaseLabels();
   return (
-    <Row>
+    <Row wrap>
       <IconTile {...CASE_APPEARANCE[item.kind]} />
-      <Column fill gap="none">
-        <Row justify="space-between" gap="sm">
-          <Column fill>
-            <Text variant="cardTitle">{formatCaseTitle(item)}</Text>
-          </Column>
+      <TextColumn>
+        <Row wrap justify="space-between" gap="xs">
+          <Text variant="cardTitle">{formatCaseTitle(item)}</Text>
+
           <Text variant="label" weight="regular" color="textSecondary">
             {formatRelativeTime(item.createdAt)}
           </Text>
@@ -23,7 +22,7 @@ export function CaseHeading({ item }: { item: ModerationCase }) {
         <Text variant="caption" color="textSecondary">
           {formatCaseSubject(item)}
         </Text>
-      </Column>
+      </TextColumn>
     </Row>
   );
 }

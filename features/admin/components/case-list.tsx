@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaseKind, type ModerationCase } from '@/shared/api';
-import { Card, CheckboxRow, EmptyState, PagedList, Text } from '@/shared/components';
+import { Card, CheckboxRow, PagedList, Text } from '@/shared/components';
 
 import { useCaseLabels } from '../hooks/use-case-labels';
 import type { Selection } from '../hooks/use-selection';
 import { useCases, useRefreshQueue } from '../queries';
 import { CaseHeading } from './case-heading';
+import { QueueEmptyState } from './queue-empty-state';
 import { QueueFilters } from './queue-filters';
 
 function CaseCard({ item, selection }: { item: ModerationCase; selection: Selection }) {
@@ -65,14 +65,7 @@ export function CaseList({ header, selection }: { header: ReactNode; selection: 
           />
         </>
       }
-      empty={
-        <EmptyState
-          icon={ShieldCheck}
-          tone="success"
-          title={t('empty.cases.title')}
-          message={kind ? t('empty.filtered') : t('empty.cases.message')}
-        />
-      }
+      empty={<QueueEmptyState segment="cases" onShowAll={kind && (() => setKind(undefined))} />}
     />
   );
 }

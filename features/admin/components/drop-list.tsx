@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, MemberLine, PagedList } from '@/shared/components';
+import { Card, MemberLine, PagedList } from '@/shared/components';
 
 import type { RequestAction } from '../hooks/use-action-sheet';
 import { useDrops, useRefreshQueue } from '../queries';
 import { AssignmentAction } from './assignment-action';
 import { AssignmentEvidence } from './assignment-evidence';
+import { QueueEmptyState } from './queue-empty-state';
 
 interface DropListProps {
   header: ReactNode;
@@ -16,7 +15,6 @@ interface DropListProps {
 }
 
 export function DropList({ header, requestAction }: DropListProps) {
-  const { t } = useTranslation('admin');
   return (
     <PagedList
       query={useDrops()}
@@ -34,13 +32,7 @@ export function DropList({ header, requestAction }: DropListProps) {
           <AssignmentAction assignment={assignment} requestAction={requestAction} />
         </Card>
       )}
-      empty={
-        <EmptyState
-          icon={RotateCcw}
-          title={t('empty.drops.title')}
-          message={t('empty.drops.message')}
-        />
-      }
+      empty={<QueueEmptyState segment="drops" />}
     />
   );
 }

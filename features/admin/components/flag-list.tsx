@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlagReason, type FlagGroup } from '@/shared/api';
 import {
   Button,
+  ButtonRow,
   Card,
   CheckboxRow,
-  EmptyState,
   MemberLine,
   PagedList,
-  Row,
   useMemberLabels,
 } from '@/shared/components';
 
@@ -19,6 +17,7 @@ import type { RequestAction } from '../hooks/use-action-sheet';
 import type { Selection } from '../hooks/use-selection';
 import { useFlagGroups, useRefreshQueue } from '../queries';
 import { AssignmentEvidence } from './assignment-evidence';
+import { QueueEmptyState } from './queue-empty-state';
 import { QueueFilters } from './queue-filters';
 
 interface FlagControls {
@@ -60,21 +59,19 @@ function FlagGroupCard({ group, selection, requestAction }: FlagControls & { gro
           <AssignmentEvidence assignment={assignment} />
         </Card>
       ))}
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         <Button
-          fill
           variant="secondary"
           label={suspendLabel}
           accessibilityLabel={t('action.labelWithSubject', { label: suspendLabel, subject: name })}
           onPress={() => requestAction({ type: 'suspend', targetId: tester.id, subject: name })}
         />
         <Button
-          fill
           label={dismissLabel}
           accessibilityLabel={t('action.labelWithSubject', { label: dismissLabel, subject: name })}
           onPress={() => requestAction({ type: 'dismiss_flag', ids: flagIds, subject: name })}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
@@ -104,14 +101,7 @@ export function FlagList({ header, ...controls }: FlagControls & { header: React
           />
         </>
       }
-      empty={
-        <EmptyState
-          icon={ShieldCheck}
-          tone="success"
-          title={t('empty.flags.title')}
-          message={reason ? t('empty.filtered') : t('empty.flags.message')}
-        />
-      }
+      empty={<QueueEmptyState segment="flags" onShowAll={reason && (() => setReason(undefined))} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { dismissQueueItemsBodyCaseIdsMax } from '@/shared/api/generated/limits/moderation';
-import { Button, Row } from '@/shared/components';
+import { Button, ButtonRow } from '@/shared/components';
 
 import type { RequestAction } from '../hooks/use-action-sheet';
 import type { Selection } from '../hooks/use-selection';
@@ -24,21 +24,19 @@ export function SelectionFooter({ type, selection, requestAction }: SelectionFoo
   }
 
   return (
-    <Row gap="sm" align="flex-start">
+    <ButtonRow>
       <Button
-        fill
         size="large"
         variant="secondary"
         label={t('common:actions.cancel')}
         onPress={selection.stop}
       />
       <Button
-        fill
         size="large"
         label={t('selection.dismiss', { count })}
         disabledReason={getDisabledReason()}
         onPress={() => requestAction({ type, ids, subject: t('selection.subject', { count }) })}
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -30,6 +30,11 @@ export function AuditLogScreen() {
             icon={ScrollText}
             title={t('empty.log.title')}
             message={t('empty.log.message')}
+            action={{
+              label: t('empty.openQueue'),
+              variant: 'outline',
+              onPress: () => router.dismissTo('/admin'),
+            }}
           />
         }
       />

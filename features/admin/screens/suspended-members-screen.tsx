@@ -35,6 +35,11 @@ export function SuspendedMembersScreen() {
             tone="success"
             title={t('empty.suspended.title')}
             message={t('empty.suspended.message')}
+            action={{
+              label: t('empty.openQueue'),
+              variant: 'outline',
+              onPress: () => router.dismissTo('/admin'),
+            }}
           />
         }
       />

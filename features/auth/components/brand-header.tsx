@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, REQUIRED_TESTER_COUNT, TesterProgressRing, Text } from '@/shared/components';
-import { spacing } from '@/shared/theme';
-
-/** Below this window height, a smaller logo keeps the form in view. */
-const COMPACT_WINDOW_HEIGHT = 720;
+import { spacing, useIsShortWindow } from '@/shared/theme';
 
 export function BrandHeader({ invitedAppName }: { invitedAppName?: string }) {
   const { t } = useTranslation(['auth', 'common']);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <Column align="center" justify="center" gap="sm" style={styles.header}>
       <TesterProgressRing

@@ -1,7 +1,27 @@
-import { QueryPlaceholder, Skeleton, StackScreen } from '@/shared/components';
+import {
+  Column,
+  QueryPlaceholder,
+  Skeleton,
+  SkeletonBlock,
+  StackScreen,
+} from '@/shared/components';
 import { useMe } from '@/shared/runtime';
+import { typography } from '@/shared/theme';
 
 import { SignOutButton } from '../components/sign-out-button';
+
+/** Has the outline of the tab that follows, so that its content does not jump. */
+function TabSkeleton() {
+  return (
+    <Column gap="xl">
+      <Column gap="sm">
+        <SkeletonBlock width="45%" height={typography.title.fontSize} />
+        <SkeletonBlock width="60%" />
+      </Column>
+      <Skeleton />
+    </Column>
+  );
+}
 
 /** Shown while the phone has a token but no cached member, so no guard can be decided. */
 export function AccountLoadingScreen() {
@@ -9,7 +29,7 @@ export function AccountLoadingScreen() {
   const hasFailed = meQuery.isError || meQuery.isPaused;
   return (
     <StackScreen title="" onBack={null} footer={hasFailed && <SignOutButton />}>
-      <QueryPlaceholder query={meQuery} skeleton={<Skeleton />} />
+      <QueryPlaceholder query={meQuery} skeleton={<TabSkeleton />} />
     </StackScreen>
   );
 }

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  ButtonRow,
   ListGroup,
   ListRow,
   navigateBack,
   Notice,
-  Row,
   StackScreen,
   useShowError,
 } from '@/shared/components';
@@ -41,22 +41,20 @@ export function ConsentScreen() {
   return (
     <StackScreen
       footer={
-        <Row>
+        <ButtonRow>
           <Button
-            fill
             size="large"
             variant="secondary"
             label={t('consent.decline')}
             onPress={navigateBack}
           />
           <Button
-            fill
             size="large"
             label={t('consent.allow')}
             loading={updateMe.isPending}
             onPress={grantConsent}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <Intro icon={ShieldCheck} title={t('consent.title')} message={t('consent.message')} />

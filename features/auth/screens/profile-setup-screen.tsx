@@ -57,7 +57,7 @@ export function ProfileSetupScreen() {
     <StackScreen
       onBack={null}
       footer={
-        <Column gap="xs">
+        <Column gap="sm">
           <Controller
             control={form.control}
             name="termsAccepted"

@@ -180,3 +180,15 @@ describe('an unfinished purchase', () => {
     await waitFor(() => expect(phone.getState().unfinishedPurchases).toEqual([]));
   });
 });
+
+test('retries a history that failed to load', async () => {
+  const { server, pressButton } = await renderCredits({
+    setUp: (fake) => fake.refuse('GET /credits/transactions', 429, 'rate_limited'),
+  });
+  await screen.findByText('We couldn’t load this');
+  server.override('GET /credits/transactions', () => ({ items: [], nextCursor: null }));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('No credits yet')).toBeOnTheScreen();
+});

@@ -34,6 +34,7 @@ export function CreditsScreen() {
         query={transactions}
         onRefresh={refetchCredits}
         skeleton={<Skeleton count={2} />}
+        errorVariant="notice"
         header={
           <>
             <BalanceCard balance={me.data?.credits ?? 0} boostCost={catalog.data?.boostCost} />

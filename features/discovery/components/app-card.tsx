@@ -8,13 +8,13 @@ import type { App, MemberSummary } from '@/shared/api';
 import {
   AppIcon,
   Card,
-  Column,
   Icon,
   REQUIRED_DAY_COUNT,
   REQUIRED_TESTER_COUNT,
   Row,
   TesterProgressRing,
   Text,
+  TextColumn,
   useMemberLabels,
 } from '@/shared/components';
 import { sizes } from '@/shared/theme';
@@ -61,11 +61,11 @@ export function AppCard({ app, showsOwner = true }: { app: App; showsOwner?: boo
   const day = `${app.dayNumber}/${REQUIRED_DAY_COUNT}`;
   return (
     <Card onPress={() => router.push(`/apps/${app.id}`)}>
-      <Row>
+      <Row wrap>
         <TesterProgressRing testerCount={app.testerCount} decorative>
           <AppIcon app={app} size={ICON_SIZE} shape="circle" />
         </TesterProgressRing>
-        <Column fill gap="xs">
+        <TextColumn gap="xs">
           <Row gap="xs" justify="space-between" wrap>
             <Text variant="cardTitle">{app.name}</Text>
             <Row gap="xs" wrap style={{ flexShrink: 1 }}>
@@ -77,7 +77,7 @@ export function AppCard({ app, showsOwner = true }: { app: App; showsOwner?: boo
             <CountLabel icon={Users} value={testers} text={t('card.testers', { testers })} />
             <CountLabel icon={Calendar} value={day} text={t('card.day', { day })} />
           </Row>
-        </Column>
+        </TextColumn>
       </Row>
     </Card>
   );

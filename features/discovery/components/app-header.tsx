@@ -7,20 +7,20 @@ import {
   AppIcon,
   Card,
   Column,
+  NameHeading,
   REQUIRED_DAY_COUNT,
   REQUIRED_TESTER_COUNT,
   Row,
   StatTile,
   TesterProgressRing,
   Text,
+  TextColumn,
 } from '@/shared/components';
 
 import { AppMarkChips, AppStatusChip } from './app-chips';
 
 const RING_SIZE = 104;
 const ICON_SIZE = 68;
-/** A longer name is set smaller, so that it stays about as tall as the ring. */
-const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The top of App Detail: what the app is, and how far its test has come. */
 export function AppHeader({ app }: { app: App }) {
@@ -28,18 +28,13 @@ export function AppHeader({ app }: { app: App }) {
   return (
     <>
       <Card>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <TesterProgressRing testerCount={app.testerCount} size={RING_SIZE} decorative>
             <AppIcon app={app} size={ICON_SIZE} shape="circle" />
           </TesterProgressRing>
-          <Column fill gap="sm">
+          <TextColumn gap="sm">
             <Column gap="none">
-              <Text
-                role="heading"
-                variant={app.name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'section'}
-              >
-                {app.name}
-              </Text>
+              <NameHeading name={app.name} />
               <Text variant="caption" color="textSecondary" numberOfLines={2} selectable>
                 {app.packageId}
               </Text>
@@ -48,7 +43,7 @@ export function AppHeader({ app }: { app: App }) {
               <AppStatusChip status={app.status} />
               <AppMarkChips app={app} />
             </Row>
-          </Column>
+          </TextColumn>
         </Row>
         <Text color={app.description ? 'text' : 'textSecondary'} selectable>
           {app.description || t('detail.noDescription')}

@@ -10,7 +10,7 @@ import { isNotFoundError, type MemberProfile } from '@/shared/api';
 import {
   Avatar,
   Card,
-  Column,
+  NameHeading,
   navigateBack,
   QueryView,
   Row,
@@ -18,6 +18,7 @@ import {
   StackScreen,
   StatTile,
   Text,
+  TextColumn,
   useMemberLabels,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
@@ -43,19 +44,17 @@ function MemberProfileContent({ profile }: { profile: MemberProfile }) {
   return (
     <>
       <Card>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <Avatar name={member.displayName} size={AVATAR_SIZE} />
-          <Column fill gap="none">
-            <Text role="heading" variant="section">
-              {formatName(member)}
-            </Text>
+          <TextColumn>
+            <NameHeading name={formatName(member)} />
             <Text variant="caption" weight="medium">
               {formatCompletionRate(member)}
             </Text>
             <Text variant="caption" color="textSecondary">
               {t('member.joined', { date: formatDate(profile.createdAt) })}
             </Text>
-          </Column>
+          </TextColumn>
         </Row>
       </Card>
       <Row wrap align="stretch">

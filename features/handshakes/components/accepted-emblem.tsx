@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { AppSummary } from '@/shared/api';
-import { AppIcon, IconTile, Row } from '@/shared/components';
+import { AppIcon, Celebration, IconTile, Row } from '@/shared/components';
 
 const APP_ICON_SIZE = 56;
 const SYMBOL_SIZE = 72;
@@ -26,16 +26,15 @@ export function AcceptedEmblem(props: { partnerApp: AppSummary; ownApp: AppSumma
   const rightStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: interpolate(progress.get(), [0, 1], [START_OFFSET, 0]) }],
   }));
-  const symbolStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
 
   return (
     <Row justify="center" aria-hidden>
       <Animated.View style={leftStyle}>
         <AppIcon app={props.partnerApp} size={APP_ICON_SIZE} />
       </Animated.View>
-      <Animated.View style={symbolStyle}>
+      <Celebration distance={SYMBOL_SIZE}>
         <IconTile icon={Handshake} tone="success" shape="circle" size={SYMBOL_SIZE} />
-      </Animated.View>
+      </Celebration>
       <Animated.View style={rightStyle}>
         <AppIcon app={props.ownApp} size={APP_ICON_SIZE} />
       </Animated.View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AppSummary, MemberSummary } from '@/shared/api';
 import { AppIcon, Card, Column, Icon, Row, Text, useMemberLabels } from '@/shared/components';
+import { useIsLargeFontScale } from '@/shared/theme';
 
 import { useFormatAppName } from '../hooks/use-format-app-name';
 
@@ -13,8 +14,9 @@ const MAX_CAPTION_NAME_LENGTH = 16;
 
 function ExchangeSide({ app, caption }: { app: AppSummary; caption: string }) {
   const formatAppName = useFormatAppName();
+  const isLargeFontScale = useIsLargeFontScale();
   return (
-    <Column accessible fill align="center" gap="sm">
+    <Column accessible fill={!isLargeFontScale} align="center" gap="sm">
       <AppIcon app={app} size={ICON_SIZE} />
       <Column gap="none" style={styles.labels}>
         <Text variant="caption" weight="semibold" align="center" numberOfLines={3}>
@@ -38,6 +40,7 @@ interface AppExchangeProps {
 export function AppExchange({ partner, partnerApp, ownApp }: AppExchangeProps) {
   const { t } = useTranslation('handshakes');
   const name = useMemberLabels().formatName(partner);
+  const Layout = useIsLargeFontScale() ? Column : Row;
   const { price } = partnerApp;
   const ownCaption = price ? t('exchange.youTestPaid', { price }) : t('exchange.youTest');
   const partnerCaption =
@@ -46,13 +49,13 @@ export function AppExchange({ partner, partnerApp, ownApp }: AppExchangeProps) {
       : t('exchange.partnerTests', { name });
   return (
     <Card variant="inset">
-      <Row align="flex-start" gap="sm">
+      <Layout align="stretch" gap="sm">
         <ExchangeSide app={partnerApp} caption={ownCaption} />
         <View style={styles.symbol}>
           <Icon icon={ArrowLeftRight} color="primary" />
         </View>
         <ExchangeSide app={ownApp} caption={partnerCaption} />
-      </Row>
+      </Layout>
     </Card>
   );
 }

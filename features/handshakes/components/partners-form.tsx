@@ -16,6 +16,7 @@ import {
 } from '@/shared/components';
 import { useProblemMessages } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
+import { FIXED_BAR_MAX_FONT_SCALE } from '@/shared/theme';
 
 import { usePartnerSelection } from '../hooks/use-partner-selection';
 import { useProposeHandshakes } from '../queries';
@@ -97,11 +98,22 @@ export function PartnersForm({ appId, appName, suggestions, onRefresh }: Partner
   const dailyLoad = t('partners.dailyLoad', { count: dailyAppCount });
   const footer = (
     <>
-      <Text aria-live="polite" variant="caption" align="center" emphasis={dailyLoad}>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        align="center"
+        emphasis={dailyLoad}
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+      >
         {count > 0 ? t('partners.commitment', { dailyLoad }) : t('partners.selectFirst')}
       </Text>
       {isLimitReached && (
-        <Text variant="caption" color="warning" align="center">
+        <Text
+          variant="caption"
+          color="warning"
+          align="center"
+          maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+        >
           {t('partners.limitReached')}
         </Text>
       )}

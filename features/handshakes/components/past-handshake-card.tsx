@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Handshake } from '@/shared/api';
-import { AppIcon, Card, Column, Row, Text, useMemberLabels } from '@/shared/components';
+import { AppIcon, Card, Row, Text, TextColumn, useMemberLabels } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 
 import { useFormatAppName } from '../hooks/use-format-app-name';
@@ -16,13 +16,11 @@ export function PastHandshakeCard({ handshake }: { handshake: Handshake }) {
   const name = useMemberLabels().formatName(handshake.partner);
   return (
     <Card onPress={() => router.push(`/handshakes/${handshake.id}`)}>
-      <Row>
+      <Row wrap>
         <AppIcon app={handshake.partnerApp} />
-        <Column fill gap="xs">
-          <Row justify="space-between" gap="sm">
-            <Text variant="cardTitle" numberOfLines={2}>
-              {formatAppName(handshake.partnerApp)}
-            </Text>
+        <TextColumn gap="xs">
+          <Row wrap justify="space-between" gap="xs">
+            <Text variant="cardTitle">{formatAppName(handshake.partnerApp)}</Text>
             <HandshakeStateChip handshake={handshake} />
           </Row>
           <Text variant="caption" color="textSecondary">
@@ -31,7 +29,7 @@ export function PastHandshakeCard({ handshake }: { handshake: Handshake }) {
               date: formatDate(handshake.createdAt),
             })}
           </Text>
-        </Column>
+        </TextColumn>
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Handshake } from '@/shared/api';
-import { Button, Row, type ButtonProps } from '@/shared/components';
+import { Button, ButtonRow, type ButtonProps } from '@/shared/components';
 
 import { useEndProposalButton } from '../hooks/use-end-proposal-button';
 
@@ -17,11 +17,10 @@ export function ProposalActions({ handshake, onAccept, isAccepting, size }: Prop
   const { t } = useTranslation('handshakes');
   const endProposalButton = useEndProposalButton(handshake);
   return (
-    <Row>
-      <Button {...endProposalButton} fill size={size} disabled={isAccepting} />
+    <ButtonRow>
+      <Button {...endProposalButton} size={size} disabled={isAccepting} />
       {handshake.isIncoming && (
         <Button
-          fill
           size={size}
           label={t('accept')}
           loading={isAccepting}
@@ -29,6 +28,6 @@ export function ProposalActions({ handshake, onAccept, isAccepting, size }: Prop
           onPress={onAccept}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

@@ -6,11 +6,11 @@ import type { ReplacementOffer } from '@/shared/api';
 import {
   AppIcon,
   Button,
+  ButtonRow,
   Card,
   ListRow,
   MemberLine,
   REQUIRED_TESTER_COUNT,
-  Row,
   showSnackbar,
   StatusChip,
   Text,
@@ -53,16 +53,15 @@ export function ReplacementOfferCard({ offer, onAccept }: ReplacementOfferCardPr
       <Text variant="caption" color="textSecondary">
         {t('replacement.message')}
       </Text>
-      <Row>
+      <ButtonRow>
         <Button
-          fill
           variant="secondary"
           label={t('decline.action')}
           loading={declineOffer.isPending}
           onPress={sendDecline}
         />
-        <Button fill label={t('accept')} disabled={declineOffer.isPending} onPress={onAccept} />
-      </Row>
+        <Button label={t('accept')} disabled={declineOffer.isPending} onPress={onAccept} />
+      </ButtonRow>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppOverview, Invite } from '@/shared/api';
 import {
   Button,
+  ButtonRow,
   Column,
   confirm,
   CopyField,
@@ -58,35 +59,32 @@ export function InviteRow({ overview }: { overview: AppOverview }) {
   if (!isLiveApp(app)) return null;
   return (
     <Column gap="none">
-      <Row gap="sm" align="stretch">
-        <Column fill>
-          {invite ? (
-            <CopyField
-              value={invite.url}
-              displayValue={`…/invite/${invite.token.slice(0, DISPLAYED_TOKEN_LENGTH)}`}
-              label={t('row.copyLabel')}
-              style={styles.link}
-            />
-          ) : (
-            <Button
-              variant="secondary"
-              icon={Copy}
-              label={t('row.copy')}
-              accessibilityLabel={t('row.copyLabel')}
-              loading={createInvite.isPending && lastAction === 'copy'}
-              onPress={() => startAction('copy')}
-            />
-          )}
-        </Column>
+      <ButtonRow>
+        {invite ? (
+          <CopyField
+            value={invite.url}
+            displayValue={`…/invite/${invite.token.slice(0, DISPLAYED_TOKEN_LENGTH)}`}
+            label={t('row.copyLabel')}
+            style={styles.link}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon={Copy}
+            label={t('row.copy')}
+            accessibilityLabel={t('row.copyLabel')}
+            loading={createInvite.isPending && lastAction === 'copy'}
+            onPress={() => startAction('copy')}
+          />
+        )}
         <Button
-          fill
           variant="outline"
           icon={Share2}
           label={t('row.share')}
           loading={createInvite.isPending && lastAction === 'share'}
           onPress={() => startAction('share')}
         />
-      </Row>
+      </ButtonRow>
       {invite ? (
         <InviteStatus invite={invite} />
       ) : (
@@ -134,7 +132,7 @@ function InviteStatus({ invite }: { invite: Invite }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  link: { flexGrow: 1, gap: spacing.xs, backgroundColor: colors.surface },
+  link: { paddingVertical: spacing.sm, gap: spacing.xs, backgroundColor: colors.surface },
   hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
   // The button's touch target already leaves the space of a gap below the text.
   status: { paddingLeft: spacing.xs, marginBottom: -spacing.sm },

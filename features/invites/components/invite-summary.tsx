@@ -9,6 +9,7 @@ import {
   Card,
   Column,
   ListRow,
+  NameHeading,
   Notice,
   REQUIRED_DAY_COUNT,
   REQUIRED_TESTER_COUNT,
@@ -42,9 +43,7 @@ export function InviteSummary({ preview, mismatches }: InviteSummaryProps) {
           <Text color="textSecondary" align="center" emphasis={ownerName}>
             {t('invite.from', { ownerName })}
           </Text>
-          <Text role="heading" variant="title" align="center">
-            {app.name}
-          </Text>
+          <NameHeading name={app.name} variant="title" align="center" />
         </Column>
       </Column>
       {app.price ? (

@@ -33,7 +33,7 @@ function MarkAllReadButton() {
   return (
     <IconButton
       icon={CheckCheck}
-      variant="circle"
+      variant="square"
       label={t('inbox.markAllRead')}
       loading={markRead.isPending}
       onPress={() =>
@@ -81,7 +81,7 @@ export function InboxScreen() {
           {unreadCount > 0 && <MarkAllReadButton />}
           <IconButton
             icon={Settings}
-            variant="circle"
+            variant="square"
             label={t('inbox.settings')}
             onPress={openNotificationSettings}
           />

@@ -3,21 +3,31 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '@/shared/api';
-import { Avatar, Card, Column, IconButton, Row, Text, useMemberLabels } from '@/shared/components';
+import {
+  Avatar,
+  Card,
+  Column,
+  IconButton,
+  NameHeading,
+  Row,
+  Text,
+  TextColumn,
+  useMemberLabels,
+} from '@/shared/components';
 
 export function IdentityCard({ member }: { member: Member }) {
   const { t } = useTranslation('profile');
   const { formatCompletionRate } = useMemberLabels();
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <Avatar name={member.displayName} size={56} />
-        <Column fill gap="none">
-          <Text variant="section">{member.displayName}</Text>
+        <TextColumn>
+          <NameHeading name={member.displayName} />
           <Text variant="caption" color="textSecondary">
             {formatCompletionRate(member)}
           </Text>
-        </Column>
+        </TextColumn>
         <IconButton
           icon={Pencil}
           variant="circle"

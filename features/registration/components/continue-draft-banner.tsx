@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Icon, Text, Touchable } from '@/shared/components';
+import { Icon, Text, TextColumn, Touchable } from '@/shared/components';
 import { createThemedStyles, radius, spacing } from '@/shared/theme';
 
 import { getStepNumber, REGISTRATION_STEPS } from '../app-form';
@@ -19,8 +19,8 @@ export function ContinueDraftBanner() {
   return (
     <Touchable onPress={() => router.push('/register')} style={styles.banner}>
       <Icon icon={PencilLine} color="warning" />
-      <Column fill gap="none">
-        <Text variant="caption" weight="semibold" color="warning" numberOfLines={2}>
+      <TextColumn>
+        <Text variant="caption" weight="semibold" color="warning">
           {name ? t('banner.title', { name }) : t('banner.untitled')}
         </Text>
         <Text variant="caption" color="warning">
@@ -29,7 +29,7 @@ export function ContinueDraftBanner() {
             total: REGISTRATION_STEPS.length,
           })}
         </Text>
-      </Column>
+      </TextColumn>
       <Text variant="caption" weight="semibold" color="warning">
         {t('banner.continue')}
       </Text>
@@ -40,6 +40,7 @@ export function ContinueDraftBanner() {
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

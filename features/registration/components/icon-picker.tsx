@@ -12,6 +12,7 @@ import {
   IconButton,
   Notice,
   Row,
+  TextColumn,
 } from '@/shared/components';
 import { useServices, type LocalImage, type PickResult } from '@/shared/services';
 
@@ -57,16 +58,17 @@ export function IconPicker({ app, onChange, isSaving = false, error }: IconPicke
       <Row>
         <FieldLabel label={t('icon.label')} optional />
       </Row>
-      <Row>
+      <Row wrap>
         <AppIcon app={app} size={PREVIEW_SIZE} />
-        <Button
-          fill
-          variant="secondary"
-          icon={ImagePlus}
-          label={app.iconUrl ? t('icon.change') : t('icon.choose')}
-          loading={isBusy}
-          onPress={() => void pickIcon()}
-        />
+        <TextColumn>
+          <Button
+            variant="secondary"
+            icon={ImagePlus}
+            label={app.iconUrl ? t('icon.change') : t('icon.choose')}
+            loading={isBusy}
+            onPress={() => void pickIcon()}
+          />
+        </TextColumn>
         {app.iconUrl ? (
           <IconButton
             icon={Trash}

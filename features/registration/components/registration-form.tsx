@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import type { App } from '@/shared/api';
 import {
   Button,
+  ButtonRow,
   Card,
   Column,
   confirm,
   Notice,
-  Row,
   showSnackbar,
   StackScreen,
   StatusChip,
@@ -82,10 +82,9 @@ export function RegistrationForm({ draft, draftStore, hasWriteFailed }: Registra
   const footer = (
     <>
       {submitError ? <Notice tone="error" message={getErrorMessage(submitError)} /> : null}
-      <Row>
+      <ButtonRow>
         {stepIndex > 0 && (
           <Button
-            fill
             size="large"
             variant="secondary"
             label={t('common:actions.back')}
@@ -95,13 +94,12 @@ export function RegistrationForm({ draft, draftStore, hasWriteFailed }: Registra
           />
         )}
         <Button
-          fill
           size="large"
           label={step === 'group' ? t('submit') : t('next')}
           loading={isSubmitting}
           onPress={() => void (step === 'group' ? submit() : showNextStep())}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -16,12 +16,13 @@ interface MemberMenuProps {
 
 /** Reports or blocks a member. It renders nothing for oneself or a deleted member. */
 export function MemberMenu({ member, onBlocked }: MemberMenuProps) {
-  const getSafetyActions = useSafetyActions(onBlocked);
+  const { getSafetyActions, isBlocking } = useSafetyActions(onBlocked);
   const isSelf = useAuthSession()?.memberId === member.id;
   if (isSelf || member.displayName === '') return null;
   return (
     <ActionMenu
       title={member.displayName}
+      loading={isBlocking}
       actions={getSafetyActions('member', member.id, member)}
     />
   );
@@ -29,9 +30,15 @@ export function MemberMenu({ member, onBlocked }: MemberMenuProps) {
 
 /** Reports another member's app or blocks its owner, which leaves the app's screen. */
 export function AppMenu({ app }: { app: App }) {
-  const getSafetyActions = useSafetyActions(navigateBack);
+  const { getSafetyActions, isBlocking } = useSafetyActions(navigateBack);
   if (app.isOwn) return null;
-  return <ActionMenu title={app.name} actions={getSafetyActions('app', app.id, app.owner)} />;
+  return (
+    <ActionMenu
+      title={app.name}
+      loading={isBlocking}
+      actions={getSafetyActions('app', app.id, app.owner)}
+    />
+  );
 }
 
 export function ReportMessageButton({ messageId }: { messageId: string }) {

@@ -21,7 +21,7 @@ function getOfferedCaseKind(report: BugReport, memberId?: string): ReportCaseKin
 export function ReportMenu({ report }: { report: BugReport }) {
   const { t } = useTranslation('safety');
   const memberId = useAuthSession()?.memberId;
-  const getSafetyActions = useSafetyActions();
+  const { getSafetyActions, isBlocking } = useSafetyActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const caseKind = getOfferedCaseKind(report, memberId);
 
@@ -39,7 +39,7 @@ export function ReportMenu({ report }: { report: BugReport }) {
 
   return (
     <>
-      <ActionMenu title={t('menu.reportTitle')} actions={actions} />
+      <ActionMenu title={t('menu.reportTitle')} loading={isBlocking} actions={actions} />
       {caseKind && (
         <ReportCaseSheet
           kind={caseKind}

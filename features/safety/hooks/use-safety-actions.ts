@@ -11,7 +11,7 @@ import { useMe } from '@/shared/runtime';
 import { openAbuseReport } from '../abuse-report-route';
 import { useBlockMember } from '../queries';
 
-/** Returns the menu actions that report a subject and block its author. */
+/** The menu actions that report a subject and block its author. */
 export function useSafetyActions(onBlocked?: () => void) {
   const { t } = useTranslation('safety');
   const showError = useShowError();
@@ -35,7 +35,7 @@ export function useSafetyActions(onBlocked?: () => void) {
     }
   }
 
-  return function getSafetyActions(
+  function getSafetyActions(
     subjectType: CaseSubjectType,
     subjectId: string,
     author: MemberReference,
@@ -58,5 +58,7 @@ export function useSafetyActions(onBlocked?: () => void) {
       onPress: () => void confirmBlock(author),
     };
     return isModerator ? [reportAction, reviewAction, blockAction] : [reportAction, blockAction];
-  };
+  }
+
+  return { getSafetyActions, isBlocking: blockMutation.isPending };
 }

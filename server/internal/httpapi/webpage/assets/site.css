@@ -168,4 +168,5 @@ dd + dt { margin-top: 12px; }
   font-size: 1rem;
 }
 
+.field input::placeholder { color: var(--text-secondary); }
 .field input[aria-invalid] { border-color: var(--error); }
