@@ -173,11 +173,16 @@ func TestBlockedMemberCannotRemoveTheBlock(t *testing.T) {
 	apitest.ExpectEqual(t, "blocked names", []string{"Jonas"}, listBlockedNames(t, mara))
 }
 
-func TestBlockingRefusesOneselfAndUnknownMembers(t *testing.T) {
+func TestBlockingOneselfIsRefused(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	mara := server.SignUp(t, "Mara")
+	mara := apitest.NewServer(t).SignUp(t, "Mara")
 
 	mara.Put(t, "/blocks/"+mara.ID.String(), nil).ExpectProblem(t, http.StatusConflict, "cannot_block_self")
+}
+
+func TestBlockingAnUnknownMemberIsNotFound(t *testing.T) {
+	t.Parallel()
+	mara := apitest.NewServer(t).SignUp(t, "Mara")
+
 	mara.Put(t, "/blocks/"+uuid.NewString(), nil).ExpectProblem(t, http.StatusNotFound, "not_found")
 }

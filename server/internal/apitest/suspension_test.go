@@ -117,15 +117,23 @@ func TestSuspensionListHoldsOnlySuspendedMembersByName(t *testing.T) {
 	apitest.ExpectEqual(t, "names", []string{"Member 1", "Member 3"}, names)
 }
 
-func TestSuspendingOrUnsuspendingTwiceIsRefused(t *testing.T) {
+func TestSuspendingASuspendedMemberIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.CreateModerator(t)
+	mara := server.SignUp(t, "Mara")
+	moderator.Suspend(t, mara)
+
+	moderator.SendAction(t, "members", mara.ID, "suspend").ExpectProblem(t, http.StatusConflict, "already_suspended")
+}
+
+func TestUnsuspendingAnActiveMemberIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	moderator := server.CreateModerator(t)
 	mara := server.SignUp(t, "Mara")
 
 	moderator.SendAction(t, "members", mara.ID, "unsuspend").ExpectProblem(t, http.StatusConflict, "not_suspended")
-	moderator.Suspend(t, mara)
-	moderator.SendAction(t, "members", mara.ID, "suspend").ExpectProblem(t, http.StatusConflict, "already_suspended")
 }
 
 func TestSuspensionClosesTheMembersLiveSocket(t *testing.T) {

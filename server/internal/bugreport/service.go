@@ -13,7 +13,6 @@ import (
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/imagestore"
-	"dozen/server/internal/notification"
 	"dozen/server/internal/pagination"
 )
 
@@ -104,10 +103,4 @@ func loadReport(ctx context.Context, queries *db.Queries, viewerID, reportID uui
 		return Report{}, err
 	}
 	return reports[0], nil
-}
-
-// publishChange refreshes both members' reports, and the counts on the owner's My App.
-func publishChange(tx *database.Tx, reporterID, ownerID uuid.UUID) {
-	notification.Publish(tx, notification.TopicReports, reporterID, ownerID)
-	notification.Publish(tx, notification.TopicApps, ownerID)
 }

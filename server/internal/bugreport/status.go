@@ -11,7 +11,6 @@ import (
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
-	"dozen/server/internal/exchange"
 	"dozen/server/internal/notification"
 	"dozen/server/internal/textinput"
 )
@@ -35,9 +34,14 @@ var (
 	}
 )
 
+// IsInvalid reports whether a moderator upheld the owner's dispute of report.
+func IsInvalid(report db.BugReport) bool {
+	return report.DisputeState != nil && *report.DisputeState == db.DisputeStateUpheld
+}
+
 func getAllowedStatuses(report db.BugReport, ownerID, viewerID uuid.UUID) []db.BugReportStatus {
 	switch {
-	case report.DisputeState != nil && *report.DisputeState == db.DisputeStateUpheld:
+	case IsInvalid(report):
 		return nil
 	case viewerID == ownerID:
 		return ownerTransitions[report.Status]
@@ -146,33 +150,4 @@ func applyStatusChange(
 	default:
 		return nil
 	}
-}
-
-// notifyReporterOfFix asks for a retest if the reporter has the fixed version, and otherwise announces the fix.
-// It does neither across a block.
-func notifyReporterOfFix(ctx context.Context, tx *database.Tx, now time.Time, ownerID uuid.UUID, report db.BugReport) error {
-	retestReportIDs, err := exchange.RequestRetests(ctx, tx, now, report.ReporterID, report.AppID)
-	if err != nil || slices.Contains(retestReportIDs, report.ID) {
-		return err
-	}
-	isBlocked, err := tx.HasBlockBetween(ctx, db.HasBlockBetweenParams{MemberID: ownerID, OtherMemberID: report.ReporterID})
-	if err != nil || isBlocked {
-		return err
-	}
-	return notification.Send(tx, now, notification.Message{
-		MemberID: report.ReporterID, Type: notification.TypeReportFixed, ActorID: ownerID, AppID: report.AppID, TargetID: report.ID,
-	})
-}
-
-// notifyOwner does nothing if the owner blocked the reporter.
-func notifyOwner(
-	ctx context.Context, tx *database.Tx, now time.Time, ownerID uuid.UUID, report db.BugReport, notificationType notification.Type,
-) error {
-	hasBlocked, err := tx.HasBlocked(ctx, db.HasBlockedParams{BlockerID: ownerID, BlockedID: report.ReporterID})
-	if err != nil || hasBlocked {
-		return err
-	}
-	return notification.Send(tx, now, notification.Message{
-		MemberID: ownerID, Type: notificationType, ActorID: report.ReporterID, AppID: report.AppID, TargetID: report.ID,
-	})
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"dozen/server/internal/apperror"
+	"dozen/server/internal/bugreport"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/notification"
@@ -109,7 +110,7 @@ func (s *Service) RequestStartFailureReview(ctx context.Context, testerID, repor
 		if report.ReporterID != testerID {
 			return apperror.NotFound()
 		}
-		if report.Type != db.BugReportTypeSessionFailed || isInvalidReport(report) {
+		if report.Type != db.BugReportTypeSessionFailed || bugreport.IsInvalid(report) {
 			return apperror.Conflict(CodeReviewUnavailable)
 		}
 		isDecided, err := tx.HasDecidedCase(ctx, db.HasDecidedCaseParams{ReporterID: testerID, SubjectID: reportID, Kind: db.CaseKindStartFailure})

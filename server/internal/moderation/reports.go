@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"dozen/server/internal/bugreport"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
@@ -29,10 +30,6 @@ func lockReportWithParties(ctx context.Context, tx *database.Tx, reportID uuid.U
 	}
 	locked, err := tx.LockBugReport(ctx, reportID)
 	return locked, database.NotFoundIfNoRows(err)
-}
-
-func isInvalidReport(report db.BugReport) bool {
-	return report.DisputeState != nil && *report.DisputeState == db.DisputeStateUpheld
 }
 
 func setDisputeState(ctx context.Context, tx *database.Tx, locked lockedReport, state db.DisputeState) error {
@@ -120,7 +117,7 @@ func enqueueImageDeletion(ctx context.Context, tx *database.Tx, reportID uuid.UU
 // withdrawReportEffects takes back the report's score and its session_failed
 // effects. Those of a report that is already invalid were taken back before.
 func withdrawReportEffects(ctx context.Context, tx *database.Tx, now time.Time, report db.BugReport) error {
-	if isInvalidReport(report) {
+	if bugreport.IsInvalid(report) {
 		return nil
 	}
 	reporter, err := exchange.LockMember(ctx, tx, report.ReporterID)
