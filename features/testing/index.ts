@@ -4,7 +4,7 @@ export { useForegroundInstallChecks } from './hooks/use-install-checks';
 export { useTesterNote } from './hooks/use-tester-note';
 export { useDueTodayCount } from './hooks/use-today';
 export { queueInstallChecks } from './install-checks';
-export { fetchOpenAssignments, useOpenAssignments } from './queries';
+export { fetchOpenAssignments, useHasOpenAssignment, useOpenAssignments } from './queries';
 export { AssignmentScreen } from './screens/assignment-screen';
 export { SetupScreen } from './screens/setup-screen';
 export { TestingScreen } from './screens/testing-screen';

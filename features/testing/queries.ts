@@ -39,6 +39,16 @@ export function useOpenAssignments() {
   return useInfiniteQuery({ ...openAssignmentsQuery, select: selectAssignments });
 }
 
+/** For list rows. The tab bar keeps the assignments current, so a row does not refetch them. */
+export function useHasOpenAssignment(appId: string): boolean {
+  const { data = false } = useInfiniteQuery({
+    ...openAssignmentsQuery,
+    refetchOnMount: false,
+    select: (pages) => selectAssignments(pages).some((assignment) => assignment.appId === appId),
+  });
+  return data;
+}
+
 /** For code outside screens. Falls back to the cache, and rejects only if that is empty too. */
 export async function fetchOpenAssignments(queryClient: QueryClient): Promise<Assignment[]> {
   await queryClient.prefetchInfiniteQuery(openAssignmentsQuery);
