@@ -46,7 +46,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // Otherwise `dozen://_sitemap` would list every route, also in a release.
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-font',
     'expo-localization',

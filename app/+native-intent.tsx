@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '@/shared/services/android/oauth-redirect';
+export { redirectSystemPath } from '@/shared/services/android/incoming-links';

@@ -18,13 +18,14 @@ export function advanceTime(durationMs: number): Promise<void> {
 
 /**
  * Renders the real routes at `route`, with fake services and the in-memory HTTP fake.
+ * With a null `route`, the router reads the launch intent asynchronously, as it does on a phone.
  * A member is signed in unless `options.signedOut` is set. Timers are fake.
  */
-export async function renderApp(route: string, options?: TestOptions) {
+export async function renderApp(route: string | null, options?: TestOptions) {
   jest.useFakeTimers();
   const { server, phone, startRuntime } = createTestEnvironment(options);
 
-  async function mountApp(initialUrl: string) {
+  async function mountApp(initialUrl: string | null) {
     const runtime = await startRuntime();
     function Providers({ children }: { children: ReactNode }) {
       return (

@@ -3,6 +3,7 @@ package apitest_test
 import (
 	"errors"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -178,6 +179,20 @@ func TestResyncClosesASocketWhoseAuthSessionEndedWithoutAnEvent(t *testing.T) {
 	terminateListenConnection(t, server)
 
 	client.ExpectClose(t, httpapi.CloseCodeUnauthenticated)
+}
+
+func TestPhoneOpensTheSocketThroughAProxyThatReplacesTheHost(t *testing.T) {
+	t.Parallel()
+	listener := httptest.NewServer(apitest.NewServer(t).Handler)
+	t.Cleanup(listener.Close)
+	options := &websocket.DialOptions{HTTPHeader: http.Header{"Origin": {apitest.Settings.PublicURL}}}
+
+	socket, _, err := websocket.Dial(t.Context(), listener.URL+"/live", options) //nolint:bodyclose // Dial closes the body.
+	if err != nil {
+		t.Fatalf("open WebSocket: %v", err)
+	}
+
+	_ = socket.CloseNow()
 }
 
 func TestShutdownClosesLiveSockets(t *testing.T) {

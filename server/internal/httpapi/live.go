@@ -49,6 +49,8 @@ type liveConnection struct {
 }
 
 func (h *handler) serveLive(originPatterns []string) http.HandlerFunc {
+	// React Native sends the server's public URL as Origin, and a proxy may replace the Host header.
+	originPatterns = append([]string{h.settings.PublicURL}, originPatterns...)
 	return func(w http.ResponseWriter, r *http.Request) {
 		socket, err := websocket.Accept(w, r, &websocket.AcceptOptions{OriginPatterns: originPatterns})
 		if err != nil {

@@ -2,7 +2,7 @@ import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 
 import type { GoogleSignIn, GoogleSignInResult } from '../services';
-import { OAUTH_REDIRECT_PATH } from './oauth-redirect';
+import { OAUTH_REDIRECT_PATH } from './incoming-links';
 
 const DISCOVERY = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',

@@ -1,7 +1,11 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getInstallReferrerAsync } from 'expo-application';
+import { getStringAsync } from 'expo-clipboard';
+import { performAndroidHapticsAsync } from 'expo-haptics';
+import { openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { setItemAsync } from 'expo-secure-store';
+import { Share } from 'react-native';
 
 import { createAndroidServices } from '.';
 
@@ -10,6 +14,9 @@ jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn(
 // Jest has no XMLHttpRequest.
 jest.mock('./transport', () => ({ createTransport: () => ({}) }));
 jest.mock('expo-application');
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-haptics');
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
   getCalendars: jest.fn(() => [{}]),
@@ -49,6 +56,34 @@ test('has no install referrer on a phone without the Play Store', async () => {
   jest.mocked(getInstallReferrerAsync).mockRejectedValue(new Error('API not available'));
 
   expect(await createServices().getInstallReferrer()).toBeNull();
+});
+
+test('shares a message as text, because Android ignores a `url`', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await createServices().share('Test my app');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Test my app' });
+});
+
+test('rejects a URL that no app handles', async () => {
+  jest.mocked(openURL).mockRejectedValue(new Error('No Activity found to handle Intent'));
+
+  await expect(createServices().openUrl('mailto:support@dozen.test')).rejects.toThrow();
+});
+
+test('reads the clipboard as text', async () => {
+  jest.mocked(getStringAsync).mockResolvedValue('Copied');
+
+  expect(await createServices().clipboard.read()).toBe('Copied');
+});
+
+test("plays a success as Android's confirmation effect", () => {
+  jest.mocked(performAndroidHapticsAsync).mockResolvedValue();
+
+  createServices().haptics.play('success');
+
+  expect(performAndroidHapticsAsync).toHaveBeenCalledWith('confirm');
 });
 
 test("reads the phone's current time zone", () => {

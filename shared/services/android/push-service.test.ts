@@ -10,6 +10,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
@@ -30,6 +32,7 @@ function buildPermission(status: string, granted: boolean, canAskAgain: boolean)
 
 beforeEach(() => {
   jest.clearAllMocks();
+  library.getPermissionsAsync.mockResolvedValue(buildPermission('denied', false, true));
   library.requestPermissionsAsync.mockResolvedValue(buildPermission('granted', true, true));
 });
 
@@ -50,6 +53,13 @@ test('creates the channel before it asks for permission', async () => {
   expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     library.requestPermissionsAsync.mock.invocationCallOrder[0]!,
   );
+});
+
+test('does not request a permission that is granted', async () => {
+  library.getPermissionsAsync.mockResolvedValue(buildPermission('granted', true, true));
+
+  expect(await push.register()).toEqual(expect.any(String));
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('returns the same installation token after a restart', async () => {
@@ -75,6 +85,23 @@ test('schedules a notice under its id, on the channel', async () => {
     content,
     trigger: { type: 'date', date, channelId: 'default' },
   });
+});
+
+test('shows a notice at once, on the channel', async () => {
+  await push.showNow(payload);
+
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: payload.id,
+    content,
+    trigger: { channelId: 'default' },
+  });
+});
+
+test('clears both the scheduled and the showing notices', async () => {
+  await push.clearAll();
+
+  expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('reports the tap that started the app once', () => {

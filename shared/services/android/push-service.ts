@@ -30,6 +30,17 @@ function toPayload({ request }: Notifications.Notification): NoticePayload {
   };
 }
 
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await Notifications.getPermissionsAsync());
+}
+
+/** A request pauses the activity even when it shows no dialog, which looks like leaving the app. */
+async function requestMissingPermission(): Promise<NotificationPermission> {
+  const permission = await getPermission();
+  if (permission === 'granted') return permission;
+  return toPermission(await Notifications.requestPermissionsAsync());
+}
+
 async function getInstallationToken(): Promise<string> {
   const storedToken = await readStoredValue(INSTALLATION_TOKEN_KEY, z.string());
   if (storedToken) return storedToken;
@@ -73,11 +84,11 @@ export function createPushService(channelName: string): PushService {
     async register() {
       // Android 13 shows no permission prompt until a channel exists.
       await createChannel();
-      const permission = toPermission(await Notifications.requestPermissionsAsync());
+      const permission = await requestMissingPermission();
       return permission === 'granted' ? getInstallationToken() : null;
     },
 
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission,
 
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
