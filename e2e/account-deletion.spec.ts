@@ -19,10 +19,15 @@ test('deleting in the app empties the phone and asks for a replacement', async (
   expect(items).toMatchObject([{ state: 'open' }]);
 });
 
-test('deleting on the web page signs the phone out', async ({ server, openApp, page }) => {
+test('deleting on the web page signs the phone out and empties it', async ({
+  server,
+  openApp,
+  page,
+}) => {
   const member = await server.signUp('Sam');
   const phone = await openApp(member);
   await phone.page.getByText('No apps need testers yet').waitFor();
+  await phone.page.evaluate((id) => localStorage.setItem(`member:${id}:draft`, '{}'), member.id);
 
   await page.goto(`${server.url}/delete-account`);
   await page.getByLabel('The email you sign in with').fill(member.email);
@@ -33,4 +38,7 @@ test('deleting on the web page signs the phone out', async ({ server, openApp, p
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
   await expect(phone.page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  await expect
+    .poll(() => phone.page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain(member.id);
 });

@@ -145,6 +145,25 @@ paths:
           description: Success.
         default:
           $ref: '#/components/responses/Problem'
+  /members/{id}/deletion:
+    get:
+      operationId: getMemberDeletion
+      summary: Whether a member's account was deleted
+      description: >-
+        A phone that no longer has a valid token asks this before it removes the member's drafts and queue. An unknown id is not deleted.
+      tags: [account]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The answer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberDeletion'
+        default:
+          $ref: '#/components/responses/Problem'
   /apps:
     get:
       operationId: listApps
@@ -1616,13 +1635,14 @@ paths:
   /assignments/{id}/feature-ticks/{featureId}:
     put:
       operationId: tickFeature
-      summary: Record that the tester tried a feature today
+      summary: Record that the tester tried a feature
       description: >-
         A repeat on the same day replaces the note. 409 `assignment_not_active`.
       tags: [readiness]
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/FeatureId'
+        - $ref: '#/components/parameters/TickChangedAt'
       requestBody:
         required: true
         content:
@@ -1636,13 +1656,14 @@ paths:
           $ref: '#/components/responses/Problem'
     delete:
       operationId: untickFeature
-      summary: Remove today's tick and its note
+      summary: Remove a day's tick and its note
       description: >-
         409 `assignment_not_active`.
       tags: [readiness]
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/FeatureId'
+        - $ref: '#/components/parameters/TickChangedAt'
       responses:
         '204':
           description: Success.
@@ -1969,6 +1990,12 @@ components:
           type: string
         member:
           $ref: '#/components/schemas/Member'
+    MemberDeletion:
+      type: object
+      required: [isDeleted]
+      properties:
+        isDeleted:
+          type: boolean
     MemberStatus:
       type: string
       enum: [active, suspended]
@@ -4152,6 +4179,14 @@ components:
       schema:
         type: string
         format: uuid
+    TickChangedAt:
+      name: changedAt
+      in: query
+      description: >-
+        When the tester made the change, which decides its day. The default is now. A time in the future counts as now.
+      schema:
+        type: string
+        format: date-time
     VersionCode:
       name: versionCode
       in: path

@@ -1,11 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, getTimeInHours, renderApp, type TestOptions } from '@/dev/testing';
-import { getMemberKey, writeStoredValue } from '@/shared/storage';
+import gallery from '@/dev/fakes/gallery.json';
+import {
+  advanceTime,
+  getTimeInHours,
+  ProblemError,
+  renderApp,
+  type TestOptions,
+} from '@/dev/testing';
+import type { QueueEntry } from '@/shared/offline-queue';
+import { getMemberKey, listStoredMemberIds, writeStoredValue } from '@/shared/storage';
 
 /** Longer than the query cache's throttled save. */
 const SAVE_DELAY_MS = 5_000;
+
+const QUEUED_REPORT: QueueEntry = {
+  kind: 'bugReport',
+  appName: 'Tide Notes',
+  images: gallery.screenshot.slice(0, 1),
+  body: {
+    id: 'report',
+    assignmentId: 'assignment',
+    type: 'bug',
+    title: 'Crash on save',
+    steps: 'Tap Save',
+    createdAt: '2027-01-08T23:30:00.000Z',
+  },
+};
 
 async function renderDeletion(options?: TestOptions) {
   const app = await renderApp('/settings/delete-account', options);
@@ -56,6 +78,23 @@ test('clears the cached screenshots', async () => {
   await answerDialog('Delete for good');
 
   expect(clearImageCache).toHaveBeenCalledTimes(1);
+});
+
+test('removes a queued report and its screenshots when the response was lost', async () => {
+  const { answerDialog, getRuntime, server, phone } = await renderDeletion();
+  server.refuse('POST /bugs', 503, 'service_unavailable');
+  await act(() => getRuntime().queue.enqueue(QUEUED_REPORT));
+  server.override('DELETE /me', () => {
+    server.refuse('GET /me', 401, 'unauthenticated');
+    server.override('GET /members/{id}/deletion', () => ({ isDeleted: true }));
+    throw new ProblemError(504, 'service_unavailable');
+  });
+
+  await answerDialog('Delete for good');
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(await listStoredMemberIds()).toEqual([]);
+  expect(phone.getState()).toMatchObject({ storedToken: null, persistedUris: [] });
 });
 
 test('lets a suspended member delete the account and returns to sign-in', async () => {

@@ -65,6 +65,69 @@ test('ticks the feature when a note is saved', async () => {
   expect(suggestion.note).toBe('Skips checklists');
 });
 
+describe('a note written offline', () => {
+  const TICK_ROUTE = 'PUT /assignments/{id}/feature-ticks/{featureId}';
+
+  async function writeNoteOffline() {
+    const view = await renderGuidance(
+      'detail',
+      { suggestion: buildSuggestion() },
+      { isTodayCounted: true },
+    );
+    await view.pressButton('Add a note');
+    await view.setOffline(true);
+    await view.user.paste(screen.getByLabelText('Search your notes'), 'Skips checklists');
+    await view.pressButton('Save');
+    return view;
+  }
+
+  test('ticks the feature at once', async () => {
+    await writeNoteOffline();
+
+    expect(screen.getByRole('checkbox', { name: TICK_LABEL, checked: true })).toBeOnTheScreen();
+  });
+
+  test('arrives after a restart with its original time', async () => {
+    const { server, restart, setOffline } = await writeNoteOffline();
+    const writtenBy = new Date();
+    await advanceTime(60_000);
+
+    await restart();
+    await setOffline(false);
+    await advanceTime(0);
+
+    const [request] = server.getRequests(TICK_ROUTE);
+    expect(request?.body).toEqual({ note: 'Skips checklists' });
+    expect(Date.parse(String(request?.query.changedAt))).toBeLessThanOrEqual(writtenBy.getTime());
+  });
+
+  test('stays readable among the unsent items when the server refuses it', async () => {
+    const { server, setOffline, pressButton } = await writeNoteOffline();
+    server.refuse(TICK_ROUTE, 404, 'not_found');
+    await setOffline(false);
+
+    await pressButton(/1 item could not be sent/);
+
+    expect(await screen.findByText('Skips checklists')).toBeOnTheScreen();
+  });
+});
+
+test('does not show the cached tick of an earlier day', async () => {
+  const suggestion = buildSuggestion({ isTicked: true, note: 'Fast' });
+  const { pressButton, setOffline, returnToForeground } = await renderGuidance(
+    'list',
+    { suggestion },
+    { todayEndsAt: getTimeInHours(-1) },
+  );
+  await screen.findByText('Try today: Search your notes');
+  await setOffline(true);
+
+  await pressButton(/^Open app/);
+  await returnToForeground();
+
+  expect(screen.getByRole('checkbox', { name: TICK_LABEL, checked: false })).toBeOnTheScreen();
+});
+
 test('asks before an untick removes a note', async () => {
   const suggestion = buildSuggestion({ isTicked: true, note: 'Fast' });
   const { user } = await renderGuidance('detail', { suggestion }, { isTodayCounted: true });

@@ -17,8 +17,6 @@ import {
   saveFeature,
   saveReleaseNotes,
   startRound,
-  tickFeature,
-  untickFeature,
   usePagedQuery,
   type ApplicationQuestion,
   type AppRequirements,
@@ -123,14 +121,6 @@ export function useApplication(appId: string, round?: number) {
 export function useSaveAnswer(appId: string, question: ApplicationQuestion) {
   return useInvalidatingMutation(['apps'], (answer: string) =>
     saveApplicationAnswer(appId, question, { answer }),
-  );
-}
-
-export function useSetFeatureTick(assignmentId: string, featureId: string) {
-  return useInvalidatingMutation(['assignments'], (tick: { isTicked: boolean; note?: string }) =>
-    tick.isTicked
-      ? tickFeature(assignmentId, featureId, { note: tick.note })
-      : untickFeature(assignmentId, featureId),
   );
 }
 

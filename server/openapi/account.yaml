@@ -89,6 +89,22 @@ paths:
           description: The member.
           content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
         default: { $ref: '#/components/responses/Problem' }
+  /members/{id}/deletion:
+    get:
+      operationId: getMemberDeletion
+      summary: Whether a member's account was deleted
+      description: >-
+        A phone that no longer has a valid token asks this before it removes the member's drafts
+        and queue. An unknown id is not deleted.
+      tags: [account]
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The answer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberDeletion' } } }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     Problem:
@@ -129,6 +145,11 @@ components:
       properties:
         token: { type: string }
         member: { $ref: '#/components/schemas/Member' }
+    MemberDeletion:
+      type: object
+      required: [isDeleted]
+      properties:
+        isDeleted: { type: boolean }
     MemberStatus: { type: string, enum: [active, suspended] }
     Member:
       description: The signed-in member's own view. No other member receives these addresses.

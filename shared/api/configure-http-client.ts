@@ -46,7 +46,8 @@ export function configureHttpClient(options: HttpClientOptions): void {
   function inspectErrorResponse(response: AxiosResponse) {
     readServerTime(response);
     // A late 401 for an earlier auth session must not end the current one.
-    const isCurrentToken = response.config.headers.Authorization === getAuthorization();
+    const sentAuthorization = response.config.headers.Authorization;
+    const isCurrentToken = Boolean(sentAuthorization) && sentAuthorization === getAuthorization();
     if (response.status === HttpStatusCode.Unauthorized && isCurrentToken) options.onUnauthorized();
     options.onReachability(response.status < HttpStatusCode.InternalServerError);
   }

@@ -105,6 +105,26 @@ describe('sending', () => {
     expect(runtime.queryClient.getQueryState(['assignments', 'open'])?.isInvalidated).toBe(true);
   });
 
+  test('opens the items that version 1.0.0 stored', async () => {
+    const { startRuntime } = await startWithQueued();
+    const entries = [
+      buildSession('first'),
+      { kind: 'installCheck', body: { checkedAt: OPENED_AT, results: [] } },
+      { ...report, refusal: { code: 'too_large' } },
+    ];
+    const items = entries.map((entry, sequence) => ({
+      ...entry,
+      version: 1,
+      id: `item-${sequence}`,
+      sequence,
+    }));
+    await AsyncStorage.multiSet(
+      items.map((item) => [`member:${MEMBER_ID}:queue:${item.id}`, JSON.stringify(item)]),
+    );
+
+    expect(getItems((await startRuntime()).queue)).toEqual(items);
+  });
+
   test('skips a stored value that is not a valid item', async () => {
     const { server, startRuntime } = await startWithQueued(buildSession('first'));
     await AsyncStorage.setItem(getMemberKey(MEMBER_ID, 'queue:invalid'), '{"version":99}');
@@ -150,6 +170,18 @@ describe('temporary failures', () => {
     await queue.flush();
 
     expect(getItems(queue).map((item) => item.kind)).toEqual(['bugReport']);
+  });
+
+  test('an upload in flight does not delay a later Session', async () => {
+    const { runtime, server } = await startTestRuntime();
+    server.override('POST /bugs', () => new Promise(() => {}));
+    await runtime.queue.enqueue(report);
+    await jest.advanceTimersByTimeAsync(0);
+
+    await runtime.queue.enqueue(buildSession('first'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSentSessionIds(server)).toEqual(['first']);
   });
 });
 

@@ -14,6 +14,19 @@ interface QueueOwner {
   token: string;
 }
 
+type Lane = 'activity' | 'feedback';
+
+/**
+ * Items keep their order within a lane, and the lanes are sent concurrently. Deadlines depend on
+ * activity, so it never waits for an upload.
+ */
+const LANES: Record<QueueItem['kind'], Lane> = {
+  session: 'activity',
+  installCheck: 'activity',
+  bugReport: 'feedback',
+  featureTick: 'feedback',
+};
+
 export type OfflineQueue = ReturnType<typeof createOfflineQueue>;
 
 /**
@@ -24,7 +37,7 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
   const store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
   let currentOwner: QueueOwner | null = null;
   let lastSequence = 0;
-  let lastFlush = Promise.resolve();
+  const lastFlushes = { activity: Promise.resolve(), feedback: Promise.resolve() };
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requireOwner(): QueueOwner {
@@ -72,23 +85,18 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
     retryTimer = setTimeout(flush, delaySeconds * 1000);
   }
 
-  async function sendPendingItems() {
+  async function sendPendingItems(lane: Lane) {
     const owner = currentOwner;
     if (!owner) return;
     const sentItems: QueueItem[] = [];
-    let isUploadPostponed = false;
 
     for (const item of store.getState().items) {
       if (owner !== currentOwner) break;
-      const isUpload = item.kind === 'bugReport';
-      if (item.refusal || !findItem(item.id) || (isUpload && isUploadPostponed)) continue;
+      if (LANES[item.kind] !== lane || item.refusal || !findItem(item.id)) continue;
 
       const outcome = await deliverItem(owner, item);
+      if (outcome === 'postponed') break;
       if (outcome === 'sent') sentItems.push(item);
-      if (outcome !== 'postponed') continue;
-      // An upload that keeps timing out must not hold back Sessions, on which deadlines depend.
-      if (!isUpload) break;
-      isUploadPostponed = true;
     }
 
     // Sent items stay visible until the refetch ends, so that no screen shows the old state between.
@@ -99,10 +107,15 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
     removeFromStore(sentItems);
   }
 
-  /** Tries each pending item once. Flushes run one after another, and never reject. */
-  function flush(): Promise<void> {
-    lastFlush = lastFlush.then(sendPendingItems).catch(console.error);
-    return lastFlush;
+  /** The flushes of one lane run one after another, and never reject. */
+  function flushLane(lane: Lane): Promise<void> {
+    lastFlushes[lane] = lastFlushes[lane].then(() => sendPendingItems(lane)).catch(console.error);
+    return lastFlushes[lane];
+  }
+
+  /** Sends the pending items of each lane until one is postponed. */
+  async function flush(): Promise<void> {
+    await Promise.all([flushLane('activity'), flushLane('feedback')]);
   }
 
   async function persistImages(entry: QueueEntry): Promise<QueueEntry> {
@@ -161,11 +174,6 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
       currentOwner = null;
       clearTimeout(retryTimer);
       store.setState({ items: [] });
-    },
-
-    async deleteItemsOf(memberId: string): Promise<void> {
-      const items = await readItems(memberId);
-      await Promise.all(items.map((item) => deleteItem(memberId, item, fileStorage)));
     },
   };
 }

@@ -11,6 +11,15 @@ import type { LocalImage } from '@/shared/services';
 
 export type BugReportFields = Omit<BugReportSubmission, 'images'>;
 
+/** A tester's tick of a test plan's feature, or its removal. */
+export interface FeatureTickChange {
+  assignmentId: string;
+  featureId: string;
+  isTicked: boolean;
+  note?: string;
+  changedAt: string;
+}
+
 export interface Refusal {
   /** The server's problem code. */
   code: string;
@@ -21,14 +30,15 @@ export interface Refusal {
 export type QueueEntry =
   | { kind: 'session'; body: SessionReport; appName: string }
   | { kind: 'installCheck'; body: InstallCheckReport }
-  | { kind: 'bugReport'; body: BugReportFields; images: LocalImage[]; appName: string };
+  | { kind: 'bugReport'; body: BugReportFields; images: LocalImage[]; appName: string }
+  | { kind: 'featureTick'; body: FeatureTickChange; appName: string; featureTitle: string };
 
 export const QUEUE_ITEM_VERSION = 1;
 
 export type QueueItem = QueueEntry & {
   version: typeof QUEUE_ITEM_VERSION;
   id: string;
-  /** Items are sent in ascending order. */
+  /** The items of a lane are sent in ascending order. */
   sequence: number;
   /** A refused item waits for the member to retry or discard it. */
   refusal?: Refusal;
@@ -81,5 +91,18 @@ export const queueItemSchema: z.ZodType<QueueItem> = z.discriminatedUnion('kind'
       createdAt: z.string(),
     }),
     images: z.array(z.object({ uri: z.string(), mimeType: z.string() })),
+  }),
+  z.object({
+    ...envelope,
+    kind: z.literal('featureTick'),
+    appName: z.string(),
+    featureTitle: z.string(),
+    body: z.object({
+      assignmentId: z.string(),
+      featureId: z.string(),
+      isTicked: z.boolean(),
+      note: z.string().optional(),
+      changedAt: z.string(),
+    }),
   }),
 ]);

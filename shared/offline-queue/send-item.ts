@@ -6,13 +6,15 @@ import {
   isSuspendedError,
   recordInstallChecks,
   recordSession,
+  tickFeature,
+  untickFeature,
   UPLOAD_TIMEOUT_MS,
   type LiveTopic,
 } from '@/shared/api';
 import { formatAuthorization } from '@/shared/api/configure-http-client';
 import type { FileStorage, LocalImage } from '@/shared/services';
 
-import type { BugReportFields, QueueItem, Refusal } from './queue-item';
+import type { BugReportFields, FeatureTickChange, QueueItem, Refusal } from './queue-item';
 
 const RETRIABLE_CLIENT_STATUSES: number[] = [
   HttpStatusCode.Unauthorized,
@@ -29,6 +31,8 @@ export function listOutdatedTopics(item: QueueItem): LiveTopic[] {
       return item.body.results.every(({ installed }) => installed) ? [] : ['assignments'];
     case 'bugReport':
       return ['reports', 'assignments', 'me'];
+    case 'featureTick':
+      return ['assignments'];
   }
 }
 
@@ -47,6 +51,13 @@ async function uploadBugReport(
   );
 }
 
+function sendFeatureTick(change: FeatureTickChange, options: AxiosRequestConfig) {
+  const { assignmentId, featureId, isTicked, note, changedAt } = change;
+  return isTicked
+    ? tickFeature(assignmentId, featureId, { note }, { changedAt }, options)
+    : untickFeature(assignmentId, featureId, { changedAt }, options);
+}
+
 /** Sends `item` with `token`, whoever is signed in by the time the request starts. */
 export function sendItem(item: QueueItem, token: string, fileStorage: FileStorage) {
   const options = { headers: { Authorization: formatAuthorization(token) } };
@@ -57,6 +68,8 @@ export function sendItem(item: QueueItem, token: string, fileStorage: FileStorag
       return recordInstallChecks(item.body, options);
     case 'bugReport':
       return uploadBugReport(item.body, item.images, fileStorage, options);
+    case 'featureTick':
+      return sendFeatureTick(item.body, options);
   }
 }
 

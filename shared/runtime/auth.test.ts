@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { buildMember, MEMBER_ID, startTestRuntime } from '@/dev/testing';
+import { buildMember, MEMBER_ID, startTestRuntime, type TestOptions } from '@/dev/testing';
 import { getMemberKey, writeStoredValue } from '@/shared/storage';
 
 import { meQuery } from './account-queries';
+import { watchForeground } from './runtime';
 
 const saveCache = () => jest.advanceTimersByTimeAsync(1_000);
 
@@ -66,6 +67,86 @@ test("forgetting a member removes their stored values and no one else's", async 
   await runtime.auth.forgetMember(MEMBER_ID);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([getMemberKey('other-member', 'draft')]);
+});
+
+test('sign-out clears the cached screenshots', async () => {
+  const { runtime } = await startTestRuntime();
+  const clearImageCache = jest.spyOn(runtime.services.fileStorage, 'clearImageCache');
+
+  await runtime.auth.signOut();
+
+  expect(clearImageCache).toHaveBeenCalledTimes(1);
+});
+
+describe("a member's draft", () => {
+  const DRAFT_KEY = getMemberKey(MEMBER_ID, 'draft');
+  const DELETION_ROUTE = 'GET /members/{id}/deletion';
+
+  async function startWithDraft(options: TestOptions & { isDeleted: boolean }) {
+    const environment = await startTestRuntime(options);
+    environment.server.override(DELETION_ROUTE, ({ params }) => ({
+      isDeleted: options.isDeleted && params.id === MEMBER_ID,
+    }));
+    await writeStoredValue(DRAFT_KEY, {});
+    return environment;
+  }
+
+  async function receiveUnauthorized({
+    runtime,
+    server,
+  }: Awaited<ReturnType<typeof startWithDraft>>) {
+    server.refuse('GET /me', 401, 'unauthenticated');
+    await runtime.queryClient.prefetchQuery(meQuery);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  test('is removed after a 401 for a deleted account', async () => {
+    await receiveUnauthorized(await startWithDraft({ isDeleted: true }));
+
+    expect(await AsyncStorage.getAllKeys()).not.toContain(DRAFT_KEY);
+  });
+
+  test('stays after a 401 for an existing account', async () => {
+    await receiveUnauthorized(await startWithDraft({ isDeleted: false }));
+
+    expect(await AsyncStorage.getAllKeys()).toContain(DRAFT_KEY);
+  });
+
+  test('stays while the server cannot say whether the account exists', async () => {
+    const environment = await startWithDraft({ isDeleted: true });
+    environment.server.refuse(DELETION_ROUTE, 503, 'service_unavailable');
+
+    await receiveUnauthorized(environment);
+
+    expect(await AsyncStorage.getAllKeys()).toContain(DRAFT_KEY);
+  });
+
+  test('is asked about once when every request gets a 401', async () => {
+    const environment = await startWithDraft({ isDeleted: true });
+    environment.server.refuse(DELETION_ROUTE, 401, 'unauthenticated');
+
+    await receiveUnauthorized(environment);
+
+    expect(environment.server.getRequests(DELETION_ROUTE)).toHaveLength(1);
+  });
+
+  test('is removed at the next start when the account was deleted after sign-out', async () => {
+    const { runtime } = await startWithDraft({ isDeleted: true, signedOut: true });
+
+    watchForeground(runtime);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await AsyncStorage.getAllKeys()).not.toContain(DRAFT_KEY);
+  });
+
+  test('is removed without ending the auth session of another member', async () => {
+    const { runtime } = await startWithDraft({ isDeleted: true, member: { id: 'other-member' } });
+
+    await runtime.auth.forgetDeletedMembers();
+
+    expect(await AsyncStorage.getAllKeys()).not.toContain(DRAFT_KEY);
+    expect(runtime.auth.store.getState().session?.memberId).toBe('other-member');
+  });
 });
 
 describe('query cache', () => {

@@ -2,10 +2,15 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
-import { signOut as revokeAuthSession, type SignInResult } from '@/shared/api';
+import { getMemberDeletion, signOut as revokeAuthSession, type SignInResult } from '@/shared/api';
 import type { OfflineQueue } from '@/shared/offline-queue';
 import type { Services } from '@/shared/services';
-import { listMemberImages, parseStoredValue, removeMemberValues } from '@/shared/storage';
+import {
+  listMemberImages,
+  listStoredMemberIds,
+  parseStoredValue,
+  removeMemberValues,
+} from '@/shared/storage';
 
 import { meQuery } from './account-queries';
 import { persistQueryCache } from './query-cache';
@@ -36,7 +41,17 @@ export function createAuth(services: Services, queryClient: QueryClient, queue: 
     queue.close();
     store.setState({ session: null });
     queryClient.clear();
-    await Promise.all([cacheDeletion, services.tokenStorage.clear(), services.push.clearAll()]);
+    await Promise.all([
+      cacheDeletion,
+      services.tokenStorage.clear(),
+      services.push.clearAll(),
+      services.fileStorage.clearImageCache(),
+    ]);
+  }
+
+  async function deleteMemberData(memberId: string) {
+    await Promise.all((await listMemberImages(memberId)).map(services.fileStorage.remove));
+    await removeMemberValues(memberId);
   }
 
   return {
@@ -70,10 +85,20 @@ export function createAuth(services: Services, queryClient: QueryClient, queue: 
     /** For a deleted account: ends the auth session and removes all the member's local data. */
     async forgetMember(memberId: string): Promise<void> {
       await endSession();
-      await queue.deleteItemsOf(memberId);
-      await Promise.all((await listMemberImages(memberId)).map(services.fileStorage.remove));
-      await removeMemberValues(memberId);
-      await services.fileStorage.clearImageCache();
+      await deleteMemberData(memberId);
+    },
+
+    /**
+     * Removes the local data of each signed-out member whose account the server has deleted.
+     * A 401 does not tell a deletion from an expired token, after which the queue must stay.
+     */
+    async forgetDeletedMembers(): Promise<void> {
+      for (const memberId of await listStoredMemberIds()) {
+        if (memberId === store.getState().session?.memberId) continue;
+        // After a failed request the data stays until the next call.
+        const deletion = await getMemberDeletion(memberId).catch(() => undefined);
+        if (deletion?.isDeleted) await deleteMemberData(memberId);
+      }
     },
   };
 }

@@ -44,7 +44,7 @@ export function createRuntime(services: Services): Runtime {
     getToken: () => auth.store.getState().session?.token,
     onServerTime: (serverTime) => void serverClock.synchronize(serverTime),
     onReachability: connectivity.reportReachability,
-    onUnauthorized: () => void auth.endSession(),
+    onUnauthorized: () => void auth.endSession().then(auth.forgetDeletedMembers),
     // The member's `status` decides whether the suspension notice shows.
     onSuspended: () => void queryClient.invalidateQueries(meQuery, { cancelRefetch: false }),
   });
@@ -55,14 +55,18 @@ export function createRuntime(services: Services): Runtime {
   return { services, queryClient, serverClock, connectivity, queue, auth, restored };
 }
 
-/** Sends the queue and refetches stale queries whenever the app comes to the foreground. */
-export function watchForeground({ connectivity, queue }: Runtime): () => void {
+/**
+ * Sends the queue and refetches stale queries whenever the app comes to the foreground.
+ * At the start, it also removes the data of accounts that were deleted meanwhile.
+ */
+export function watchForeground({ auth, connectivity, queue }: Runtime): () => void {
   const stopWatchingNetwork = connectivity.watch();
   const subscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') void queue.flush();
   });
   void queue.flush();
+  void auth.forgetDeletedMembers();
 
   return () => {
     stopWatchingNetwork();

@@ -5,6 +5,8 @@ import type { LocalImage } from '@/shared/services';
 
 const localImageSchema = z.object({ uri: z.string(), mimeType: z.string() });
 
+const MEMBER_KEY_PATTERN = /^member:([^:]+):/;
+
 /** The key of a value that belongs to one member. Deleting the account removes all such values. */
 export function getMemberKey(memberId: string, name: string): string {
   return `member:${memberId}:${name}`;
@@ -36,6 +38,12 @@ export function removeStoredValue(key: string): Promise<void> {
 export async function listStoredKeys(prefix: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
+}
+
+/** The members who have values on this phone, whether or not they are signed in. */
+export async function listStoredMemberIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => MEMBER_KEY_PATTERN.exec(key)?.[1] ?? []))];
 }
 
 function findImages(value: unknown): LocalImage[] {

@@ -1,4 +1,10 @@
-import type { Member, MemberUpdate, ServerConfig, SignInResult } from '@/shared/api';
+import type {
+  Member,
+  MemberDeletion,
+  MemberUpdate,
+  ServerConfig,
+  SignInResult,
+} from '@/shared/api';
 
 import { defineRoute, type RouteHandler } from '../route';
 
@@ -15,6 +21,7 @@ export const accountRoutes = [
   defineRoute('POST /auth/email/verify', signIn),
   defineRoute('POST /auth/google', signIn),
   defineRoute<void>('POST /auth/sign-out', () => {}),
+  defineRoute<MemberDeletion>('GET /members/{id}/deletion', () => ({ isDeleted: false })),
   defineRoute<Member>('GET /me', ({ data }) => data.member),
   defineRoute<Member, MemberUpdate>('PATCH /me', ({ data, body }) => {
     const member = Object.assign(data.member, body);

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Bug from 'lucide-react-native/icons/bug';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -22,7 +23,12 @@ import { useFormatters, useProblemMessages } from '@/shared/i18n';
 import type { QueueItem } from '@/shared/offline-queue';
 import { useOfflineQueue } from '@/shared/runtime';
 
-const kindIcons = { session: Play, installCheck: PackageSearch, bugReport: Bug };
+const kindIcons = {
+  session: Play,
+  installCheck: PackageSearch,
+  bugReport: Bug,
+  featureTick: ListChecks,
+};
 
 function getCreationTime(item: QueueItem): string {
   switch (item.kind) {
@@ -32,6 +38,8 @@ function getCreationTime(item: QueueItem): string {
       return item.body.checkedAt;
     case 'bugReport':
       return item.body.createdAt;
+    case 'featureTick':
+      return item.body.changedAt;
   }
 }
 
@@ -55,6 +63,20 @@ export function QueueItemCard({ item }: { item: QueueItem }) {
         )}
       </Row>
       {item.kind === 'bugReport' && <Text weight="medium">{item.body.title}</Text>}
+      {item.kind === 'featureTick' && (
+        <Column gap="xs">
+          <Text weight="medium">
+            {t(item.body.isTicked ? 'queue.ticked' : 'queue.unticked', {
+              title: item.featureTitle,
+            })}
+          </Text>
+          {item.body.note ? (
+            <Text selectable color="textSecondary">
+              {item.body.note}
+            </Text>
+          ) : null}
+        </Column>
+      )}
       {item.refusal && <RefusalPanel item={item} refusal={item.refusal} />}
     </Card>
   );

@@ -18,23 +18,24 @@ import {
 import { createOptionalTextSchema } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
 
-import { useSetFeatureTick } from '../queries';
+import { useFeatureTick } from '../hooks/use-feature-tick';
 import { TextSheet } from './text-sheet';
 
 const noteSchema = createOptionalTextSchema(tickFeatureBodyNoteMax);
 
 interface FeatureTickProps {
-  assignmentId: string;
+  assignment: Assignment;
   suggestion: FeatureSuggestion;
 }
 
 /** Ticks today's feature. Saving a note also ticks it. */
-export function FeatureTick({ assignmentId, suggestion }: FeatureTickProps) {
+export function FeatureTick({ assignment, suggestion }: FeatureTickProps) {
   const { t } = useTranslation('readiness');
   const showError = useShowError();
-  const setTick = useSetFeatureTick(assignmentId, suggestion.featureId);
+  const { tick, saveTick } = useFeatureTick(assignment, suggestion);
   const [isWritingNote, setIsWritingNote] = useState(false);
-  const { title, note } = suggestion;
+  const { title } = suggestion;
+  const { note } = tick;
 
   async function changeTick(isTicked: boolean) {
     const isConfirmed =
@@ -45,7 +46,7 @@ export function FeatureTick({ assignmentId, suggestion }: FeatureTickProps) {
         confirmLabel: t('tester.untickConfirm'),
         destructive: true,
       }));
-    if (isConfirmed) setTick.mutate({ isTicked }, { onError: showError });
+    if (isConfirmed) await saveTick({ isTicked }).catch(showError);
   }
 
   return (
@@ -54,8 +55,7 @@ export function FeatureTick({ assignmentId, suggestion }: FeatureTickProps) {
         <Column fill>
           <CheckboxRow
             label={t('tester.tried', { title })}
-            checked={setTick.isPending ? setTick.variables.isTicked : suggestion.isTicked}
-            disabled={setTick.isPending}
+            checked={tick.isTicked}
             onChange={(isTicked) => void changeTick(isTicked)}
           />
         </Column>
@@ -77,7 +77,7 @@ export function FeatureTick({ assignmentId, suggestion }: FeatureTickProps) {
           characterLimit={tickFeatureBodyNoteMax}
           schema={noteSchema}
           savedMessage={t('tester.noteSaved')}
-          onSave={(text) => setTick.mutateAsync({ isTicked: true, note: text })}
+          onSave={(text) => saveTick({ isTicked: true, note: text })}
           onClose={() => setIsWritingNote(false)}
         />
       )}
@@ -91,11 +91,13 @@ interface TryTodayProps {
 }
 
 /** Today's feature: a suggestion until the app is opened, then its tick. */
-export function TryToday({ assignment: { id, guidance }, isOpenedToday }: TryTodayProps) {
+export function TryToday({ assignment, isOpenedToday }: TryTodayProps) {
   const { t } = useTranslation('readiness');
-  const suggestion = guidance?.suggestion;
+  const suggestion = assignment.guidance?.suggestion;
   if (!suggestion) return null;
-  if (isOpenedToday) return <FeatureTick key={id} assignmentId={id} suggestion={suggestion} />;
+  if (isOpenedToday) {
+    return <FeatureTick key={assignment.id} assignment={assignment} suggestion={suggestion} />;
+  }
   return (
     <Notice
       message={t('tester.tryToday', { title: suggestion.title })}

@@ -82,7 +82,7 @@ function Toast({ assignment, dueCount }: { assignment: Assignment; dueCount: num
           />
         )}
       </Row>
-      {suggestion && <FeatureTick assignmentId={assignment.id} suggestion={suggestion} />}
+      {suggestion && <FeatureTick assignment={assignment} suggestion={suggestion} />}
     </View>
   );
 }

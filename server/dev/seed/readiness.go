@@ -9,6 +9,7 @@ import (
 	"dozen/server/internal/bugreport"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
+	"dozen/server/internal/readiness"
 )
 
 // readinessEventsByDay leave Tide Notes on track, Pantry Pal at risk and Sleep
@@ -71,7 +72,8 @@ func tickFeature(testerName, ownerName, title, note string) event {
 		if err != nil {
 			return err
 		}
-		return s.services.Readiness.TickFeature(ctx, s.members[testerName].MemberID, assignmentID, getFeatureID(title), note)
+		change := readiness.TickChange{TesterID: s.members[testerName].MemberID, AssignmentID: assignmentID, FeatureID: getFeatureID(title)}
+		return s.services.Readiness.TickFeature(ctx, change, note)
 	}
 }
 

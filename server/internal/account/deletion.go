@@ -44,6 +44,11 @@ func (s *Service) DeleteAccountWithCode(ctx context.Context, addressInput, codeI
 	return hadAccount, err
 }
 
+// IsMemberDeleted needs no caller, and reports false for an unknown memberID.
+func (s *Service) IsMemberDeleted(ctx context.Context, memberID uuid.UUID) (bool, error) {
+	return s.queries.IsMemberDeleted(ctx, memberID)
+}
+
 func (s *Service) deleteMember(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID) error {
 	member, err := exchange.LockMemberWithPartners(ctx, tx, memberID)
 	if err != nil || member.Status == db.MemberStatusDeleted {

@@ -74,6 +74,7 @@ func listAccessExpectations(t *testing.T, server *apitest.Server, r protectedRes
 		{"SignInWithGoogle", accessPublic, nil, object{"idToken": googleToken}},
 		{"GetIcon", accessPublic, []any{path.Base(*r.test.App.IconURL)}, nil},
 		{"GetInvite", accessPublic, invite, nil},
+		{"GetMemberDeletion", accessPublic, owner, nil},
 		{"GetMe", accessAccount, nil, nil},
 		{"SignOut", accessAccount, nil, nil},
 		{"DeleteMe", accessAccount, nil, nil},

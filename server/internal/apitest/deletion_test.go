@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/httpapi"
 	"dozen/server/internal/httpapi/contract"
@@ -27,6 +29,30 @@ func TestDeletionRevokesEveryTokenAndClosesTheLiveSocket(t *testing.T) {
 		phone.Get(t, "/me").ExpectProblem(t, http.StatusUnauthorized, "unauthenticated")
 	}
 	client.ExpectClose(t, httpapi.CloseCodeUnauthenticated)
+}
+
+func isMemberDeleted(t *testing.T, server *apitest.Server, memberID uuid.UUID) bool {
+	t.Helper()
+	response := server.Anonymous().Get(t, "/members/"+memberID.String()+"/deletion")
+	return apitest.Decode[contract.MemberDeletion](t, response).IsDeleted
+}
+
+func TestPhoneWithoutATokenLearnsOfTheDeletion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignUp(t, "Mara")
+
+	deleteAccount(t, member)
+
+	apitest.ExpectEqual(t, "isDeleted", true, isMemberDeleted(t, server, member.ID))
+}
+
+func TestExistingAndUnknownMembersAreNotDeleted(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	apitest.ExpectEqual(t, "isDeleted of an existing member", false, isMemberDeleted(t, server, server.SignUp(t, "Mara").ID))
+	apitest.ExpectEqual(t, "isDeleted of an unknown id", false, isMemberDeleted(t, server, uuid.New()))
 }
 
 func TestOwnersDeletionEndsTestsAndLeavesTestersCreditsScoreAndRate(t *testing.T) {

@@ -134,6 +134,64 @@ func TestUntickedFeatureHasNoTester(t *testing.T) {
 	apitest.ExpectEqual(t, "testerCount", 0, listFeatures(t, test)[0].TesterCount)
 }
 
+func getQueuedTickPath(test apitest.AppTest, featureID uuid.UUID, changedAt time.Time) string {
+	return test.GetTickPath(featureID) + "?changedAt=" + changedAt.Format(time.RFC3339)
+}
+
+func sendQueuedTick(t *testing.T, test apitest.AppTest, featureID uuid.UUID, changedAt time.Time) *apitest.Response {
+	t.Helper()
+	return test.Tester.Put(t, getQueuedTickPath(test, featureID, changedAt), contract.FeatureTickUpdate{Note: new("Queued")})
+}
+
+func TestQueuedTickKeepsItsDay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	featureID, changedAt := test.AddFeature(t, "Search"), server.Now()
+	server.SkipTime(t, apitest.Day)
+	test.SendTick(t, featureID, "Today").ExpectSuccess(t)
+
+	sendQueuedTick(t, test, featureID, changedAt).ExpectSuccess(t)
+
+	apitest.ExpectEqual(t, "notes", []string{"Today", "Queued"}, listNoteTexts(t, test))
+}
+
+func TestQueuedUntickRemovesTheTickOfItsDay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	featureID, changedAt := test.AddFeature(t, "Search"), server.Now()
+	test.SendTick(t, featureID, "Yesterday").ExpectSuccess(t)
+	server.SkipTime(t, apitest.Day)
+	test.SendTick(t, featureID, "Today").ExpectSuccess(t)
+
+	test.Tester.Delete(t, getQueuedTickPath(test, featureID, changedAt)).ExpectSuccess(t)
+
+	apitest.ExpectEqual(t, "notes", []string{"Today"}, listNoteTexts(t, test))
+}
+
+func TestTickFromTheFutureCountsForToday(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+
+	sendQueuedTick(t, test, test.AddFeature(t, "Search"), server.Now().Add(apitest.Day)).ExpectSuccess(t)
+
+	apitest.ExpectEqual(t, "isTicked", true, test.GetGuidance(t).Suggestion.IsTicked)
+}
+
+func TestEndedAssignmentAcceptsOnlyATickFromBeforeItsEnd(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateActiveTest(t)
+	featureID, changedAt := test.AddFeature(t, "Search"), server.Now()
+	server.SkipTime(t, time.Hour)
+	test.Tester.LeaveAssignment(t, test.ID)
+
+	sendQueuedTick(t, test, featureID, changedAt).ExpectSuccess(t)
+	sendQueuedTick(t, test, featureID, server.Now()).ExpectProblem(t, http.StatusConflict, "assignment_not_active")
+}
+
 func TestTickEarnsNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

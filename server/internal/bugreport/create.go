@@ -116,7 +116,7 @@ func insertReport(ctx context.Context, tx *database.Tx, now time.Time, reporter 
 		return Report{}, err
 	}
 	// A wrong clock on the phone must not cost the tester a written report.
-	createdAt := clampTime(submission.CreatedAt.Truncate(clock.Precision), assignment.CreatedAt, now)
+	createdAt := clock.Clamp(submission.CreatedAt, assignment.CreatedAt, now)
 	if err := checkCanReport(ctx, tx, assignment, createdAt); err != nil {
 		return Report{}, err
 	}
@@ -199,15 +199,4 @@ func applyNewReport(ctx context.Context, tx *database.Tx, now time.Time, reporte
 	}
 	publishChange(tx, reporter.ID, report.App.OwnerID)
 	return nil
-}
-
-func clampTime(instant, earliest, latest time.Time) time.Time {
-	switch {
-	case instant.Before(earliest):
-		return earliest
-	case instant.After(latest):
-		return latest
-	default:
-		return instant
-	}
 }

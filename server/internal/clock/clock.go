@@ -17,3 +17,15 @@ type System struct{}
 
 // Now implements Clock.
 func (System) Now() time.Time { return time.Now().UTC().Truncate(Precision) }
+
+// Clamp truncates a time from a phone's clock to Precision, and limits it to the range from earliest to latest.
+func Clamp(instant, earliest, latest time.Time) time.Time {
+	switch instant = instant.Truncate(Precision); {
+	case instant.Before(earliest):
+		return earliest
+	case instant.After(latest):
+		return latest
+	default:
+		return instant
+	}
+}

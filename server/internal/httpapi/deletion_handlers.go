@@ -31,6 +31,16 @@ func (h *handler) DeleteMe(ctx context.Context, _ contract.DeleteMeRequestObject
 	return contract.DeleteMe204Response{}, nil
 }
 
+func (h *handler) GetMemberDeletion(
+	ctx context.Context, request contract.GetMemberDeletionRequestObject,
+) (contract.GetMemberDeletionResponseObject, error) {
+	isDeleted, err := h.Account.IsMemberDeleted(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.GetMemberDeletion200JSONResponse{IsDeleted: isDeleted}, nil
+}
+
 // registerDeletionPages adds the forms that delete an account without the app.
 // They use no cookie, so a forged submission gains nothing.
 func (h *handler) registerDeletionPages(router chi.Router) {

@@ -64,8 +64,10 @@ func (h *handler) ListFeatureNotes(
 func (h *handler) TickFeature(
 	ctx context.Context, request contract.TickFeatureRequestObject,
 ) (contract.TickFeatureResponseObject, error) {
-	note := getValueOrZero(request.Body.Note)
-	if err := h.Readiness.TickFeature(ctx, getMemberID(ctx), request.ID, request.FeatureID, note); err != nil {
+	change := readiness.TickChange{
+		TesterID: getMemberID(ctx), AssignmentID: request.ID, FeatureID: request.FeatureID, ChangedAt: request.Params.ChangedAt,
+	}
+	if err := h.Readiness.TickFeature(ctx, change, getValueOrZero(request.Body.Note)); err != nil {
 		return nil, err
 	}
 	return contract.TickFeature204Response{}, nil
@@ -74,7 +76,10 @@ func (h *handler) TickFeature(
 func (h *handler) UntickFeature(
 	ctx context.Context, request contract.UntickFeatureRequestObject,
 ) (contract.UntickFeatureResponseObject, error) {
-	if err := h.Readiness.UntickFeature(ctx, getMemberID(ctx), request.ID, request.FeatureID); err != nil {
+	change := readiness.TickChange{
+		TesterID: getMemberID(ctx), AssignmentID: request.ID, FeatureID: request.FeatureID, ChangedAt: request.Params.ChangedAt,
+	}
+	if err := h.Readiness.UntickFeature(ctx, change); err != nil {
 		return nil, err
 	}
 	return contract.UntickFeature204Response{}, nil

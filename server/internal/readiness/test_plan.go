@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"dozen/server/internal/apperror"
+	"dozen/server/internal/clock"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
@@ -81,19 +82,27 @@ func (s *Service) ListFeatureNotes(
 	})
 }
 
-// TickFeature records that the tester tried a feature on their current day, and
-// replaces that day's note. It earns nothing. It returns NotFound for an
+// TickChange identifies the tick that a tester sets or removes.
+type TickChange struct {
+	TesterID     uuid.UUID
+	AssignmentID uuid.UUID
+	FeatureID    uuid.UUID
+	// ChangedAt decides the day of a change that waited in the phone's offline queue. Nil means now.
+	ChangedAt *time.Time
+}
+
+// TickFeature records that the tester tried a feature on the day of the change,
+// and replaces that day's note. It earns nothing. It returns NotFound for an
 // unknown feature, and the errors of changeTick.
-func (s *Service) TickFeature(ctx context.Context, testerID, assignmentID, featureID uuid.UUID, note string) error {
+func (s *Service) TickFeature(ctx context.Context, change TickChange, note string) error {
 	note, err := textinput.ParseOptional("note", note, maxTickNoteLength)
 	if err != nil {
 		return err
 	}
-	now := s.clock.Now()
-	return s.changeTick(ctx, testerID, assignmentID, func(tx *database.Tx, assignment *exchange.Assignment) error {
+	return s.changeTick(ctx, change, func(tx *database.Tx, assignment *exchange.Assignment, changedAt time.Time) error {
 		rowCount, err := tx.UpsertFeatureTick(ctx, db.UpsertFeatureTickParams{
-			ID: uuid.Must(uuid.NewV7()), AppID: assignment.AppID, FeatureID: featureID, TesterID: testerID,
-			Day: assignment.GetTesterDay(now), Note: note, CreatedAt: now,
+			ID: uuid.Must(uuid.NewV7()), AppID: assignment.AppID, FeatureID: change.FeatureID, TesterID: change.TesterID,
+			Day: assignment.GetTesterDay(changedAt), Note: note, CreatedAt: changedAt,
 		})
 		if err == nil && rowCount == 0 {
 			return apperror.NotFound()
@@ -102,33 +111,41 @@ func (s *Service) TickFeature(ctx context.Context, testerID, assignmentID, featu
 	})
 }
 
-// UntickFeature removes the tick of the tester's current day, if any. It returns the errors of changeTick.
-func (s *Service) UntickFeature(ctx context.Context, testerID, assignmentID, featureID uuid.UUID) error {
-	now := s.clock.Now()
-	return s.changeTick(ctx, testerID, assignmentID, func(tx *database.Tx, assignment *exchange.Assignment) error {
+// UntickFeature removes the tick on the day of the change, if any. It returns the errors of changeTick.
+func (s *Service) UntickFeature(ctx context.Context, change TickChange) error {
+	return s.changeTick(ctx, change, func(tx *database.Tx, assignment *exchange.Assignment, changedAt time.Time) error {
 		return tx.DeleteFeatureTick(ctx, db.DeleteFeatureTickParams{
-			AppID: assignment.AppID, FeatureID: featureID, TesterID: testerID, Day: assignment.GetTesterDay(now),
+			AppID: assignment.AppID, FeatureID: change.FeatureID, TesterID: change.TesterID, Day: assignment.GetTesterDay(changedAt),
 		})
 	})
 }
 
 // changeTick returns NotFound for another tester's assignment, and
-// codeAssignmentNotActive unless it is active or flagged.
+// codeAssignmentNotActive unless it was active or flagged at the time of the change.
 func (s *Service) changeTick(
-	ctx context.Context, testerID, assignmentID uuid.UUID, change func(*database.Tx, *exchange.Assignment) error,
+	ctx context.Context, change TickChange, apply func(*database.Tx, *exchange.Assignment, time.Time) error,
 ) error {
+	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		assignment, err := exchange.LockOwnAssignment(ctx, tx, testerID, assignmentID)
+		assignment, err := exchange.LockOwnAssignment(ctx, tx, change.TesterID, change.AssignmentID)
 		if err != nil {
 			return err
 		}
-		if !isUnderway(&assignment.AssignmentDetail) {
+		if assignment.JoinedAt == nil {
 			return apperror.Conflict(codeAssignmentNotActive)
 		}
-		if err := change(tx, assignment); err != nil {
+		changedAt := now
+		if change.ChangedAt != nil {
+			changedAt = clock.Clamp(*change.ChangedAt, *assignment.JoinedAt, now)
+		}
+		isBeforeEnd := assignment.EndedAt != nil && changedAt.Before(*assignment.EndedAt)
+		if !isUnderway(&assignment.AssignmentDetail) && !isBeforeEnd {
+			return apperror.Conflict(codeAssignmentNotActive)
+		}
+		if err := apply(tx, assignment, changedAt); err != nil {
 			return err
 		}
-		notification.Publish(tx, notification.TopicAssignments, testerID)
+		notification.Publish(tx, notification.TopicAssignments, change.TesterID)
 		notification.Publish(tx, notification.TopicApps, assignment.OwnerID)
 		return nil
 	})

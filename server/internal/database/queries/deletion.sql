@@ -1,6 +1,9 @@
 -- name: LockMemberIDByEmail :one
 SELECT id FROM members WHERE email = @email::text FOR NO KEY UPDATE;
 
+-- name: IsMemberDeleted :one
+SELECT EXISTS (SELECT FROM members WHERE id = $1 AND status = 'deleted');
+
 -- name: DeleteSuspendedAddress :exec
 DELETE FROM suspended_addresses WHERE address_hash = $1;
 
