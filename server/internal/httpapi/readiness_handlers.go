@@ -187,8 +187,6 @@ func newApplicationDraft(draft readiness.Draft, answer string) contract.Applicat
 		Question: contract.ApplicationQuestion(draft.Question),
 		Text:     database.NullIfZero(draft.Text),
 		Answer:   database.NullIfZero(answer),
-		Gaps: pagination.MapItems(draft.Gaps, func(gap readiness.MissingFact) contract.ApplicationGap {
-			return contract.ApplicationGap(gap)
-		}),
+		Gaps:     convertEnums[contract.ApplicationGap](draft.Gaps),
 	}
 }

@@ -86,8 +86,8 @@ func createNextAssignment(ctx context.Context, tx *database.Tx, now time.Time, p
 	return exchange.CreateAssignment(ctx, tx, now, request)
 }
 
-// announceRound notifies the testers who are offered the round that app has just started.
-func announceRound(ctx context.Context, tx *database.Tx, now time.Time, app db.App) error {
+// notifyTestersOfRoundOffer notifies the testers who are offered the round that app has just started.
+func notifyTestersOfRoundOffer(ctx context.Context, tx *database.Tx, now time.Time, app db.App) error {
 	offers, err := tx.ListAppRoundOffers(ctx, app.ID)
 	if err != nil {
 		return err

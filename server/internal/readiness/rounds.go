@@ -30,7 +30,7 @@ func (s *Service) RecordOutcome(ctx context.Context, ownerID, appID uuid.UUID, o
 		case app.Outcome != nil && *app.Outcome == db.RoundOutcomeApproved:
 			return apperror.Conflict(codeAlreadyApproved)
 		case app.Status == db.AppStatusCompleted, app.IsPreviousOutcomePending && !isRejection:
-			return concludeRound(ctx, tx, now, app, outcome)
+			return storeRoundOutcome(ctx, tx, now, app, outcome)
 		case app.IsPreviousOutcomePending:
 			return rejectPreviousRound(ctx, tx, now, app)
 		case isRejection && app.RejectedAt != nil:
@@ -41,15 +41,15 @@ func (s *Service) RecordOutcome(ctx context.Context, ownerID, appID uuid.UUID, o
 	})
 }
 
-// concludeRound stores the outcome of the current round and fixes its drafts.
-func concludeRound(ctx context.Context, tx *database.Tx, now time.Time, app db.App, outcome db.RoundOutcome) error {
+// storeRoundOutcome stores the outcome of the current round and a snapshot of its drafts.
+func storeRoundOutcome(ctx context.Context, tx *database.Tx, now time.Time, app db.App, outcome db.RoundOutcome) error {
 	if err := storeSnapshot(ctx, tx, now, app); err != nil {
 		return err
 	}
 	if err := tx.SetAppOutcome(ctx, db.SetAppOutcomeParams{ID: app.ID, Outcome: outcome, Now: now}); err != nil {
 		return err
 	}
-	return releaseTesters(ctx, tx, now, app, outcome)
+	return notifyTestersOfOutcome(ctx, tx, now, app, outcome)
 }
 
 // rejectPreviousRound leaves the current round running, as the further test that Google asks for.
@@ -57,11 +57,12 @@ func rejectPreviousRound(ctx context.Context, tx *database.Tx, now time.Time, ap
 	if err := tx.RejectPreviousRound(ctx, db.RejectPreviousRoundParams{ID: app.ID, Now: now}); err != nil {
 		return err
 	}
-	return releaseTesters(ctx, tx, now, app, db.RoundOutcomeRejected)
+	return notifyTestersOfOutcome(ctx, tx, now, app, db.RoundOutcomeRejected)
 }
 
-// releaseTesters tells the completed testers of the round that Google answered.
-func releaseTesters(ctx context.Context, tx *database.Tx, now time.Time, app db.App, outcome db.RoundOutcome) error {
+// notifyTestersOfOutcome notifies the completed testers of the round that outcome is for.
+// A rejection sends them only a live event.
+func notifyTestersOfOutcome(ctx context.Context, tx *database.Tx, now time.Time, app db.App, outcome db.RoundOutcome) error {
 	answeredRound := app.Round
 	if app.Status != db.AppStatusCompleted {
 		answeredRound--
@@ -101,6 +102,6 @@ func (s *Service) StartRound(ctx context.Context, ownerID, appID uuid.UUID) erro
 			return err
 		}
 		notification.Publish(tx, notification.TopicMe, ownerID)
-		return announceRound(ctx, tx, now, app)
+		return notifyTestersOfRoundOffer(ctx, tx, now, app)
 	})
 }
