@@ -23,7 +23,7 @@ function pressButton(page: Page, name: string) {
 }
 
 /** Three cases, one dropped test, and two flags of Omar. */
-async function fillQueue(server: TestServer) {
+async function createModerationQueue(server: TestServer) {
   const { owner, tester, assignment, report } = await createReportedTest(server);
   const otherOwner = await signUpOwner(server, LONGEST_MEMBER_NAME, LONGEST_APP_NAME);
   const otherAssignment = await startTesting(server, tester, otherOwner);
@@ -76,7 +76,7 @@ test('admin with nothing to review', async ({ server, openApp }) => {
 });
 
 test('admin', async ({ server, openApp }) => {
-  await fillQueue(server);
+  await createModerationQueue(server);
   const app = await openApp(await signUpModerator(server), { route: '/admin' });
   const { page, restart } = app;
   await page.getByText('Message from Omar').waitFor();

@@ -7,6 +7,7 @@ import {
   declineHandshake,
   declineReplacementOffer,
   getHandshake,
+  invalidateTopics,
   isUnreachableError,
   listHandshakes,
   listReplacementOffers,
@@ -19,6 +20,7 @@ import {
   type HandshakeBox,
   type HandshakePage,
   type HandshakeProposal,
+  type LiveTopic,
 } from '@/shared/api';
 import { appKeys } from '@/shared/queries';
 
@@ -30,7 +32,7 @@ const handshakeKeys = {
 const offerKeys = { all: ['offers'] as const };
 
 /** What proposing or answering can change: capacity, suggestions and the member's tests. */
-const AFFECTED_KEYS = [handshakeKeys.all, offerKeys.all, appKeys.all, ['assignments']];
+const AFFECTED_TOPICS: LiveTopic[] = ['handshakes', 'offers', 'apps', 'assignments'];
 
 export function useHandshakes(box: HandshakeBox) {
   return usePagedQuery({
@@ -75,7 +77,7 @@ function useRefetchExchange() {
   const queryClient = useQueryClient();
   return async function refetchExchange(_result: unknown, error: unknown) {
     if (isUnreachableError(error)) return;
-    await Promise.all(AFFECTED_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    await invalidateTopics(queryClient, AFFECTED_TOPICS);
   };
 }
 

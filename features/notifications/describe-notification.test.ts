@@ -5,12 +5,12 @@ import { describeNotification } from './describe-notification';
 
 const NOW = new Date('2027-01-10T09:00:00Z');
 
-function describeWith(overrides: Partial<Notification>, isExternalOnly = false) {
+function describeBuiltNotification(overrides: Partial<Notification>, isExternalOnly = false) {
   return describeNotification(buildNotification(overrides), { now: NOW, isExternalOnly });
 }
 
 test.each(Object.values(NotificationType))('%s has a title, a sentence and a route', (type) => {
-  const { title, body, href } = describeWith({ type, amount: 11 });
+  const { title, body, href } = describeBuiltNotification({ type, amount: 11 });
 
   expect(`${title} ${body} ${href}`).not.toMatch(/types\.|\{\{|undefined/);
 });
@@ -28,17 +28,26 @@ test.each([
   ['message_removed', '/assignments/target/thread'],
   ['moderation_case_opened', '/admin/cases/target'],
 ] as const)('%s opens %s', (type, expectedHref) => {
-  expect(describeWith({ type, appId: 'app', targetId: 'target' }).href).toBe(expectedHref);
+  expect(describeBuiltNotification({ type, appId: 'app', targetId: 'target' }).href).toBe(
+    expectedHref,
+  );
 });
 
 test('writes a midnight deadline as the last minute of the day before', () => {
-  const { body } = describeWith({ type: 'assignment_flagged', deadlineAt: '2027-01-11T00:00:00Z' });
+  const { body } = describeBuiltNotification({
+    type: 'assignment_flagged',
+    deadlineAt: '2027-01-11T00:00:00Z',
+  });
 
   expect(body).toBe('Open Trail Log from Dozen by 10 January, 23:59 to stay in the test.');
 });
 
 test('replaces the empty names of a deleted member and app', () => {
-  const { body } = describeWith({ type: 'tester_dropped', actorName: '', appName: '' });
+  const { body } = describeBuiltNotification({
+    type: 'tester_dropped',
+    actorName: '',
+    appName: '',
+  });
 
   expect(body).toBe('A former member is no longer testing a deleted app.');
 });
@@ -46,22 +55,24 @@ test('replaces the empty names of a deleted member and app', () => {
 test.each(['<b>hi</b>', '{{count}}', '{{app}}', '$t(x)', '100%_done', "O'Brien"])(
   'keeps the name %s as typed',
   (actorName) => {
-    const { body } = describeWith({ type: 'tester_joined', actorName });
+    const { body } = describeBuiltNotification({ type: 'tester_joined', actorName });
 
     expect(body).toBe(`${actorName} started testing Trail Log.`);
   },
 );
 
 test('names the credits that a drop took', () => {
-  expect(describeWith({ type: 'assignment_dropped', amount: 6 }).body).toContain('6 credits');
+  expect(describeBuiltNotification({ type: 'assignment_dropped', amount: 6 }).body).toContain(
+    '6 credits',
+  );
 });
 
 test('names no credits after a drop without a penalty', () => {
-  expect(describeWith({ type: 'assignment_dropped' }).body).not.toContain('credit');
+  expect(describeBuiltNotification({ type: 'assignment_dropped' }).body).not.toContain('credit');
 });
 
 test('names no credits to an external-only member', () => {
-  const { body } = describeWith({ type: 'assignment_completed', amount: 5 }, true);
+  const { body } = describeBuiltNotification({ type: 'assignment_completed', amount: 5 }, true);
 
   expect(body).not.toContain('credit');
 });

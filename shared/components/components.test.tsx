@@ -2,11 +2,6 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import Bug from 'lucide-react-native/icons/bug';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-
-import { advanceTime, buildMemberSummary, startTestRuntime, type TestOptions } from '@/dev/testing';
-import { RuntimeProvider } from '@/shared/runtime';
-import { themes } from '@/shared/theme';
-
 import {
   AppIcon,
   BottomSheet,
@@ -23,6 +18,10 @@ import {
   TextField,
   useOpenUrl,
 } from '.';
+
+import { advanceTime, buildMemberSummary, startTestRuntime, type TestOptions } from '@/dev/testing';
+import { RuntimeProvider } from '@/shared/runtime';
+import { themes } from '@/shared/theme';
 
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
@@ -42,7 +41,7 @@ function pressButton(name: string) {
 }
 
 describe('Button', () => {
-  it('ignores a press while loading', async () => {
+  test('ignores a press while loading', async () => {
     const onPress = jest.fn();
     await renderComponent(<Button label="Send" loading onPress={onPress} />);
 
@@ -51,7 +50,7 @@ describe('Button', () => {
     expect(onPress).not.toHaveBeenCalled();
   });
 
-  it('is disabled by a reason, and shows it', async () => {
+  test('is disabled by a reason, and shows it', async () => {
     await renderComponent(<Button label="Offer" disabledReason="Your app" onPress={jest.fn()} />);
 
     expect(screen.getByRole('button', { name: 'Offer' })).toBeDisabled();
@@ -59,13 +58,13 @@ describe('Button', () => {
   });
 });
 
-it('TextField counts code points', async () => {
+test('TextField counts code points', async () => {
   await renderComponent(<TextField label="Name" value="Marée 🌊" characterLimit={50} />);
 
   expect(screen.getByText('7/50')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [9, themes.light.colors.primary, 9],
   [15, themes.light.colors.success, 12],
 ])('TesterProgressRing with %d testers fills in %s', async (testerCount, color, expectedCount) => {
@@ -76,19 +75,19 @@ it.each([
   expect(segments.filter(({ props }) => props.stroke === color)).toHaveLength(expectedCount);
 });
 
-it('DailyProgressBar summarises its cells for screen readers', async () => {
+test('DailyProgressBar summarises its cells for screen readers', async () => {
   await renderComponent(<DailyProgressBar days={['counted', 'missed', 'counted', 'today']} />);
 
   expect(screen.getByLabelText('2 days counted, 1 missed')).toBeOnTheScreen();
 });
 
-it('AppIcon keeps an emoji initial whole', async () => {
+test('AppIcon keeps an emoji initial whole', async () => {
   await renderComponent(<AppIcon app={{ name: '🌊 Tide', packageId: 'com.example.tide' }} />);
 
   expect(screen.getByText('🌊', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [{ rank: 2, completedTestCount: 17, endedTestCount: 18 }, 'Rank #2 · Finished 17 of 18 tests'],
   [{ rank: 9, completedTestCount: 0, endedTestCount: 0 }, 'Rank #9 · New member'],
   [{ displayName: '' }, 'Deleted member'],
@@ -98,7 +97,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('CopyField copies the whole value, not the shortened one', async () => {
+test('CopyField copies the whole value, not the shortened one', async () => {
   const { phone } = await renderComponent(
     <CopyField label="Copy link" value="https://dozen.test/invite/abc" displayValue="…/abc" />,
   );
@@ -108,7 +107,7 @@ it('CopyField copies the whole value, not the shortened one', async () => {
   expect(phone.getState().clipboardText).toBe('https://dozen.test/invite/abc');
 });
 
-it('a snackbar shows once while a sheet is open', async () => {
+test('a snackbar shows once while a sheet is open', async () => {
   await renderComponent(
     <BottomSheet visible title="Invite" onClose={jest.fn()}>
       <CopyField label="Copy link" value="abc" />
@@ -120,7 +119,7 @@ it('a snackbar shows once while a sheet is open', async () => {
   expect(await screen.findAllByText('Copied')).toHaveLength(1);
 });
 
-it('useOpenUrl offers to copy a link that no app opens', async () => {
+test('useOpenUrl offers to copy a link that no app opens', async () => {
   function SupportButton() {
     const openUrl = useOpenUrl();
     return <Button label="Email" onPress={() => openUrl('mailto:support@dozen.test')} />;
@@ -135,7 +134,7 @@ it('useOpenUrl offers to copy a link that no app opens', async () => {
   expect(phone.getState().clipboardText).toBe('mailto:support@dozen.test');
 });
 
-it.each([
+test.each([
   ['Archive app', true],
   ['Cancel', false],
 ])('confirm resolves after "%s" to %s', async (label, expectedAnswer) => {
@@ -175,19 +174,19 @@ describe('PagedList', () => {
     );
   }
 
-  it('shows a skeleton before the first page', async () => {
+  test('shows a skeleton before the first page', async () => {
     await renderList({});
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
-  it('shows the empty state after an empty page', async () => {
+  test('shows the empty state after an empty page', async () => {
     await renderList({ data: {} });
 
     expect(screen.getByText('No reports')).toBeOnTheScreen();
   });
 
-  it('retries a failed first page', async () => {
+  test('retries a failed first page', async () => {
     const refetch = jest.fn(async () => {});
     await renderList({ ...failed, refetch });
 
@@ -196,13 +195,13 @@ describe('PagedList', () => {
     expect(refetch).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps cached rows after a failed refetch', async () => {
+  test('keeps cached rows after a failed refetch', async () => {
     await renderList({ ...loaded, ...failed });
 
     expect(await screen.findByText('First row')).toBeOnTheScreen();
   });
 
-  it('offers a retry for a failed next page', async () => {
+  test('offers a retry for a failed next page', async () => {
     await renderList({ ...loaded, ...failed, hasNextPage: true, isFetchNextPageError: true });
 
     expect(screen.getByText('We couldn’t load more.')).toBeOnTheScreen();

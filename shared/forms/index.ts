@@ -6,3 +6,4 @@ export {
   truncateCodePoints,
 } from './text-schemas';
 export { useDraftStorage, useInitialDraft } from './stored-draft';
+export { usePendingPick } from './use-pending-pick';

@@ -1,6 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,6 +14,7 @@ import {
   Row,
   TextColumn,
 } from '@/shared/components';
+import { usePendingPick } from '@/shared/forms';
 import { useServices, type LocalImage, type PickResult } from '@/shared/services';
 
 const PREVIEW_SIZE = 64;
@@ -45,12 +46,7 @@ export function IconPicker({ app, onChange, isSaving = false, error }: IconPicke
     await applyResult(await imagePicker.pick('icon', 1));
   }
 
-  const applyPendingResult = useEffectEvent(applyResult);
-  useEffect(() => {
-    void imagePicker
-      .getPendingResult('icon')
-      .then((result) => result && applyPendingResult(result));
-  }, [imagePicker]);
+  usePendingPick('icon', applyResult);
 
   const isBusy = isSaving || status === 'picking';
   return (

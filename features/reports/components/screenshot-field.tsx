@@ -1,11 +1,12 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { createBugReportBodyImagesMax } from '@/shared/api/generated/limits/reports';
 import { Column, FieldLabel, Icon, Notice, Row, Text, Touchable } from '@/shared/components';
+import { usePendingPick } from '@/shared/forms';
 import { useServices, type LocalImage, type PickResult } from '@/shared/services';
 import { createThemedStyles, radius, spacing, useTheme } from '@/shared/theme';
 
@@ -59,13 +60,7 @@ export function ScreenshotField(props: ScreenshotFieldProps) {
     void fileStorage.remove(removedImage);
   }
 
-  // Android may have killed the app while its picker was open.
-  const addPendingImages = useEffectEvent(addPickedImages);
-  useEffect(() => {
-    void imagePicker.getPendingResult('screenshot').then(async (result) => {
-      if (result) await addPendingImages(result);
-    });
-  }, [imagePicker]);
+  usePendingPick('screenshot', addPickedImages);
 
   const addButton = (
     <Touchable
