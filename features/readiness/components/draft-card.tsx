@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApplicationDraft } from '@/shared/api';
 import { saveApplicationAnswerBodyAnswerMax as answerLimit } from '@/shared/api/generated/limits/readiness';
-import { Button, Card, Notice, Row, Text, useCopyText } from '@/shared/components';
+import { Button, ButtonRow, Card, Notice, Text, useCopyText } from '@/shared/components';
 import { countCodePoints, createOptionalTextSchema } from '@/shared/forms';
 
 import { useSaveAnswer } from '../queries';
@@ -58,11 +58,10 @@ export function DraftCard({ appId, draft, isEditable }: DraftCardProps) {
         />
       )}
       {(isEditable || text !== undefined) && (
-        <Row>
+        <ButtonRow>
           {isEditable && (
             <Button
               {...getButtonLabels(text ? 'edit' : 'write')}
-              fill
               variant="secondary"
               icon={Pencil}
               onPress={() => setIsEditing(true)}
@@ -71,13 +70,12 @@ export function DraftCard({ appId, draft, isEditable }: DraftCardProps) {
           {text ? (
             <Button
               {...getButtonLabels('copy')}
-              fill
               variant="outline"
               icon={Copy}
               onPress={() => void copyText(text)}
             />
           ) : null}
-        </Row>
+        </ButtonRow>
       )}
       {isEditing && (
         <TextSheet

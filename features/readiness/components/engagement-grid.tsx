@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TesterEngagement } from '@/shared/api';
 import { Button, Column, DailyProgressBar, Row, Text, useMemberLabels } from '@/shared/components';
+import { useIsLargeFontScale } from '@/shared/theme';
 
 /** An app's capacity, which only external testers can exceed. */
 const COLLAPSED_ROW_COUNT = 20;
@@ -12,14 +13,20 @@ const COLLAPSED_ROW_COUNT = 20;
 export function EngagementGrid({ testers }: { testers: TesterEngagement[] }) {
   const { t } = useTranslation('readiness');
   const { formatName } = useMemberLabels();
+  const isLargeFontScale = useIsLargeFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
   if (testers.length === 0) return null;
 
   return (
     <Column gap="xs">
       {(isExpanded ? testers : testers.slice(0, COLLAPSED_ROW_COUNT)).map((tester) => (
-        <Row key={tester.assignmentId} gap="sm">
-          <Text variant="label" weight="regular" numberOfLines={1} style={styles.name}>
+        <Row key={tester.assignmentId} wrap gap="xs">
+          <Text
+            variant="label"
+            weight="regular"
+            numberOfLines={1}
+            style={isLargeFontScale ? styles.nameAboveDays : styles.name}
+          >
             {formatName(tester)}
           </Text>
           <View style={styles.days}>
@@ -50,7 +57,8 @@ export function EngagementGrid({ testers }: { testers: TesterEngagement[] }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: '20%' },
-  days: { flex: 1 },
-  count: { minWidth: '6%' },
+  name: { width: '22%' },
+  nameAboveDays: { width: '100%' },
+  days: { flexGrow: 1, flexBasis: '50%' },
+  count: { minWidth: '7%' },
 });

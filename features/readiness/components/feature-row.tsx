@@ -40,6 +40,7 @@ export function FeatureRow({ appId, feature }: { appId: string; feature: Feature
         trailing={
           <ActionMenu
             variant="plain"
+            loading={deleteFeature.isPending}
             title={title}
             label={t('testPlan.menu', { title })}
             actions={[

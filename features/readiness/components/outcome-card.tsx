@@ -2,18 +2,20 @@ import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Outcome, Readiness } from '@/shared/api';
 import {
   Button,
+  ButtonRow,
   Column,
   confirm,
-  Row,
   SectionCard,
   showSnackbar,
   useShowError,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
+import { spacing } from '@/shared/theme';
 
 import { useConfirmedRoundStart } from '../hooks/use-confirmed-round-start';
 import { useRecordOutcome } from '../queries';
@@ -76,7 +78,7 @@ export function OutcomeCard({ readiness }: { readiness: Readiness }) {
           title={t('outcome.rejectedOn', { date })}
           description={t('outcome.rejectedDescription')}
         >
-          <Column gap="none">
+          <Column gap="none" style={styles.actions}>
             <Button {...roundButtonProps} />
             <Button
               {...getOutcomeButtonProps('approved')}
@@ -93,14 +95,17 @@ export function OutcomeCard({ readiness }: { readiness: Readiness }) {
           title={t('outcome.title')}
           description={t('outcome.description')}
         >
-          <Column gap="none">
-            <Row>
-              <Button {...getOutcomeButtonProps('rejected')} fill variant="secondary" />
-              <Button {...getOutcomeButtonProps('approved')} fill />
-            </Row>
+          <Column gap="none" style={styles.actions}>
+            <ButtonRow>
+              <Button {...getOutcomeButtonProps('rejected')} variant="secondary" />
+              <Button {...getOutcomeButtonProps('approved')} />
+            </ButtonRow>
             <Button {...roundButtonProps} variant="text" />
           </Column>
         </SectionCard>
       );
   }
 }
+
+// The text button's touch target already leaves space below its label.
+const styles = StyleSheet.create({ actions: { marginBottom: -spacing.md } });

@@ -48,10 +48,10 @@ export function ReleaseCard({ appId, release, isLatest }: ReleaseCardProps) {
             description={t('releases.firstSeen', { date: formatDate(release.firstSeenAt) })}
           />
         </Column>
-        {isLatest && <StatusChip tone="success" label={t('releases.latest')} />}
       </Row>
       {notes ? <Text>{notes}</Text> : null}
       <Row wrap gap="sm">
+        {isLatest && <StatusChip tone="success" label={t('releases.latest')} />}
         <StatusChip
           icon={CHECK_ICONS.testers}
           label={t('releases.testers', { count: testerCount })}

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BugReport } from '@/shared/api';
-import { Button, Row, showSnackbar, useShowError, type ButtonProps } from '@/shared/components';
+import {
+  Button,
+  ButtonRow,
+  showSnackbar,
+  useShowError,
+  type ButtonProps,
+} from '@/shared/components';
 
 import { useChangeReportStatus } from '../queries';
 import { FixSheet } from './fix-sheet';
@@ -14,6 +20,7 @@ export function StatusActions({ report }: { report: BugReport }) {
   const statusMutation = useChangeReportStatus(report.id);
   const [isFixSheetOpen, setIsFixSheetOpen] = useState(false);
   const { allowedStatuses } = report;
+  const canFix = allowedStatuses.includes('fixed');
   const canVerify = allowedStatuses.includes('verified');
 
   function renderAction(
@@ -26,7 +33,6 @@ export function StatusActions({ report }: { report: BugReport }) {
     const isChosen = statusMutation.variables?.status === status;
     return (
       <Button
-        fill
         size="large"
         variant={variant}
         label={label}
@@ -38,27 +44,28 @@ export function StatusActions({ report }: { report: BugReport }) {
   }
 
   return (
-    <Row gap="sm" align="stretch">
-      {renderAction('closed', t('action.close'))}
-      {renderAction('open', t(canVerify ? 'action.stillHappens' : 'action.reopen'))}
-      {renderAction('verified', t('action.verify'), 'primary')}
-      {allowedStatuses.includes('fixed') && (
-        <>
+    <>
+      <ButtonRow>
+        {renderAction('closed', t('action.close'))}
+        {renderAction('open', t(canVerify ? 'action.stillHappens' : 'action.reopen'))}
+        {renderAction('verified', t('action.verify'), 'primary')}
+        {canFix && (
           <Button
-            fill
             size="large"
             variant={report.fix ? 'outline' : 'primary'}
             label={t(report.fix ? 'action.editFix' : 'action.markFixed')}
             disabled={statusMutation.isPending}
             onPress={() => setIsFixSheetOpen(true)}
           />
-          <FixSheet
-            report={report}
-            visible={isFixSheetOpen}
-            onClose={() => setIsFixSheetOpen(false)}
-          />
-        </>
+        )}
+      </ButtonRow>
+      {canFix && (
+        <FixSheet
+          report={report}
+          visible={isFixSheetOpen}
+          onClose={() => setIsFixSheetOpen(false)}
+        />
       )}
-    </Row>
+    </>
   );
 }

@@ -109,5 +109,10 @@ export function TroubleshootScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.md },
+  heading: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

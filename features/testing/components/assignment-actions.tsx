@@ -6,7 +6,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Row, useOpenUrl, type ButtonProps } from '@/shared/components';
+import { Button, ButtonRow, Column, Row, useOpenUrl, type ButtonProps } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
 import { useOpenAppButton } from '../hooks/use-open-app';
@@ -84,22 +84,20 @@ function ActionGroup({ item, sideButton, requiredStep }: ActionGroupProps) {
 
   return (
     <Column gap="none" style={styles.group}>
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         {sideButton && (
           <Button
             {...sideButton}
-            fill
             variant="secondary"
             accessibilityLabel={formatActionLabel(sideButton.label)}
           />
         )}
         <Button
           {...button}
-          fill
           variant={item.status === 'done' ? 'outline' : 'primary'}
           accessibilityLabel={formatActionLabel(button.label)}
         />
-      </Row>
+      </ButtonRow>
       <Row wrap gap="none" justify="space-around">
         {links.map((link) => (
           <Button

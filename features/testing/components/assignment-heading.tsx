@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { AppIcon, Column, REQUIRED_DAY_COUNT, Row, Text } from '@/shared/components';
+import { useIsLargeFontScale } from '@/shared/theme';
 
 import type { TodayItem } from '../today';
 import { TodayChip } from './assignment-chips';
 
-/** Beyond either limit, the chip joins the caption, so that the name has the full width. */
+/** A longer name takes the full width, and the chip joins the caption. */
 const MAX_INLINE_NAME_LENGTH = 20;
-const MAX_INLINE_FONT_SCALE = 1.15;
 
 interface AssignmentHeadingProps {
   item: TodayItem;
@@ -17,10 +16,9 @@ interface AssignmentHeadingProps {
 
 export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps) {
   const { t } = useTranslation(['testing', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const isLargeFontScale = useIsLargeFontScale();
   const { app, dayNumber, countedDayCount } = item.assignment;
-  const isChipInline =
-    app.name.length <= MAX_INLINE_NAME_LENGTH && fontScale <= MAX_INLINE_FONT_SCALE;
+  const isChipInline = app.name.length <= MAX_INLINE_NAME_LENGTH && !isLargeFontScale;
 
   function formatCaption(): string {
     if (item.status === 'setup') return t('caption.notStarted');
