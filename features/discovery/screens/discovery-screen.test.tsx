@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildApp, buildMemberSummary, buildOwnApp, renderApp } from '@/dev/testing';
+import {
+  advanceTime,
+  buildApp,
+  buildAssignment,
+  buildMemberSummary,
+  buildOwnApp,
+  renderApp,
+} from '@/dev/testing';
 
 import { SEARCH_DELAY_MS } from './discovery-screen';
 
@@ -29,6 +36,13 @@ test('marks the own app and a boosted app', async () => {
 
   expect(await screen.findByRole('button', { name: /Tide Notes/ })).toHaveTextContent(/Boosted/);
   expect(screen.getByRole('button', { name: /Fern Budget/ })).toHaveTextContent(/Your app/);
+});
+
+test('marks an app that the member already tests', async () => {
+  const app = buildApp();
+  await renderApp('/', { data: { apps: [app], assignments: [buildAssignment({ app })] } });
+
+  expect(await screen.findByText('You test it')).toBeOnTheScreen();
 });
 
 test.each(['<b>hi</b>', '{{count}}', '$t(title)'])('shows the name %s as typed', async (name) => {
