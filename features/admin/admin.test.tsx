@@ -140,6 +140,21 @@ describe('queue', () => {
     ]);
   });
 
+  test('suspends a flagged tester', async () => {
+    const { pressButton, pressControl, server } = await renderAdmin('/admin', {
+      assignments: [buildAssignment({ tester, state: 'flagged', flag: buildFlag() })],
+    });
+
+    await pressControl('tab', 'Flags · 1');
+    await pressButton('Suspend: Elif');
+    await pressControl('radio', 'Faking test activity');
+    await pressButton('Suspend');
+
+    expect(server.getRequestBodies('POST /admin/members/{id}/suspend')).toEqual([
+      { reason: 'Faking test activity' },
+    ]);
+  });
+
   test('reinstates a dropped test', async () => {
     const dropped = buildAssignment({ tester, state: 'dropped', dropReason: 'inactive' });
     const { pressButton, pressControl, server } = await renderAdmin('/admin', {
