@@ -48,6 +48,13 @@ describe('progress', () => {
     expect(screen.getByRole('heading', { name: 'Day 9 of 14' })).toBeOnTheScreen();
   });
 
+  test('counts no copy from another store as a spare', async () => {
+    await renderMyApp({ testerCount: 15, estimate: buildEstimate({ testerCount: 13 }) });
+
+    expect(await screen.findByText('12 needed · 1 spare')).toBeOnTheScreen();
+    expect(screen.getByText('2 not from Play')).toBeOnTheScreen();
+  });
+
   test('keeps testers who have not installed out of the count', async () => {
     await renderMyApp({ testerCount: 1 }, { pendingOptInCount: 11 });
 

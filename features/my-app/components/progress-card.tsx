@@ -30,6 +30,11 @@ function listDayStates({ status, dayNumber }: App): DayState[] {
   );
 }
 
+/** The estimate leaves out copies from other stores, and includes the flagged testers. */
+function countPlayTesters({ testerCount, estimate }: App): number {
+  return estimate ? estimate.testerCount - estimate.flaggedTesterCount : testerCount;
+}
+
 function StatusNotices({ app: { status, testerCount, estimate } }: { app: App }) {
   const { t } = useTranslation('my-app');
   const counts = { required: REQUIRED_TESTER_COUNT, target: TARGET_TESTER_COUNT };
@@ -59,7 +64,9 @@ function StatusNotices({ app: { status, testerCount, estimate } }: { app: App })
 export function ProgressCard({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
   const { app, pendingOptInCount } = overview;
-  const spareCount = app.testerCount - REQUIRED_TESTER_COUNT;
+  const playTesterCount = countPlayTesters(app);
+  const nonPlayCount = app.testerCount - playTesterCount;
+  const spareCount = playTesterCount - REQUIRED_TESTER_COUNT;
   const day = t('progress.day', { day: app.dayNumber, total: REQUIRED_DAY_COUNT });
 
   return (
@@ -97,6 +104,13 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
           tone="warning"
           icon={Hourglass}
           label={t('progress.waiting', { count: pendingOptInCount })}
+        />
+      )}
+      {nonPlayCount > 0 && (
+        <StatusChip
+          tone="warning"
+          icon={TriangleAlert}
+          label={t('progress.notFromPlay', { count: nonPlayCount })}
         />
       )}
       <StatusNotices app={app} />
