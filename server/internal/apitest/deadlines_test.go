@@ -87,6 +87,29 @@ func TestOverdueDeadlinesApplyInTheOrderTheyFellDue(t *testing.T) {
 	expectAssignmentState(t, tests[1], stateCompleted)
 }
 
+func TestDeadlinesOfOneBatchApplyInTheOrderTheyFellDue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	tests := server.CreateAppWithActiveTesters(t, 2)
+	tests[1].Tester.ReportMissing(t, tests[1].ID)
+	server.JumpClock(time.Hour)
+	tests[0].Tester.ReportMissing(t, tests[0].ID)
+
+	server.SkipTime(t, apitest.Day)
+
+	apitest.ExpectEqual(t, "assignmentId of the newest request", tests[0].ID, tests[0].ListRequests(t)[0].AssignmentID)
+}
+
+func TestOneRunAppliesMoreDeadlinesThanABatchHolds(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	tests := server.CreateAppWithActiveTesters(t, 21)
+
+	server.SkipTime(t, 3*apitest.Day)
+
+	apitest.ExpectEqual(t, "flag count", len(tests), apitest.QueryValue[int](t, server, "SELECT count(*) FROM flags"))
+}
+
 func TestNobodyIsDroppedFor12HoursAfterAnOutage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

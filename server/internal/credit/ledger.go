@@ -11,6 +11,7 @@ import (
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/notification"
 )
 
 // BoostCost is the price of one boost, in credits.
@@ -79,9 +80,14 @@ func appendEntry(ctx context.Context, tx *database.Tx, now time.Time, entry Entr
 		AssignmentID:       database.NullIfZero(entry.AssignmentID),
 		CreatedAt:          now,
 	})
-	if err != nil && !database.IsNoRows(err) {
+	if database.IsNoRows(err) {
+		return 0, nil
+	}
+	if err != nil {
 		return 0, fmt.Errorf("append credit entry %s: %w", entry.Reason, err)
 	}
+	notification.Publish(tx, notification.TopicCredits, entry.MemberID)
+	notification.Publish(tx, notification.TopicMe, entry.MemberID)
 	return delta, nil
 }
 

@@ -4,13 +4,18 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
+
+	"dozen/server/internal/database/db"
 )
 
 // One transaction can cause dozens of notifications and live events. It queues them, and
-// InTransaction writes each kind in one statement before the commit. Until then no query sees them.
+// InTransaction writes each kind in one statement: notifications before the commit, live events after it.
+
+const publishTimeout = 3 * time.Second
 
 // QueuedNotification is a row of notifications. Its JSON names are the columns, and a zero value is NULL.
 type QueuedNotification struct {
@@ -36,20 +41,27 @@ func (tx *Tx) QueueLiveEvent(topic string, memberID uuid.UUID) {
 	tx.queuedLiveEvents.MemberIds = append(tx.queuedLiveEvents.MemberIds, memberID)
 }
 
-func (tx *Tx) writeQueues(ctx context.Context) error {
-	if len(tx.queuedNotifications) > 0 {
-		rows, err := json.Marshal(tx.queuedNotifications)
-		if err != nil {
-			return fmt.Errorf("encode notifications: %w", err)
-		}
-		if err := tx.InsertNotifications(ctx, rows); err != nil {
-			return fmt.Errorf("insert notifications: %w", err)
-		}
+func (tx *Tx) insertQueuedNotifications(ctx context.Context) error {
+	if len(tx.queuedNotifications) == 0 {
+		return nil
 	}
-	if len(tx.queuedLiveEvents.Topics) > 0 {
-		if err := tx.PublishLiveEvents(ctx, tx.queuedLiveEvents); err != nil {
-			return fmt.Errorf("publish live events: %w", err)
-		}
+	rows, err := json.Marshal(tx.queuedNotifications)
+	if err != nil {
+		return fmt.Errorf("encode notifications: %w", err)
 	}
-	return nil
+	return tx.Deferred.InsertNotifications(ctx, rows)
+}
+
+// publishLiveEvents runs after the commit, because a transaction that calls NOTIFY
+// holds a cluster-wide lock until its WAL is flushed, which serializes all commits.
+// It ignores the cancellation of ctx and only logs an error, since the write has succeeded.
+func publishLiveEvents(ctx context.Context, queries *db.Queries, events db.PublishLiveEventsParams) {
+	if len(events.Topics) == 0 {
+		return
+	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
+	defer cancel()
+	if err := queries.PublishLiveEvents(ctx, events); err != nil {
+		slog.ErrorContext(ctx, "publish live events", "event_count", len(events.Topics), "error", err)
+	}
 }

@@ -15,11 +15,21 @@ const maxTransactionAttempts = 5
 type Tx struct {
 	*db.Queries
 
-	// Pgx is the same transaction, for libraries such as River's InsertTx.
+	// Deferred runs :exec queries without waiting for them. Each is sent in order,
+	// with the next other query or before the commit, and that call returns its
+	// error. Its arguments must not change until then.
+	Deferred *db.Queries
+	// Pgx is the same transaction, for libraries such as River's InsertTx. It does not send deferred queries.
 	Pgx pgx.Tx
 
+	pipeline            *pipeline
 	queuedNotifications []QueuedNotification
 	queuedLiveEvents    db.PublishLiveEventsParams
+}
+
+func newTx(transaction pgx.Tx) *Tx {
+	statements := &pipeline{transaction: transaction, deferred: &pgx.Batch{}}
+	return &Tx{Queries: db.New(statements), Deferred: db.New(deferringPipeline{statements}), Pgx: transaction, pipeline: statements}
 }
 
 // InTransaction commits if operation returns nil and rolls back otherwise.
@@ -27,17 +37,29 @@ type Tx struct {
 // outside tx other than assigning its results.
 func InTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *Tx) error) error {
 	for attempt := 1; ; attempt++ {
-		err := pgx.BeginFunc(ctx, pool, func(transaction pgx.Tx) error {
-			tx := &Tx{Queries: db.New(transaction), Pgx: transaction}
-			if err := operation(tx); err != nil {
-				return err
-			}
-			return tx.writeQueues(ctx)
-		})
+		err := pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) error { return runTransaction(ctx, connection, operation) })
 		if !hasSQLState(err, sqlStateDeadlockDetected) || attempt == maxTransactionAttempts {
 			return err
 		}
 	}
+}
+
+func runTransaction(ctx context.Context, connection *pgxpool.Conn, operation func(tx *Tx) error) error {
+	var tx *Tx
+	err := pgx.BeginFunc(ctx, connection, func(transaction pgx.Tx) error {
+		tx = newTx(transaction)
+		if err := operation(tx); err != nil {
+			return err
+		}
+		if err := tx.insertQueuedNotifications(ctx); err != nil {
+			return err
+		}
+		return tx.pipeline.flushDeferred(ctx)
+	})
+	if err == nil {
+		publishLiveEvents(ctx, db.New(connection), tx.queuedLiveEvents)
+	}
+	return err
 }
 
 // InTransactionWithResult is InTransaction for an operation that returns a value.

@@ -28,7 +28,7 @@ func RecordActivity(
 		return err
 	}
 	today := getCalendarDay(now, location)
-	return tx.RecordActivity(ctx, db.RecordActivityParams{
+	return tx.Deferred.RecordActivity(ctx, db.RecordActivityParams{
 		MemberID:         member.ID,
 		Day:              day,
 		SessionDelta:     sessionDelta,
@@ -60,7 +60,7 @@ func decayActivityScore(ctx context.Context, tx *database.Tx, now time.Time, mem
 	}
 	// This keeps every day that is inside the window in some time zone, because the member can move.
 	firstKeptDay := addDays(getCalendarDay(now, time.UTC), -scoreWindowDayCount-1)
-	if err := tx.DeleteActivityDaysBefore(ctx, db.DeleteActivityDaysBeforeParams{MemberID: memberID, Day: firstKeptDay}); err != nil {
+	if err := tx.Deferred.DeleteActivityDaysBefore(ctx, db.DeleteActivityDaysBeforeParams{MemberID: memberID, Day: firstKeptDay}); err != nil {
 		return err
 	}
 	return RefreshActivityScore(ctx, tx, now, member)

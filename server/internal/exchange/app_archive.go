@@ -25,26 +25,35 @@ func (s *Service) ArchiveOwnApp(ctx context.Context, ownerID, appID uuid.UUID) (
 	})
 }
 
-// ArchiveApp cancels the app's proposals and invite, ends its open assignments for
-// reason without penalty, and frees its package id. An archived app is left unchanged.
+// ArchiveApp locks an app and calls ArchiveLockedApp.
 func ArchiveApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID, reason db.DropReason) error {
 	app, err := LockAppWithTesters(ctx, tx, appID)
-	if err != nil || app.Status == db.AppStatusArchived {
+	if err != nil {
 		return err
 	}
-	if err := tx.MarkAppArchived(ctx, appID); err != nil {
+	return ArchiveLockedApp(ctx, tx, now, app, reason)
+}
+
+// ArchiveLockedApp cancels the app's proposals and invite, ends its open assignments
+// for reason without penalty, and frees its package id. An archived app is left
+// unchanged. app is the result of LockAppWithTesters.
+func ArchiveLockedApp(ctx context.Context, tx *database.Tx, now time.Time, app db.App, reason db.DropReason) error {
+	if app.Status == db.AppStatusArchived {
+		return nil
+	}
+	if err := tx.Deferred.MarkAppArchived(ctx, app.ID); err != nil {
 		return err
 	}
-	if err := CancelAppProposals(ctx, tx, now, appID); err != nil {
+	if err := tx.Deferred.DeleteAppInvite(ctx, app.ID); err != nil {
 		return err
 	}
-	if err := tx.DeleteAppInvite(ctx, appID); err != nil {
+	if err := CancelAppProposals(ctx, tx, now, app.ID); err != nil {
 		return err
 	}
-	if err := closeAppRequests(ctx, tx, now, appID); err != nil {
+	if err := endAppAssignments(ctx, tx, now, app.ID, reason); err != nil {
 		return err
 	}
-	if err := EndAppAssignments(ctx, tx, now, appID, reason); err != nil {
+	if _, err := refreshApp(ctx, tx, now, app.ID); err != nil {
 		return err
 	}
 	publishTopics(tx, []uuid.UUID{app.OwnerID}, notification.TopicApps, notification.TopicMe)

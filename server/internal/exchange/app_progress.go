@@ -12,36 +12,57 @@ import (
 	"dozen/server/internal/notification"
 )
 
-// RefreshApp is the only writer of an app's tester count, open assignment count
-// and capacity. It starts the test when the count reaches RequiredTesterCount,
-// and warns the owner when the count falls below it during the test. Call it
-// after a change to the app's proposals or round; a change to an assignment
-// calls it itself. The caller has locked the app.
-func RefreshApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID) error {
-	app, err := tx.RecountApp(ctx, db.RecountAppParams{ID: appID, Now: now, Capacity: AppCapacity})
+// refreshApp is the only writer of an app's tester count, open assignment count
+// and capacity, and returns the updated app. It starts the test when the count
+// reaches RequiredTesterCount, and warns the owner when the count falls below it
+// during the test. Call it after a change to the app's proposals or round; a
+// change to an assignment calls it itself. The caller has locked the app.
+func refreshApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID) (db.App, error) {
+	app, previousTesterCount, err := recountApp(ctx, tx, now, appID)
 	if err != nil {
-		return fmt.Errorf("recount app %s: %w", appID, err)
+		return app, fmt.Errorf("recount app %s: %w", appID, err)
 	}
 	notification.Publish(tx, notification.TopicApps, app.OwnerID)
 	if !needsTesters(app.Status, app.TesterCount) {
 		if err := closeAppRequests(ctx, tx, now, appID); err != nil {
-			return err
+			return app, err
 		}
 	}
 	message := notification.Message{MemberID: app.OwnerID, AppID: appID, Amount: app.TesterCount}
 	hasEnoughTesters := app.TesterCount >= RequiredTesterCount
 	switch {
 	case app.Status == db.AppStatusRecruiting && hasEnoughTesters:
-		if err := tx.StartAppTest(ctx, db.StartAppTestParams{ID: appID, Now: now}); err != nil {
-			return fmt.Errorf("start the test of app %s: %w", appID, err)
+		if app, err = tx.StartAppTest(ctx, db.StartAppTestParams{ID: appID, Now: now}); err != nil {
+			return app, fmt.Errorf("start the test of app %s: %w", appID, err)
 		}
 		message.Type, message.DeadlineAt = notification.TypeTestStarted, now.Add(TestDuration)
-	case app.Status == db.AppStatusTesting && !hasEnoughTesters && app.PreviousTesterCount >= RequiredTesterCount:
+	case app.Status == db.AppStatusTesting && !hasEnoughTesters && previousTesterCount >= RequiredTesterCount:
 		message.Type = notification.TypeTesterCountLow
 	default:
-		return nil
+		return app, nil
 	}
-	return notification.Send(tx, now, message)
+	return app, notification.Send(tx, now, message)
+}
+
+// recountApp writes the app's row only if a count has changed.
+func recountApp(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID) (app db.App, previousTesterCount int32, err error) {
+	row, err := tx.RecountApp(ctx, db.RecountAppParams{ID: appID, Now: now})
+	if err != nil {
+		return app, 0, err
+	}
+	app = row.App
+	app.TesterCount, app.OpenAssignmentCount = row.TesterCount, row.OpenAssignmentCount
+	app.IsAtCapacity = row.UsedSlotCount >= AppCapacity
+	if newAppCounts(app) != newAppCounts(row.App) {
+		err = tx.Deferred.SetAppCounts(ctx, newAppCounts(app))
+	}
+	return app, row.App.TesterCount, err
+}
+
+func newAppCounts(app db.App) db.SetAppCountsParams {
+	return db.SetAppCountsParams{
+		ID: app.ID, TesterCount: app.TesterCount, OpenAssignmentCount: app.OpenAssignmentCount, IsAtCapacity: app.IsAtCapacity,
+	}
 }
 
 // CarryOverAssignments moves the open assignments of an app into its new round.
@@ -54,7 +75,8 @@ func CarryOverAssignments(ctx context.Context, tx *database.Tx, now time.Time, a
 	if err != nil {
 		return err
 	}
-	return RefreshApp(ctx, tx, now, appID)
+	_, err = refreshApp(ctx, tx, now, appID)
+	return err
 }
 
 //nolint:revive // The parameters are in the order of a generated query's method expression.
@@ -83,7 +105,7 @@ func completeAppTest(ctx context.Context, tx *database.Tx, now time.Time, appID 
 	if err != nil {
 		return err
 	}
-	if err := RefreshApp(ctx, tx, now, appID); err != nil {
+	if _, err := refreshApp(ctx, tx, now, appID); err != nil {
 		return err
 	}
 	return notification.Send(tx, now, notification.Message{

@@ -76,7 +76,7 @@ func saveAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 	if deadline, ok := assignment.getNextDeadline(); ok {
 		assignment.NextDeadlineAt = &deadline.dueAt
 	}
-	if err := tx.UpdateAssignment(ctx, newAssignmentUpdate(assignment)); err != nil {
+	if err := tx.Deferred.UpdateAssignment(ctx, newAssignmentUpdate(assignment)); err != nil {
 		return fmt.Errorf("update assignment %s: %w", assignment.ID, err)
 	}
 	if err := saveTestCounts(ctx, tx, assignment); err != nil {
@@ -88,10 +88,15 @@ func saveAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 		return nil
 	}
 	assignment.storedState = assignment.State
-	if err := RefreshApp(ctx, tx, now, assignment.AppID); err != nil {
+	if assignment.State == db.AssignmentStateDropped && assignment.AppStatus == db.AppStatusArchived {
+		// Nobody is replaced, and ArchiveLockedApp refreshes the app once after all its drops.
+		return nil
+	}
+	app, err := refreshApp(ctx, tx, now, assignment.AppID)
+	if err != nil {
 		return err
 	}
-	return updateReplacements(ctx, tx, now, assignment)
+	return updateReplacements(ctx, tx, now, assignment, app)
 }
 
 func saveTestCounts(ctx context.Context, tx *database.Tx, assignment *Assignment) error {
@@ -100,7 +105,7 @@ func saveTestCounts(ctx context.Context, tx *database.Tx, assignment *Assignment
 		return nil
 	}
 	assignment.storedCounts = current
-	err := tx.AddMemberTestCounts(ctx, db.AddMemberTestCountsParams{
+	err := tx.Deferred.AddMemberTestCounts(ctx, db.AddMemberTestCountsParams{
 		ID:             assignment.TesterID,
 		CompletedDelta: current.completed - previous.completed,
 		EndedDelta:     current.ended - previous.ended,

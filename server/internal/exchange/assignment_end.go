@@ -50,10 +50,10 @@ func DropAssignment(ctx context.Context, tx *database.Tx, now time.Time, assignm
 	}
 }
 
-// EndAppAssignments ends every open assignment of an app without penalty. The
+// endAppAssignments ends every open assignment of an app without penalty. The
 // caller has called LockAppWithTesters and has archived the app, so that the
 // owner gets no warning or replacement for it.
-func EndAppAssignments(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID, reason db.DropReason) error {
+func endAppAssignments(ctx context.Context, tx *database.Tx, now time.Time, appID uuid.UUID, reason db.DropReason) error {
 	ids, err := tx.ListOpenAppAssignmentIDs(ctx, appID)
 	if err != nil {
 		return err

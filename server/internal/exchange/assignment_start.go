@@ -30,8 +30,18 @@ type NewAssignment struct {
 // was found missing. The caller has locked the tester and the app, and has
 // checked that the tester may test it.
 func CreateAssignment(ctx context.Context, tx *database.Tx, now time.Time, request NewAssignment) (uuid.UUID, error) {
+	id, err := insertAssignment(ctx, tx, now, request)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	_, err = refreshApp(ctx, tx, now, request.AppID)
+	return id, err
+}
+
+// insertAssignment is CreateAssignment for a caller that refreshes the app itself.
+func insertAssignment(ctx context.Context, tx *database.Tx, now time.Time, request NewAssignment) (uuid.UUID, error) {
 	id := uuid.Must(uuid.NewV7())
-	err := tx.InsertAssignment(ctx, db.InsertAssignmentParams{
+	err := tx.Deferred.InsertAssignment(ctx, db.InsertAssignmentParams{
 		ID:              id,
 		AppID:           request.AppID,
 		TesterID:        request.TesterID,
@@ -54,10 +64,7 @@ func CreateAssignment(ctx context.Context, tx *database.Tx, now time.Time, reque
 	if err := saveAssignment(ctx, tx, now, assignment); err != nil {
 		return uuid.Nil, err
 	}
-	if err := withdrawStaleOffers(ctx, tx, request.AppID); err != nil {
-		return uuid.Nil, err
-	}
-	return id, RefreshApp(ctx, tx, now, request.AppID)
+	return id, withdrawStaleOffers(ctx, tx, request.AppID)
 }
 
 // inheritFromDroppedAssignment continues the tester's earlier attempt in the same round, if any.

@@ -11,7 +11,6 @@ import (
 
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
-	"dozen/server/internal/pagination"
 )
 
 const (
@@ -19,13 +18,15 @@ const (
 	outageThreshold = 2 * time.Hour
 	// outageGracePeriod lets the phones' offline queues arrive before anyone is dropped.
 	outageGracePeriod = 12 * time.Hour
+	// assignmentBatchSize bounds how long a request waits for the locks of one batch.
+	assignmentBatchSize = 20
 )
 
 // deadlineKinds lists everything that ProcessDeadlines does. Deadlines that are
 // due at the same time apply in this order.
 var deadlineKinds = []deadlineKind{
 	newDeadlineKind("app completion", listDueAppTests, completeAppTest),
-	newDeadlineKind("assignment", (*db.Queries).ListDueAssignments, applyAssignmentDeadline),
+	newBatchedDeadlineKind("assignment", (*db.Queries).ListDueAssignments, assignmentBatchSize, applyAssignmentDeadlines),
 	newDeadlineKind("replacement offer", (*db.Queries).ListDueReplacementRequests, applyOfferDeadline),
 	newDeadlineKind("proposal expiry", (*db.Queries).ListDueProposals, expireProposal),
 	newDeadlineKind("draft reminder", listDueDraftReminders, sendDraftReminder),
@@ -33,46 +34,8 @@ var deadlineKinds = []deadlineKind{
 	newDeadlineKind("score decay", (*db.Queries).ListDueScores, decayActivityScore),
 }
 
-// dueRow is a row with a deadline that has passed. It has the fields of a query
-// that selects id and due_at.
-type dueRow struct {
-	ID    uuid.UUID
-	DueAt time.Time
-}
-
-// applyDeadlineFunc locks the row with the given id, checks again that it is
-// due, and leaves it with a later deadline or none.
-type applyDeadlineFunc func(ctx context.Context, tx *database.Tx, now time.Time, id uuid.UUID) error
-
-type deadlineKind struct {
-	name    string
-	listDue func(ctx context.Context, queries *db.Queries, now time.Time) ([]dueRow, error)
-	apply   applyDeadlineFunc
-}
-
-// newDeadlineKind takes listDue in the form of a generated query's method expression.
-func newDeadlineKind[Row ~struct {
-	ID    uuid.UUID
-	DueAt time.Time
-}](name string, listDue func(*db.Queries, context.Context, time.Time) ([]Row, error), apply applyDeadlineFunc) deadlineKind {
-	return deadlineKind{
-		name:  name,
-		apply: apply,
-		listDue: func(ctx context.Context, queries *db.Queries, now time.Time) ([]dueRow, error) {
-			rows, err := listDue(queries, ctx, now)
-			return pagination.MapItems(rows, func(row Row) dueRow { return dueRow(row) }), err
-		},
-	}
-}
-
-type dueDeadline struct {
-	dueRow
-
-	kindIndex int
-}
-
 // ProcessDeadlines applies every deadline that has passed, in the order that
-// they fell due, each in its own transaction. A deadline that fails stays due
+// they fell due, in one transaction per batch. A deadline that fails stays due
 // and does not stop the others; the result joins all such errors. Ranks are
 // refreshed last. A concurrent call, also from another instance, waits for this one.
 func (s *Service) ProcessDeadlines(ctx context.Context) error {
@@ -111,8 +74,10 @@ func (s *Service) applyDueDeadlines(ctx context.Context, now time.Time) error {
 		}
 		for _, deadline := range deadlines {
 			attempted[deadline] = true
-			err := s.applyDeadline(ctx, now, deadline)
-			if ctx.Err() != nil || database.IsUnavailable(err) {
+		}
+		for _, batch := range groupIntoBatches(deadlines) {
+			err := s.applyBatch(ctx, now, batch)
+			if isRunAborted(ctx, err) {
 				return errors.Join(err, ctx.Err())
 			}
 			if err != nil {
@@ -120,6 +85,11 @@ func (s *Service) applyDueDeadlines(ctx context.Context, now time.Time) error {
 			}
 		}
 	}
+}
+
+// isRunAborted reports whether no later deadline could succeed after err.
+func isRunAborted(ctx context.Context, err error) bool {
+	return ctx.Err() != nil || database.IsUnavailable(err)
 }
 
 func (s *Service) listDueDeadlines(ctx context.Context, now time.Time) ([]dueDeadline, error) {
@@ -137,26 +107,46 @@ func (s *Service) listDueDeadlines(ctx context.Context, now time.Time) ([]dueDea
 	return deadlines, nil
 }
 
-func (s *Service) applyDeadline(ctx context.Context, now time.Time, deadline dueDeadline) error {
-	kind := deadlineKinds[deadline.kindIndex]
+// applyBatch applies the deadlines of a failed batch again one by one, so that only the failing one stays due.
+func (s *Service) applyBatch(ctx context.Context, now time.Time, batch deadlineBatch) error {
+	kind := deadlineKinds[batch.kindIndex]
 	err := database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		// The commit does not wait for the disk: if a crash loses it, the deadline is still due.
-		if err := tx.DisableSynchronousCommit(ctx); err != nil {
+		// The commit does not wait for the disk: if a crash loses it, the deadlines are still due.
+		if err := tx.Deferred.DisableSynchronousCommit(ctx); err != nil {
 			return err
 		}
-		return kind.apply(ctx, tx, now, deadline.ID)
+		return kind.apply(ctx, tx, now, batch.ids)
 	})
-	if err != nil {
-		return fmt.Errorf("apply the %s deadline of %s: %w", kind.name, deadline.ID, err)
+	if err == nil {
+		return nil
 	}
-	return nil
+	if len(batch.ids) == 1 || isRunAborted(ctx, err) {
+		return fmt.Errorf("apply the %s deadlines of %v: %w", kind.name, batch.ids, err)
+	}
+	var failures []error
+	for ids := range slices.Chunk(batch.ids, 1) {
+		failures = append(failures, s.applyBatch(ctx, now, deadlineBatch{kindIndex: batch.kindIndex, ids: ids}))
+	}
+	return errors.Join(failures...)
 }
 
-// applyAssignmentDeadline applies the earliest deadline of an assignment.
-func applyAssignmentDeadline(ctx context.Context, tx *database.Tx, now time.Time, id uuid.UUID) error {
-	assignment, err := LockAssignment(ctx, tx, id)
-	if err != nil || assignment.NextDeadlineAt == nil || assignment.NextDeadlineAt.After(now) {
+// applyAssignmentDeadlines applies the earliest deadline of each assignment, in the order of ids.
+func applyAssignmentDeadlines(ctx context.Context, tx *database.Tx, now time.Time, ids []uuid.UUID) error {
+	assignments, err := LockAssignments(ctx, tx, ids)
+	if err != nil {
 		return err
+	}
+	slices.SortFunc(assignments, func(first, second *Assignment) int {
+		return slices.Index(ids, first.ID) - slices.Index(ids, second.ID)
+	})
+	return updateEach(assignments, func(assignment *Assignment) error {
+		return applyAssignmentDeadline(ctx, tx, now, assignment)
+	})
+}
+
+func applyAssignmentDeadline(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
+	if assignment.NextDeadlineAt == nil || assignment.NextDeadlineAt.After(now) {
+		return nil
 	}
 	deadline, ok := assignment.getNextDeadline()
 	if !ok || deadline.dueAt.After(*assignment.NextDeadlineAt) {

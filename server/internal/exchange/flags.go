@@ -46,7 +46,7 @@ func raiseFlag(
 		ID: uuid.Must(uuid.NewV7()), AssignmentID: assignment.ID, Reason: reason,
 		DetectedAt: detectedAt, DropAt: now.Add(flagGracePeriod), CreatedAt: now,
 	}
-	if err := tx.InsertFlag(ctx, flag); err != nil {
+	if err := tx.Deferred.InsertFlag(ctx, flag); err != nil {
 		return fmt.Errorf("flag assignment %s: %w", assignment.ID, err)
 	}
 	assignment.State = db.AssignmentStateFlagged
@@ -94,7 +94,7 @@ func closeFlag(ctx context.Context, tx *database.Tx, assignment *Assignment) err
 	if assignment.FlagID == nil {
 		return nil
 	}
-	if err := tx.MarkFlagResolved(ctx, *assignment.FlagID); err != nil {
+	if err := tx.Deferred.MarkFlagResolved(ctx, *assignment.FlagID); err != nil {
 		return fmt.Errorf("resolve the flag of assignment %s: %w", assignment.ID, err)
 	}
 	assignment.FlagID, assignment.FlagReason = nil, nil
@@ -105,5 +105,5 @@ func closeFlag(ctx context.Context, tx *database.Tx, assignment *Assignment) err
 // setFlagDropTime moves the deadline of the unresolved flag. The caller saves the assignment.
 func setFlagDropTime(ctx context.Context, tx *database.Tx, assignment *Assignment, dropAt time.Time) error {
 	assignment.FlagDropAt = &dropAt
-	return tx.SetFlagDropTime(ctx, db.SetFlagDropTimeParams{ID: *assignment.FlagID, DropAt: dropAt})
+	return tx.Deferred.SetFlagDropTime(ctx, db.SetFlagDropTimeParams{ID: *assignment.FlagID, DropAt: dropAt})
 }

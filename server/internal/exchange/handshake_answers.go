@@ -89,6 +89,7 @@ func applyAnswer(ctx context.Context, tx *database.Tx, now time.Time, handshake 
 }
 
 // assignHandshakeTester links the tester's assignment from an invite or an offer, or else creates one.
+// The caller refreshes the app by closing the proposal.
 func assignHandshakeTester(ctx context.Context, tx *database.Tx, now time.Time, handshakeID, testerID, appID uuid.UUID) error {
 	linkedCount, err := tx.LinkAssignmentToHandshake(ctx, db.LinkAssignmentToHandshakeParams{
 		HandshakeID: &handshakeID, AppID: appID, TesterID: testerID,
@@ -100,7 +101,7 @@ func assignHandshakeTester(ctx context.Context, tx *database.Tx, now time.Time, 
 		notification.Publish(tx, notification.TopicAssignments, testerID)
 		return nil
 	}
-	_, err = CreateAssignment(ctx, tx, now, NewAssignment{
+	_, err = insertAssignment(ctx, tx, now, NewAssignment{
 		AppID: appID, TesterID: testerID, Origin: db.AssignmentOriginHandshake, HandshakeID: &handshakeID,
 	})
 	return err

@@ -50,11 +50,14 @@ func CancelProposalsBetween(ctx context.Context, tx *database.Tx, now time.Time,
 }
 
 func cancelProposals(ctx context.Context, tx *database.Tx, now time.Time, proposals []db.Handshake) error {
+	if len(proposals) == 0 {
+		return nil
+	}
 	var appIDs []uuid.UUID
 	for _, proposal := range proposals {
 		appIDs = append(appIDs, proposal.FromAppID, proposal.ToAppID)
 	}
-	if _, err := Lock(ctx, tx, LockSet{AppIDs: appIDs}); err != nil {
+	if _, err := tx.LockApps(ctx, appIDs); err != nil {
 		return err
 	}
 	for _, proposal := range proposals {
@@ -100,5 +103,6 @@ func closeProposal(ctx context.Context, tx *database.Tx, now time.Time, proposal
 			return err
 		}
 	}
-	return refreshHandshakeSides(ctx, tx, now, proposal)
+	_, _, err = refreshHandshakeSides(ctx, tx, now, proposal)
+	return err
 }

@@ -25,12 +25,13 @@ type ProposalResult struct {
 // proposer's fromAppID. The contract lists its conflict codes. The app of a
 // blocked or suspended member is NotFound.
 func (s *Service) ProposeHandshake(ctx context.Context, proposerID, fromAppID, toAppID uuid.UUID) (HandshakeView, error) {
-	if _, err := GetOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
-		return HandshakeView{}, err
-	}
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (HandshakeView, error) {
-		handshakeID, err := createProposal(ctx, tx, now, proposerID, fromAppID, toAppID)
+		locked, err := lockProposalApps(ctx, tx, proposerID, fromAppID, []uuid.UUID{toAppID})
+		if err != nil {
+			return HandshakeView{}, err
+		}
+		handshakeID, err := createProposal(ctx, tx, now, locked, fromAppID, toAppID)
 		if err != nil {
 			return HandshakeView{}, err
 		}
@@ -38,39 +39,55 @@ func (s *Service) ProposeHandshake(ctx context.Context, proposerID, fromAppID, t
 	})
 }
 
-// ProposeHandshakes makes one proposal per app, in order and each in its own
-// transaction, so that a refusal does not affect the others.
+// ProposeHandshakes makes one proposal per app, in order. A refusal does not affect the others.
 func (s *Service) ProposeHandshakes(
 	ctx context.Context, proposerID, fromAppID uuid.UUID, toAppIDs []uuid.UUID,
 ) ([]ProposalResult, error) {
-	if _, err := GetOwnApp(ctx, s.queries, proposerID, fromAppID); err != nil {
-		return nil, err
-	}
 	now := s.clock.Now()
-	results := make([]ProposalResult, len(toAppIDs))
-	for index, toAppID := range toAppIDs {
-		handshakeID, err := database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (uuid.UUID, error) {
-			return createProposal(ctx, tx, now, proposerID, fromAppID, toAppID)
-		})
-		if refusal, ok := errors.AsType[*apperror.Error](err); ok {
-			results[index] = ProposalResult{ToAppID: toAppID, RefusalCode: &refusal.Code}
-			continue
-		}
+	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) ([]ProposalResult, error) {
+		locked, err := lockProposalApps(ctx, tx, proposerID, fromAppID, toAppIDs)
 		if err != nil {
 			return nil, err
 		}
-		results[index] = ProposalResult{ToAppID: toAppID, HandshakeID: &handshakeID}
-	}
-	return results, nil
+		results := make([]ProposalResult, len(toAppIDs))
+		for index, toAppID := range toAppIDs {
+			handshakeID, err := createProposal(ctx, tx, now, locked, fromAppID, toAppID)
+			if refusal, ok := errors.AsType[*apperror.Error](err); ok {
+				results[index] = ProposalResult{ToAppID: toAppID, RefusalCode: &refusal.Code}
+				continue
+			}
+			if err != nil {
+				return nil, err
+			}
+			results[index] = ProposalResult{ToAppID: toAppID, HandshakeID: &handshakeID}
+		}
+		return results, nil
+	})
 }
 
-func createProposal(
-	ctx context.Context, tx *database.Tx, now time.Time, proposerID, fromAppID, toAppID uuid.UUID,
-) (uuid.UUID, error) {
-	toApp, err := tx.GetApp(ctx, toAppID)
+// lockProposalApps locks the apps and their owners. It returns NotFound unless proposerID owns fromAppID.
+func lockProposalApps(ctx context.Context, tx *database.Tx, proposerID, fromAppID uuid.UUID, toAppIDs []uuid.UUID) (Locked, error) {
+	ownerIDs, err := tx.ListAppOwnerIDs(ctx, toAppIDs)
 	if err != nil {
-		return uuid.Nil, database.NotFoundIfNoRows(err)
+		return Locked{}, err
 	}
+	locked, err := Lock(ctx, tx, LockSet{MemberIDs: append(ownerIDs, proposerID), AppIDs: append([]uuid.UUID{fromAppID}, toAppIDs...)})
+	if err == nil && locked.Apps[fromAppID].OwnerID != proposerID {
+		return Locked{}, apperror.NotFound()
+	}
+	return locked, err
+}
+
+// createProposal refuses before it inserts anything, so tx stays usable. It
+// updates both apps in locked, whose capacity the next proposal checks.
+func createProposal(
+	ctx context.Context, tx *database.Tx, now time.Time, locked Locked, fromAppID, toAppID uuid.UUID,
+) (uuid.UUID, error) {
+	toApp, isFound := locked.Apps[toAppID]
+	if !isFound {
+		return uuid.Nil, apperror.NotFound()
+	}
+	proposerID := locked.Apps[fromAppID].OwnerID
 	proposal := db.Handshake{
 		ID:           uuid.Must(uuid.NewV7()),
 		FromMemberID: proposerID,
@@ -79,10 +96,10 @@ func createProposal(
 		ToAppID:      toAppID,
 		ExpiresAt:    now.Add(proposalLifetime),
 	}
-	if err := lockAndCheckProposal(ctx, tx, now, proposal); err != nil {
+	if err := checkProposal(ctx, tx, now, locked, proposal); err != nil {
 		return uuid.Nil, err
 	}
-	err = tx.InsertHandshake(ctx, db.InsertHandshakeParams{
+	err := tx.Deferred.InsertHandshake(ctx, db.InsertHandshakeParams{
 		ID:           proposal.ID,
 		FromMemberID: proposal.FromMemberID,
 		ToMemberID:   proposal.ToMemberID,
@@ -105,14 +122,12 @@ func createProposal(
 	if err != nil {
 		return uuid.Nil, err
 	}
-	return proposal.ID, refreshHandshakeSides(ctx, tx, now, proposal)
+	locked.Apps[fromAppID], locked.Apps[toAppID], err = refreshHandshakeSides(ctx, tx, now, proposal)
+	return proposal.ID, err
 }
 
-func lockAndCheckProposal(ctx context.Context, tx *database.Tx, now time.Time, proposal db.Handshake) error {
-	proposer, recipient, err := lockHandshakeSides(ctx, tx, proposal)
-	if err != nil {
-		return err
-	}
+func checkProposal(ctx context.Context, tx *database.Tx, now time.Time, locked Locked, proposal db.Handshake) error {
+	proposer, recipient := getHandshakeSides(locked, proposal)
 	if err := claimAppPair(ctx, tx, now, proposal); err != nil {
 		return err
 	}
@@ -140,13 +155,12 @@ func claimAppPair(ctx context.Context, tx *database.Tx, now time.Time, proposal 
 }
 
 // refreshHandshakeSides updates the capacity of both apps and tells both members.
-func refreshHandshakeSides(ctx context.Context, tx *database.Tx, now time.Time, handshake db.Handshake) error {
-	for _, appID := range []uuid.UUID{handshake.FromAppID, handshake.ToAppID} {
-		if err := RefreshApp(ctx, tx, now, appID); err != nil {
-			return err
-		}
-	}
+func refreshHandshakeSides(ctx context.Context, tx *database.Tx, now time.Time, handshake db.Handshake) (fromApp, toApp db.App, err error) {
 	memberIDs := []uuid.UUID{handshake.FromMemberID, handshake.ToMemberID}
 	publishTopics(tx, memberIDs, notification.TopicHandshakes, notification.TopicApps, notification.TopicMe)
-	return nil
+	if fromApp, err = refreshApp(ctx, tx, now, handshake.FromAppID); err != nil {
+		return fromApp, toApp, err
+	}
+	toApp, err = refreshApp(ctx, tx, now, handshake.ToAppID)
+	return fromApp, toApp, err
 }

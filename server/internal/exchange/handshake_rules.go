@@ -50,11 +50,16 @@ func lockHandshakeSides(
 		MemberIDs: []uuid.UUID{handshake.FromMemberID, handshake.ToMemberID},
 		AppIDs:    []uuid.UUID{handshake.FromAppID, handshake.ToAppID},
 	})
+	proposer, recipient = getHandshakeSides(locked, handshake)
+	return proposer, recipient, err
+}
+
+func getHandshakeSides(locked Locked, handshake db.Handshake) (proposer, recipient handshakeSide) {
 	proposer = handshakeSide{
 		member: locked.Members[handshake.FromMemberID], app: locked.Apps[handshake.FromAppID], isProposer: true,
 	}
 	recipient = handshakeSide{member: locked.Members[handshake.ToMemberID], app: locked.Apps[handshake.ToAppID]}
-	return proposer, recipient, err
+	return proposer, recipient
 }
 
 // checkHandshakeConditions checks what both proposing and accepting require.
@@ -90,25 +95,28 @@ func checkHandshakeConditions(
 func checkCanTestInReturn(
 	ctx context.Context, tx *database.Tx, side handshakeSide, app db.App, waivedCodes ...string,
 ) error {
-	if !side.isProposer {
-		isLinkable, err := tx.HasLinkableAssignment(ctx, db.HasLinkableAssignmentParams{
-			AppID: app.ID, TesterID: side.member.ID,
-		})
-		if err != nil {
-			return err
-		}
-		if isLinkable {
-			waivedCodes = append(waivedCodes, CodeAlreadyTesting)
-		}
+	refusal := CheckCanTest(ctx, tx.Queries, side.member, app, waivedCodes...)
+	if side.isProposer || !apperror.HasCode(refusal, CodeAlreadyTesting) {
+		return refusal
 	}
-	return CheckCanTest(ctx, tx.Queries, side.member, app, waivedCodes...)
+	isLinkable, err := tx.HasLinkableAssignment(ctx, db.HasLinkableAssignmentParams{AppID: app.ID, TesterID: side.member.ID})
+	if err != nil {
+		return err
+	}
+	if !isLinkable {
+		return refusal
+	}
+	return CheckCanTest(ctx, tx.Queries, side.member, app, append(waivedCodes, CodeAlreadyTesting)...)
 }
 
-// checkAppTakesTester counts the slots again, because IsAtCapacity includes
-// handshakeID and the proposals whose expiry was not processed yet.
+// checkAppTakesTester counts the slots of a full app again, because IsAtCapacity
+// includes handshakeID and the proposals whose expiry was not processed yet.
 func checkAppTakesTester(ctx context.Context, tx *database.Tx, now time.Time, app db.App, handshakeID uuid.UUID) error {
 	if !IsLive(app) {
 		return apperror.Conflict(CodeAppNotLive)
+	}
+	if !app.IsAtCapacity {
+		return nil
 	}
 	usedSlotCount, err := tx.CountUsedSlots(ctx, db.CountUsedSlotsParams{
 		AppID: app.ID, Now: now, ExcludedHandshakeID: handshakeID,

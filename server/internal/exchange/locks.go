@@ -91,7 +91,7 @@ func LockMemberWithPartners(ctx context.Context, tx *database.Tx, id uuid.UUID) 
 // LockAssignments locks the testers, the apps and then the assignments with the
 // given ids, and loads the assignments. Unknown ids are skipped.
 func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*Assignment, error) {
-	if err := tx.LockAssignments(ctx, ids); err != nil {
+	if err := tx.Deferred.LockAssignments(ctx, ids); err != nil {
 		return nil, fmt.Errorf("lock assignments: %w", err)
 	}
 	return loadAssignments(ctx, tx.Queries, ids)
@@ -99,7 +99,7 @@ func LockAssignments(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]*
 
 // LockAssignment is LockAssignments for one id. It returns NotFound if id is unknown.
 func LockAssignment(ctx context.Context, tx *database.Tx, id uuid.UUID) (*Assignment, error) {
-	if err := tx.LockAssignments(ctx, []uuid.UUID{id}); err != nil {
+	if err := tx.Deferred.LockAssignments(ctx, []uuid.UUID{id}); err != nil {
 		return nil, fmt.Errorf("lock assignment %s: %w", id, err)
 	}
 	return loadAssignment(ctx, tx.Queries, id)
@@ -112,7 +112,7 @@ func LockAppWithTesters(ctx context.Context, tx *database.Tx, appID uuid.UUID) (
 	if err != nil {
 		return db.App{}, err
 	}
-	if err := tx.LockAssignments(ctx, ids); err != nil {
+	if err := tx.Deferred.LockAssignments(ctx, ids); err != nil {
 		return db.App{}, fmt.Errorf("lock assignments: %w", err)
 	}
 	apps, err := tx.LockApps(ctx, []uuid.UUID{appID})

@@ -114,7 +114,7 @@ func fillRequest(ctx context.Context, tx *database.Tx, now time.Time, offer lock
 	if err != nil {
 		return err
 	}
-	err = tx.FillReplacementRequest(ctx, db.FillReplacementRequestParams{
+	err = tx.Deferred.FillReplacementRequest(ctx, db.FillReplacementRequestParams{
 		ID: offer.RequestID, ReplacementAssignmentID: assignmentID, Now: now,
 	})
 	if err != nil {
@@ -138,7 +138,7 @@ func checkCanAccept(ctx context.Context, tx *database.Tx, offer lockedOffer) err
 }
 
 func answerOffer(ctx context.Context, tx *database.Tx, offer lockedOffer, state db.ReplacementOfferState) error {
-	if err := tx.AnswerReplacementOffer(ctx, db.AnswerReplacementOfferParams{ID: offer.ID, State: state}); err != nil {
+	if err := tx.Deferred.AnswerReplacementOffer(ctx, db.AnswerReplacementOfferParams{ID: offer.ID, State: state}); err != nil {
 		return err
 	}
 	notification.Publish(tx, notification.TopicOffers, offer.MemberID)

@@ -23,20 +23,10 @@ const (
 	minSkippedMemberCount = 10
 )
 
-// listCandidates returns the highest-ranked eligible members for request. The
+// listCandidates returns the offerCount highest-ranked eligible members for app. The
 // top of the ranking fills with members who hold maxPendingOffers, so it marks
 // the members that it passed, and later searches skip them until restoreCandidates.
-func listCandidates(
-	ctx context.Context, tx *database.Tx, now time.Time, request db.ReplacementRequest, app db.App,
-) ([]uuid.UUID, error) {
-	earlierOfferCount, err := tx.CountRequestOffers(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	offerCount := laterOfferCount
-	if earlierOfferCount == 0 {
-		offerCount = firstOfferCount
-	}
+func listCandidates(ctx context.Context, tx *database.Tx, now time.Time, app db.App, offerCount int) ([]uuid.UUID, error) {
 	limits := getOfferLimits(now)
 	candidates, err := tx.ListReplacementCandidates(ctx, db.ListReplacementCandidatesParams{
 		AppID:              app.ID,
@@ -51,14 +41,14 @@ func listCandidates(
 		RowLimit:           int32(offerCount),
 	})
 	if err != nil {
-		return nil, fmt.Errorf("list the candidates of request %s: %w", request.ID, err)
+		return nil, fmt.Errorf("list the candidates of app %s: %w", app.ID, err)
 	}
 	// A search that found too few has read the whole ranking.
 	lastRead := db.ListReplacementCandidatesRow{ActivityScore: 0, ID: uuid.Max}
 	if len(candidates) == offerCount {
 		lastRead = candidates[offerCount-1]
 	}
-	err = tx.SkipMembersForOffers(ctx, db.SkipMembersForOffersParams{
+	err = tx.Deferred.SkipMembersForOffers(ctx, db.SkipMembersForOffersParams{
 		LastScore:          lastRead.ActivityScore,
 		LastID:             lastRead.ID,
 		MinMemberCount:     minSkippedMemberCount,

@@ -30,12 +30,19 @@ func applyOfferDeadline(ctx context.Context, tx *database.Tx, now time.Time, req
 	if err := withdrawStaleOffers(ctx, tx, app.ID); err != nil {
 		return err
 	}
-	return sendOffers(ctx, tx, now, request, app)
+	earlierOfferCount, err := tx.CountRequestOffers(ctx, request.ID)
+	if err != nil {
+		return err
+	}
+	if earlierOfferCount == 0 {
+		return sendOffers(ctx, tx, now, request, app, firstOfferCount)
+	}
+	return sendOffers(ctx, tx, now, request, app, laterOfferCount)
 }
 
-// sendOffers asks the highest-ranked eligible members and schedules the next
-// attempt. A request beyond the owner's allowance waits without offers.
-func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.ReplacementRequest, app db.App) error {
+// sendOffers asks the offerCount highest-ranked eligible members and schedules
+// the next attempt. A request beyond the owner's allowance waits without offers.
+func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.ReplacementRequest, app db.App, offerCount int) error {
 	usage, err := tx.GetReplacementUsage(ctx, db.GetReplacementUsageParams{OwnerID: app.OwnerID, RequestID: request.ID})
 	if err != nil {
 		return fmt.Errorf("count the replacements of member %s: %w", app.OwnerID, err)
@@ -49,7 +56,7 @@ func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.
 	if schedule.IsAllowanceReached {
 		err = withdrawRequestOffers(ctx, tx, request.ID)
 	} else if !app.IsOwnerSuspended {
-		memberIDs, err = listCandidates(ctx, tx, now, request, app)
+		memberIDs, err = listCandidates(ctx, tx, now, app, offerCount)
 	}
 	if err != nil {
 		return err
@@ -60,7 +67,7 @@ func sendOffers(ctx context.Context, tx *database.Tx, now time.Time, request db.
 		}
 		schedule.NextOfferAt = now.Add(offerInterval)
 	}
-	if err := tx.ScheduleReplacementRequest(ctx, schedule); err != nil {
+	if err := tx.Deferred.ScheduleReplacementRequest(ctx, schedule); err != nil {
 		return fmt.Errorf("schedule replacement request %s: %w", request.ID, err)
 	}
 	notification.Publish(tx, notification.TopicApps, app.OwnerID)
@@ -78,7 +85,7 @@ func createOffer(
 	offer := db.InsertReplacementOfferParams{
 		ID: uuid.Must(uuid.NewV7()), RequestID: request.ID, AppID: app.ID, MemberID: memberID, CreatedAt: now,
 	}
-	if err := tx.InsertReplacementOffer(ctx, offer); err != nil {
+	if err := tx.Deferred.InsertReplacementOffer(ctx, offer); err != nil {
 		return fmt.Errorf("offer request %s to member %s: %w", request.ID, memberID, err)
 	}
 	notification.Publish(tx, notification.TopicOffers, memberID)

@@ -76,10 +76,10 @@ func lockReplacementRequest(ctx context.Context, tx *database.Tx, id uuid.UUID) 
 	return request, apps[0], err
 }
 
-// updateReplacements follows a change of the assignment's state, after the app was recounted.
-func updateReplacements(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
+// updateReplacements follows a change of the assignment's state, after its app was refreshed.
+func updateReplacements(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, app db.App) error {
 	if assignment.State == db.AssignmentStateDropped || assignment.State == db.AssignmentStateFlagged {
-		return requestReplacement(ctx, tx, now, assignment)
+		return requestReplacement(ctx, tx, now, assignment, app)
 	}
 	requestIDs, err := tx.MarkTesterReturned(ctx, assignment.ID)
 	if err != nil {
@@ -93,11 +93,7 @@ func updateReplacements(ctx context.Context, tx *database.Tx, now time.Time, ass
 }
 
 // requestReplacement opens a request for a flagged or dropped assignment if its app needs one.
-func requestReplacement(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment) error {
-	app, err := tx.GetApp(ctx, assignment.AppID)
-	if err != nil {
-		return err
-	}
+func requestReplacement(ctx context.Context, tx *database.Tx, now time.Time, assignment *Assignment, app db.App) error {
 	if !needsTesters(app.Status, app.TesterCount) {
 		return nil
 	}
@@ -121,7 +117,7 @@ func requestReplacement(ctx context.Context, tx *database.Tx, now time.Time, ass
 	if err != nil {
 		return err
 	}
-	return sendOffers(ctx, tx, now, request, app)
+	return sendOffers(ctx, tx, now, request, app, firstOfferCount)
 }
 
 // needsTesters reports whether a replacement is of use to an app.
@@ -149,7 +145,7 @@ func closeReplacementRequests(ctx context.Context, tx *database.Tx, now time.Tim
 	if len(ids) == 0 {
 		return nil
 	}
-	if err := tx.CloseReplacementRequests(ctx, db.CloseReplacementRequestsParams{Ids: ids, Now: now}); err != nil {
+	if err := tx.Deferred.CloseReplacementRequests(ctx, db.CloseReplacementRequestsParams{Ids: ids, Now: now}); err != nil {
 		return fmt.Errorf("close replacement requests %v: %w", ids, err)
 	}
 	return withdrawRequestOffers(ctx, tx, ids...)
@@ -157,5 +153,5 @@ func closeReplacementRequests(ctx context.Context, tx *database.Tx, now time.Tim
 
 // expediteRequestsAtAllowance makes the next deadline run retry the requests that wait for ownerID's allowance.
 func expediteRequestsAtAllowance(ctx context.Context, tx *database.Tx, now time.Time, ownerID uuid.UUID) error {
-	return tx.ExpediteRequestsAtAllowance(ctx, db.ExpediteRequestsAtAllowanceParams{OwnerID: ownerID, Now: now})
+	return tx.Deferred.ExpediteRequestsAtAllowance(ctx, db.ExpediteRequestsAtAllowanceParams{OwnerID: ownerID, Now: now})
 }

@@ -72,7 +72,7 @@ func (s *Service) ArchiveApp(ctx context.Context, mandate Mandate, appID uuid.UU
 			return action{}, apperror.Conflict(exchange.CodeAppArchived)
 		}
 		taken := action{actionType: db.ModerationActionTypeArchiveApp, memberID: app.OwnerID, appID: &appID}
-		return taken, archiveApp(ctx, tx, now, app.OwnerID, appID)
+		return taken, archiveApp(ctx, tx, now, app)
 	})
 }
 
@@ -178,11 +178,12 @@ func changeMemberStatus(ctx context.Context, tx *database.Tx, change db.SetMembe
 	return nil
 }
 
-func archiveApp(ctx context.Context, tx *database.Tx, now time.Time, ownerID, appID uuid.UUID) error {
-	if err := exchange.ArchiveApp(ctx, tx, now, appID, db.DropReasonAppArchived); err != nil {
+// archiveApp takes the result of exchange.LockAppWithTesters.
+func archiveApp(ctx context.Context, tx *database.Tx, now time.Time, app db.App) error {
+	if err := exchange.ArchiveLockedApp(ctx, tx, now, app, db.DropReasonAppArchived); err != nil {
 		return err
 	}
 	return notification.Send(tx, now, notification.Message{
-		MemberID: ownerID, Type: notification.TypeAppArchivedByModerator, AppID: appID,
+		MemberID: app.OwnerID, Type: notification.TypeAppArchivedByModerator, AppID: app.ID,
 	})
 }

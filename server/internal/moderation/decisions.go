@@ -11,6 +11,7 @@ import (
 	"dozen/server/internal/apperror"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/pagination"
 )
 
@@ -114,7 +115,11 @@ func applyDecision(
 	case db.ModerationActionTypeRemoveContent:
 		return removeContent(ctx, tx, now, pending)
 	case db.ModerationActionTypeArchiveApp:
-		return archiveApp(ctx, tx, now, pending.AccusedID, pending.SubjectID)
+		app, err := exchange.LockAppWithTesters(ctx, tx, pending.SubjectID)
+		if err != nil {
+			return err
+		}
+		return archiveApp(ctx, tx, now, app)
 	case db.ModerationActionTypeSuspend:
 		return suspendMember(ctx, tx, now, pending.AccusedID, mandate.Reason)
 	default:

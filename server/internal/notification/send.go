@@ -27,7 +27,7 @@ type Message struct {
 }
 
 // Send adds message to its recipient's inbox and publishes TopicNotifications, when
-// tx commits. It does nothing if the recipient is deleted by then.
+// tx commits. It stores nothing if the recipient is deleted by then.
 func Send(tx *database.Tx, now time.Time, message Message) error {
 	if message.Type.Category() == "" {
 		return fmt.Errorf("notification type %q has no category", message.Type)
@@ -44,6 +44,7 @@ func Send(tx *database.Tx, now time.Time, message Message) error {
 		Amount:     message.Amount,
 		CreatedAt:  now,
 	})
+	Publish(tx, TopicNotifications, message.MemberID)
 	return nil
 }
 

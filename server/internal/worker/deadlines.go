@@ -12,7 +12,7 @@ import (
 const (
 	deadlineInterval = time.Minute
 	// deadlineTimeout allows for the backlog after an outage. A run that times
-	// out loses nothing, because each deadline has its own transaction.
+	// out loses nothing, because each batch of deadlines has its own transaction.
 	deadlineTimeout = 10 * time.Minute
 	// deadlineQueue has one worker, so that runs waiting for the advisory lock
 	// occupy neither the other workers nor more connections.

@@ -1,27 +1,27 @@
 -- name: RecountApp :one
-WITH counts AS (
+-- Returns the app as it is stored, and its current counts.
+SELECT sqlc.embed(apps), counts.tester_count, counts.open_assignment_count, (counts.committed_count + (
+    SELECT count(*) FROM handshakes
+    WHERE (from_app_id = apps.id OR to_app_id = apps.id) AND handshakes.state = 'proposed' AND expires_at > @now
+))::integer AS used_slot_count
+FROM apps, LATERAL (
     SELECT
-        count(DISTINCT tester_id) FILTER (
-            WHERE state = 'active'
-                OR state = 'completed' AND assignments.round = (SELECT apps.round FROM apps WHERE apps.id = @id)
-        ) AS tester_count,
-        count(*) FILTER (WHERE ended_at IS NULL) AS open_count,
-        count(*) FILTER (WHERE ended_at IS NULL AND NOT external) + (
-            SELECT count(*) FROM handshakes
-            WHERE (from_app_id = @id OR to_app_id = @id) AND handshakes.state = 'proposed' AND expires_at > @now
-        ) AS committed_count
-    FROM assignments WHERE app_id = @id
-)
-UPDATE apps
-SET tester_count = counts.tester_count,
-    open_assignment_count = counts.open_count,
-    is_at_capacity = counts.committed_count >= @capacity::integer
-FROM counts, apps AS previous
-WHERE apps.id = @id AND previous.id = apps.id
-RETURNING apps.owner_id, apps.status, apps.tester_count, previous.tester_count AS previous_tester_count;
+        (count(DISTINCT tester_id) FILTER (
+            WHERE state = 'active' OR state = 'completed' AND assignments.round = apps.round
+        ))::integer AS tester_count,
+        (count(*) FILTER (WHERE ended_at IS NULL))::integer AS open_assignment_count,
+        count(*) FILTER (WHERE ended_at IS NULL AND NOT external) AS committed_count
+    FROM assignments WHERE app_id = apps.id
+) AS counts
+WHERE apps.id = @id;
 
--- name: StartAppTest :exec
-UPDATE apps SET status = 'testing', test_start_at = @now::timestamptz WHERE id = @id;
+-- name: SetAppCounts :exec
+UPDATE apps
+SET tester_count = @tester_count, open_assignment_count = @open_assignment_count, is_at_capacity = @is_at_capacity
+WHERE id = @id;
+
+-- name: StartAppTest :one
+UPDATE apps SET status = 'testing', test_start_at = @now::timestamptz WHERE id = @id RETURNING *;
 
 -- name: CompleteAppTest :one
 UPDATE apps SET status = 'completed'

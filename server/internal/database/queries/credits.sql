@@ -1,5 +1,5 @@
 -- name: AppendCreditTransaction :one
--- Changes the balance, appends the ledger entry and publishes the live events in one round trip.
+-- Changes the balance and appends the ledger entry in one round trip.
 -- Returns no row if nothing changed.
 WITH change AS (
     SELECT members.id AS member_id, members.credits, greatest(@delta::integer, -members.credits) AS delta
@@ -11,18 +11,12 @@ updated AS (
     UPDATE members SET credits = change.credits + change.delta
     FROM change
     WHERE members.id = change.member_id AND change.delta <> 0
-),
-entry AS (
-    INSERT INTO credit_transactions (id, member_id, delta, reason, app_id, assignment_id, created_at)
-    SELECT @id, change.member_id, change.delta, @reason, @app_id, @assignment_id, @created_at
-    FROM change
-    WHERE change.delta <> 0
-    RETURNING credit_transactions.member_id, credit_transactions.delta
 )
-SELECT entry.delta
-FROM entry,
-    publish_live_event('credits', entry.member_id) AS credits_event,
-    publish_live_event('me', entry.member_id) AS me_event;
+INSERT INTO credit_transactions (id, member_id, delta, reason, app_id, assignment_id, created_at)
+SELECT @id, change.member_id, change.delta, @reason, @app_id, @assignment_id, @created_at
+FROM change
+WHERE change.delta <> 0
+RETURNING credit_transactions.delta;
 
 -- name: ListCreditTransactions :many
 SELECT

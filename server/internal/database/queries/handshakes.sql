@@ -17,6 +17,9 @@ SELECT
 FROM handshakes
 WHERE from_member_id = @from_member_id;
 
+-- name: ListAppOwnerIDs :many
+SELECT owner_id FROM apps WHERE id = ANY(@ids::uuid[]);
+
 -- name: InsertHandshake :exec
 INSERT INTO handshakes (id, from_member_id, to_member_id, from_app_id, to_app_id, state, expires_at, created_at)
 VALUES (@id, @from_member_id, @to_member_id, @from_app_id, @to_app_id, 'proposed', @expires_at, @created_at);
