@@ -48,16 +48,18 @@ func listCandidates(ctx context.Context, tx *database.Tx, now time.Time, app db.
 	if len(candidates) == offerCount {
 		lastRead = candidates[offerCount-1]
 	}
+	candidateIDs := pagination.MapItems(candidates, func(row db.ListReplacementCandidatesRow) uuid.UUID { return row.ID })
 	err = tx.Deferred.SkipMembersForOffers(ctx, db.SkipMembersForOffersParams{
 		LastScore:          lastRead.ActivityScore,
 		LastID:             lastRead.ID,
+		CandidateIds:       candidateIDs,
 		MinMemberCount:     minSkippedMemberCount,
 		SeenAfter:          limits.SeenAfter,
 		PenalizedAfter:     limits.PenalizedAfter,
 		MaxPendingOffers:   limits.MaxPendingOffers,
 		MaxOpenAssignments: limits.MaxOpenAssignments,
 	})
-	return pagination.MapItems(candidates, func(row db.ListReplacementCandidatesRow) uuid.UUID { return row.ID }), err
+	return candidateIDs, err
 }
 
 // restoreCandidates unmarks the skipped members who can receive offers again.

@@ -19,25 +19,27 @@ ORDER BY -members.activity_score, members.id
 LIMIT @row_limit;
 
 -- name: SkipMembersForOffers :exec
--- Marks those ranked above the given member who cannot receive offers, if there are at least
--- min_member_count. Locked members are left to a later search.
-WITH passed AS (
-    SELECT ranked.id FROM members AS ranked
-    WHERE ranked.status = 'active' AND NOT ranked.is_skipped_for_offers
-        AND (-ranked.activity_score, ranked.id) < (-sqlc.arg(last_score)::integer, @last_id::uuid)
-), unavailable AS (
-    SELECT checked.id FROM members AS checked
-    WHERE (SELECT count(*) FROM passed) >= @min_member_count::integer
-        AND checked.id = ANY(array(SELECT passed.id FROM passed))
+-- Marks those ranked above the given member who cannot receive offers, if at least min_member_count
+-- members are marked afterwards. Locked members are left to a later search.
+WITH unavailable AS (
+    SELECT passed.id FROM members AS passed
+    WHERE passed.status = 'active' AND NOT passed.is_skipped_for_offers
+        AND (-passed.activity_score, passed.id) < (-sqlc.arg(last_score)::integer, @last_id::uuid)
+        AND passed.id <> ALL(@candidate_ids::uuid[])
         AND NOT can_receive_offers(
-            checked, @seen_after::timestamptz, @penalized_after::timestamptz,
+            passed, @seen_after::timestamptz, @penalized_after::timestamptz,
             @max_pending_offers::integer, @max_open_assignments::integer
         )
+), marked AS (
+    SELECT unavailable.id FROM unavailable
+    UNION ALL
+    SELECT skipped.id FROM members AS skipped WHERE skipped.status = 'active' AND skipped.is_skipped_for_offers
+    LIMIT @min_member_count::integer
 )
 UPDATE members SET is_skipped_for_offers = true
 WHERE members.id = ANY(array(
     SELECT unlocked.id FROM members AS unlocked
-    WHERE (SELECT count(*) FROM unavailable) >= @min_member_count::integer
+    WHERE (SELECT count(*) FROM marked) >= @min_member_count::integer
         AND unlocked.id = ANY(array(SELECT unavailable.id FROM unavailable))
     FOR NO KEY UPDATE SKIP LOCKED
 ));
