@@ -333,6 +333,29 @@ describe('"Open app"', () => {
     expect(play.mock.calls).toEqual([['success']]);
   });
 
+  test('does not say "All done" on return while a test is left to set up', async () => {
+    const { pressButton, returnToForeground } = await renderTesting([
+      buildNamedAssignment('First'),
+      buildNamedAssignment('Second', { state: 'pending_optin', optedIn: false }),
+    ]);
+    await pressButton('Open app: First');
+
+    await returnToForeground();
+
+    expect(await screen.findByText('1 test to set up')).toBeOnTheScreen();
+  });
+
+  test('hides the confirmation when another screen opens', async () => {
+    const { pressButton, returnToForeground } = await renderTesting([buildAssignment()]);
+    await pressButton(/Open app/);
+    await returnToForeground();
+    await screen.findByText(/counted for today/);
+
+    await pressButton('My reports');
+
+    expect(screen.queryByText(/counted for today/)).toBeNull();
+  });
+
   test('renders only the card of the opened app again', async () => {
     const heading = jest.spyOn(headingModule, 'AssignmentHeading');
     const { pressButton } = await renderTesting(

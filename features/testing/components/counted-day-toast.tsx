@@ -1,6 +1,7 @@
+import { usePathname } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,11 +20,11 @@ const DISPLAY_DURATION_MS = 3500;
 
 /**
  * Confirms the day when the member comes back from an app, since they miss the launch itself.
- * With a feature to tick, it stays until it is closed or the next app is opened.
+ * With a feature to tick, it stays until it is closed, or another app or screen is opened.
  */
 export function CountedDayToast() {
   const launch = useLaunchStore((state) => state.returned);
-  const { items, dueCount } = useToday();
+  const { items } = useToday();
   useOnForeground(recordReturn);
 
   const item = items.find(({ assignment }) => assignment.id === launch?.assignmentId);
@@ -38,15 +39,33 @@ export function CountedDayToast() {
   }, [launch, isPersistent]);
 
   if (!isVisible) return null;
-  return <Toast assignment={item.assignment} dueCount={dueCount} />;
+  return <Toast assignment={item.assignment} />;
 }
 
-function Toast({ assignment, dueCount }: { assignment: Assignment; dueCount: number }) {
+function useRemainingWorkText(): string {
+  const { t } = useTranslation('testing');
+  const { items, dueCount } = useToday();
+  const setupCount = items.filter(({ status }) => status === 'setup').length;
+  if (dueCount > 0) return t('toast.remaining', { count: dueCount });
+  return setupCount > 0 ? t('toast.toSetUp', { count: setupCount }) : t('allDone.title');
+}
+
+function useClearLaunchOnNavigation() {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== initialPathname) clearLaunch();
+  }, [pathname, initialPathname]);
+}
+
+function Toast({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation(['testing', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const remainingWorkText = useRemainingWorkText();
   const { haptics } = useServices();
+  useClearLaunchOnNavigation();
   useEffect(() => haptics.play('success'), [haptics]);
   const suggestion = assignment.guidance?.suggestion;
 
@@ -70,7 +89,7 @@ function Toast({ assignment, dueCount }: { assignment: Assignment; dueCount: num
             {t(isOffline ? 'toast.saved' : 'toast.counted', { name: assignment.app.name })}
           </Text>
           <Text variant="caption" color="onInverseSurface">
-            {dueCount > 0 ? t('toast.remaining', { count: dueCount }) : t('allDone.title')}
+            {remainingWorkText}
           </Text>
         </Column>
         {suggestion && (
