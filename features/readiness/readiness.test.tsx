@@ -56,7 +56,7 @@ describe('My App', () => {
     [
       'keep the date, without counting a flagged tester as a spare',
       { spareTesterCount: 2, flaggedTesterCount: 1, eligibleAfterDropoutAt: ELIGIBLE_AT },
-      /^One dropout wouldn’t move that date\. That counts 1 flagged tester/,
+      /^One dropout wouldn’t move that date\. The date counts 1 flagged tester/,
     ],
   ])('shows the estimated date, and that a dropout would %s', async (_, overrides, expected) => {
     const estimate = buildEstimate({ outlook: 'on_track', eligibleAt: ELIGIBLE_AT, ...overrides });
@@ -76,7 +76,7 @@ describe('My App', () => {
 
     await renderOwnApp('my-app', { estimate });
 
-    expect(await screen.findByText(/That counts 1 flagged tester/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The date counts 1 flagged tester/)).toBeOnTheScreen();
   });
 
   test('names the flagged testers as the risk while a spare tester is left', async () => {
