@@ -113,7 +113,9 @@ test('a tester’s suggestion, update prompt and tick', async ({ server, openApp
   const { id } = await findAssignment(otherTester, owner.app);
   await logSession(server, otherTester, id, { versionCode: 2 });
   await owner.api.saveReleaseNotes(owner.app.id, 2, { notes: 'Smoother elevation charts' });
-  const { page, returnToForeground } = await openApp(tester, { route: '/testing' });
+  const { page, returnToForeground, setOffline, restart } = await openApp(tester, {
+    route: '/testing',
+  });
   await captureAtText(page, 'readiness-try-today', 'Record a walk');
 
   const openButton = page.getByRole('button', { name: 'Open app: Trail Log' });
@@ -122,6 +124,15 @@ test('a tester’s suggestion, update prompt and tick', async ({ server, openApp
   await returnToForeground();
   await page.getByRole('checkbox', { name: /^I tried/ }).waitFor();
   await captureScreen(page, 'readiness-tick');
+
+  await setOffline(true);
+  await page.getByRole('button', { name: 'Add a note' }).click();
+  await page.getByRole('textbox').fill('The distance jumps when I walk under a bridge.');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('Note saved').waitFor();
+  await restart('/queue');
+  await page.getByText(/^Tried:/).waitFor();
+  await captureScreen(page, 'queue-tick');
 });
 
 test('request states of a new app with the longest name', async ({ server, openApp }) => {
