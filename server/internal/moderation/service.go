@@ -53,7 +53,7 @@ type action struct {
 // recordAction appends to the audit log and returns the entry's id.
 func recordAction(ctx context.Context, tx *database.Tx, now time.Time, mandate Mandate, taken action) (uuid.UUID, error) {
 	id := uuid.Must(uuid.NewV7())
-	err := tx.InsertModerationAction(ctx, db.InsertModerationActionParams{
+	err := tx.Deferred.InsertModerationAction(ctx, db.InsertModerationActionParams{
 		ID: id, ModeratorID: mandate.ModeratorID, Reason: mandate.Reason,
 		Type: taken.actionType, MemberID: taken.memberID, AppID: taken.appID, CreatedAt: now,
 	})

@@ -159,5 +159,5 @@ func saveApplication(ctx context.Context, tx *database.Tx, appID uuid.UUID, roun
 			return fmt.Errorf("encode applications.snapshot: %w", err)
 		}
 	}
-	return tx.UpsertApplication(ctx, params)
+	return tx.Deferred.UpsertApplication(ctx, params)
 }

@@ -46,7 +46,7 @@ func storeRoundOutcome(ctx context.Context, tx *database.Tx, now time.Time, app 
 	if err := storeSnapshot(ctx, tx, now, app); err != nil {
 		return err
 	}
-	if err := tx.SetAppOutcome(ctx, db.SetAppOutcomeParams{ID: app.ID, Outcome: outcome, Now: now}); err != nil {
+	if err := tx.Deferred.SetAppOutcome(ctx, db.SetAppOutcomeParams{ID: app.ID, Outcome: outcome, Now: now}); err != nil {
 		return err
 	}
 	return notifyTestersOfOutcome(ctx, tx, now, app, outcome)
@@ -95,7 +95,7 @@ func (s *Service) StartRound(ctx context.Context, ownerID, appID uuid.UUID) erro
 		if err := carryOverAnswers(ctx, tx, app); err != nil {
 			return err
 		}
-		if err := tx.StartAppRound(ctx, db.StartAppRoundParams{ID: appID, Now: now}); err != nil {
+		if err := tx.Deferred.StartAppRound(ctx, db.StartAppRoundParams{ID: appID, Now: now}); err != nil {
 			return err
 		}
 		if err := exchange.CarryOverAssignments(ctx, tx, now, appID); err != nil {
