@@ -28,9 +28,9 @@ func (s *Service) DeleteAccount(ctx context.Context, memberID uuid.UUID) error {
 
 // DeleteAccountWithCode is DeleteAccount for the owner of an address, with the
 // errors of ConsumeEmailCode. It reports whether the address had an account.
-func (s *Service) DeleteAccountWithCode(ctx context.Context, addressInput, codeInput string) (bool, error) {
+func (s *Service) DeleteAccountWithCode(ctx context.Context, attempt CodeAttempt) (bool, error) {
 	var hadAccount bool
-	err := s.ConsumeEmailCode(ctx, PurposeDeletion, addressInput, codeInput, func(tx *database.Tx, now time.Time, address string) error {
+	err := s.ConsumeEmailCode(ctx, PurposeDeletion, attempt, func(tx *database.Tx, now time.Time, address string) error {
 		memberID, err := tx.LockMemberIDByEmail(ctx, address)
 		hadAccount = err == nil
 		if database.IsNoRows(err) {

@@ -79,39 +79,44 @@ func (s *Service) RequestEmailCode(ctx context.Context, purpose CodePurpose, add
 	return nil
 }
 
+// CodeAttempt is an email code and its address, as typed.
+type CodeAttempt struct {
+	Address  string
+	Code     string
+	ClientIP string
+}
+
 // ConsumeEmailCode checks a code and, if it is right, makes it unusable and
 // calls onVerified with the lowercase address in the same transaction. An error
 // of onVerified leaves the code usable. A refused code is CodeInvalidCode, and
-// too many of those per address are a rate limit error.
+// too many of those per address or client IP are a rate limit error.
 func (s *Service) ConsumeEmailCode(
-	ctx context.Context, purpose CodePurpose, addressInput, codeInput string,
+	ctx context.Context, purpose CodePurpose, attempt CodeAttempt,
 	onVerified func(tx *database.Tx, now time.Time, address string) error,
 ) error {
-	address, err := parseSignInAddress(addressInput)
+	address, err := parseSignInAddress(attempt.Address)
 	if err != nil {
 		return err
 	}
-	code := strings.Join(strings.Fields(codeInput), "")
+	code := strings.Join(strings.Fields(attempt.Code), "")
 	if !codePattern.MatchString(code) {
 		return newInvalidCodeError()
 	}
 	now := s.clock.Now()
 	// A refusal is returned after the commit, so that the failed attempt stays counted.
 	isVerified, err := database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (bool, error) {
-		failures, err := s.lockCounter(ctx, tx, now, failuresPerAddress, address)
+		ipFailures, addressFailures, err := s.lockFailureCounters(ctx, tx, now, attempt.ClientIP, address)
 		if err != nil {
 			return false, err
 		}
-		if err := failures.checkLimit(now); err != nil {
-			return false, err
-		}
+
 		stored, err := tx.CountEmailCodeAttempt(ctx, s.hashAddress(address))
 		if err != nil && !database.IsNoRows(err) {
 			return false, err
 		}
 		isUsable := err == nil && now.Before(stored.ExpiresAt) && stored.AttemptCount <= maxAttemptsPerCode
 		if !isUsable || !hmac.Equal(stored.CodeHash, s.hashCode(purpose, address, code)) {
-			return false, failures.addEvent(ctx, tx, now)
+			return false, errors.Join(ipFailures.addEvent(ctx, tx, now), addressFailures.addEvent(ctx, tx, now))
 		}
 		if err := tx.DeleteEmailCode(ctx, stored.AddressHash); err != nil {
 			return false, err

@@ -33,7 +33,7 @@ type SignInResult struct {
 // SignInWithEmailCode signs in the owner of an address, creating the member at
 // the first sign-in. Its errors are those of ConsumeEmailCode. A googleIDToken
 // for the same address links that Google account to the member.
-func (s *Service) SignInWithEmailCode(ctx context.Context, addressInput, codeInput string, googleIDToken *string) (SignInResult, error) {
+func (s *Service) SignInWithEmailCode(ctx context.Context, attempt CodeAttempt, googleIDToken *string) (SignInResult, error) {
 	var identity *googleid.Identity
 	if googleIDToken != nil {
 		verified, err := s.verifyGoogleToken(ctx, *googleIDToken)
@@ -44,7 +44,7 @@ func (s *Service) SignInWithEmailCode(ctx context.Context, addressInput, codeInp
 	}
 
 	var result SignInResult
-	err := s.ConsumeEmailCode(ctx, PurposeSignIn, addressInput, codeInput, func(tx *database.Tx, now time.Time, address string) error {
+	err := s.ConsumeEmailCode(ctx, PurposeSignIn, attempt, func(tx *database.Tx, now time.Time, address string) error {
 		member, err := s.getOrCreateMember(ctx, tx, now, address)
 		if err != nil {
 			return err

@@ -1,6 +1,7 @@
 package account
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -18,9 +19,10 @@ type signInLimit struct {
 }
 
 var (
-	codesPerAddress    = signInLimit{name: "codes per address", maxCount: 5, window: time.Hour}
-	codesPerClientIP   = signInLimit{name: "codes per client IP", maxCount: 100, window: time.Hour}
-	failuresPerAddress = signInLimit{name: "failures per address", maxCount: 20, window: 24 * time.Hour}
+	codesPerAddress     = signInLimit{name: "codes per address", maxCount: 5, window: time.Hour}
+	codesPerClientIP    = signInLimit{name: "codes per client IP", maxCount: 100, window: time.Hour}
+	failuresPerClientIP = signInLimit{name: "failures per client IP", maxCount: 100, window: time.Hour}
+	failuresPerAddress  = signInLimit{name: "failures per address", maxCount: 20, window: 24 * time.Hour}
 )
 
 // signInCounter holds one subject's events within the window, oldest first.
@@ -79,4 +81,18 @@ func (s *Service) uncountEvent(ctx context.Context, tx *database.Tx, now time.Ti
 	return tx.UpdateSignInCounter(ctx, db.UpdateSignInCounterParams{
 		KeyHash: counter.keyHash, EventTimes: counter.eventTimes[:len(counter.eventTimes)-1],
 	})
+}
+
+// lockFailureCounters returns the counters of failed attempts from clientIP and
+// for address, or a rate limit error if either is exhausted.
+func (s *Service) lockFailureCounters(
+	ctx context.Context, tx *database.Tx, now time.Time, clientIP, address string,
+) (ipFailures, addressFailures signInCounter, err error) {
+	if ipFailures, err = s.lockCounter(ctx, tx, now, failuresPerClientIP, clientIP); err != nil {
+		return ipFailures, addressFailures, err
+	}
+	if addressFailures, err = s.lockCounter(ctx, tx, now, failuresPerAddress, address); err != nil {
+		return ipFailures, addressFailures, err
+	}
+	return ipFailures, addressFailures, cmp.Or(addressFailures.checkLimit(now), ipFailures.checkLimit(now))
 }

@@ -161,7 +161,8 @@ func TestCodeStaysUsableWhenVerifiedActionFails(t *testing.T) {
 	code := server.RequestCode(t, signInAddress)
 	actionErr := errors.New("action failed")
 
-	err := server.Services.Account.ConsumeEmailCode(t.Context(), account.PurposeSignIn, signInAddress, code,
+	attempt := account.CodeAttempt{Address: signInAddress, Code: code, ClientIP: "192.0.2.1"}
+	err := server.Services.Account.ConsumeEmailCode(t.Context(), account.PurposeSignIn, attempt,
 		func(*database.Tx, time.Time, string) error { return actionErr })
 
 	apitest.ExpectEqual(t, "returns the action's error", true, errors.Is(err, actionErr))
@@ -245,6 +246,21 @@ func TestClientIPGetsHundredCodesAnHour(t *testing.T) {
 
 	sendCodeRequest(t, client, signInAddress).ExpectProblem(t, http.StatusTooManyRequests, "rate_limited")
 	sendCodeRequest(t, server.Anonymous(), signInAddress).ExpectSuccess(t)
+}
+
+func TestClientIPGetsHundredFailedAttemptsAnHour(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.Anonymous()
+	verification := contract.EmailCodeVerification{Email: signInAddress, Code: server.RequestCode(t, signInAddress)}
+
+	for index := range 100 {
+		wrongVerification := contract.EmailCodeVerification{Email: fmt.Sprintf("address%d@example.com", index), Code: "000000"}
+		expectInvalidCode(t, client.Post(t, "/auth/email/verify", wrongVerification))
+	}
+
+	client.Post(t, "/auth/email/verify", verification).ExpectProblem(t, http.StatusTooManyRequests, "rate_limited")
+	server.Anonymous().Post(t, "/auth/email/verify", verification).ExpectSuccess(t)
 }
 
 func TestForwardedAddressIsIgnoredWithoutTrustedProxy(t *testing.T) {

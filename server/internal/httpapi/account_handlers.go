@@ -30,7 +30,8 @@ func (h *handler) RequestEmailCode(
 func (h *handler) VerifyEmailCode(
 	ctx context.Context, request contract.VerifyEmailCodeRequestObject,
 ) (contract.VerifyEmailCodeResponseObject, error) {
-	result, err := h.Account.SignInWithEmailCode(ctx, request.Body.Email, request.Body.Code, request.Body.GoogleIDToken)
+	attempt := account.CodeAttempt{Address: request.Body.Email, Code: request.Body.Code, ClientIP: getClientIP(ctx)}
+	result, err := h.Account.SignInWithEmailCode(ctx, attempt, request.Body.GoogleIDToken)
 	if err != nil {
 		return nil, err
 	}

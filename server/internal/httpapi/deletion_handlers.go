@@ -67,7 +67,8 @@ func (h *handler) confirmDeletion(w http.ResponseWriter, r *http.Request) {
 	ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
 	defer cancel()
 	form := deletionForm{Email: r.PostFormValue("email")}
-	hadAccount, err := h.Account.DeleteAccountWithCode(ctx, form.Email, r.PostFormValue("code"))
+	attempt := account.CodeAttempt{Address: form.Email, Code: r.PostFormValue("code"), ClientIP: getClientIP(ctx)}
+	hadAccount, err := h.Account.DeleteAccountWithCode(ctx, attempt)
 	switch {
 	case err != nil:
 		writeRefusedDeletionForm(w, r, "delete_account_code", form, err)
