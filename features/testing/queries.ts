@@ -55,11 +55,14 @@ export async function fetchOpenAssignments(queryClient: QueryClient): Promise<As
   return selectAssignments(await queryClient.ensureInfiniteQueryData(openAssignmentsQuery));
 }
 
+/** `roundOffers` includes those on pages that are not loaded. */
 export function useEndedAssignments() {
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: [...ASSIGNMENT_LISTS_KEY, 'ended'],
     fetchPage: (cursor) => listAssignments({ scope: 'ended', cursor }),
   });
+  const firstPage: AssignmentPage | undefined = query.data?.pages[0];
+  return { ...query, roundOffers: firstPage?.roundOffers ?? [] };
 }
 
 /**

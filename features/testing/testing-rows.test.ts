@@ -7,5 +7,5 @@ test('the next app due skips one that must be reinstalled first', () => {
   const assignments = [buildAssignment({ state: 'flagged', flag: buildFlag() }), buildAssignment()];
   const items = assignments.map((assignment) => createTodayItem(assignment, [], new Date()));
 
-  expect(findNextDueIndex(buildTestingRows(items, []))).toBe(1);
+  expect(findNextDueIndex(buildTestingRows(items, [], []))).toBe(1);
 });

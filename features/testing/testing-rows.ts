@@ -11,10 +11,8 @@ function createOpenRow(item: TodayItem): TestingRow {
   return { id: item.assignment.id, type: 'open', item };
 }
 
-function buildRoundOfferRows(endedAssignments: Assignment[]): TestingRow[] {
-  return endedAssignments
-    .filter(({ guidance }) => guidance?.followUp === 'new_round_offered')
-    .map((assignment) => ({ id: `roundOffer-${assignment.id}`, type: 'roundOffer', assignment }));
+function createRoundOfferRow(assignment: Assignment): TestingRow {
+  return { id: `roundOffer-${assignment.id}`, type: 'roundOffer', assignment };
 }
 
 /** `offerRows` follow what is due today, so that they are at the top once that is done. */
@@ -31,15 +29,19 @@ function buildOpenRows(items: TodayItem[], offerRows: TestingRow[]): TestingRow[
 }
 
 /** The rows of the Testing list. `items` are already sorted. */
-export function buildTestingRows(items: TodayItem[], endedAssignments: Assignment[]): TestingRow[] {
+export function buildTestingRows(
+  items: TodayItem[],
+  endedAssignments: Assignment[],
+  roundOffers: Assignment[],
+): TestingRow[] {
   // The two lists load separately, so an assignment that has just ended can be in both.
   const openIds = new Set(items.map(({ assignment }) => assignment.id));
   const pastRows = endedAssignments
     .filter(({ id }) => !openIds.has(id))
     .map((assignment): TestingRow => ({ id: assignment.id, type: 'past', assignment }));
-  const openRows = buildOpenRows(items, buildRoundOfferRows(endedAssignments));
+  const openRows = buildOpenRows(items, roundOffers.map(createRoundOfferRow));
 
-  if (pastRows.length === 0) return items.length === 0 ? [] : openRows;
+  if (pastRows.length === 0) return items.length + roundOffers.length === 0 ? [] : openRows;
   return [...openRows, { id: 'pastHeading', type: 'pastHeading' }, ...pastRows];
 }
 

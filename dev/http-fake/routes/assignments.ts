@@ -23,12 +23,13 @@ function paginateScope(assignments: Assignment[], query: FakeRequest['query']): 
 }
 
 export const assignmentRoutes = [
-  defineRoute<AssignmentPage>('GET /assignments', ({ data, query }) =>
-    paginateScope(
-      data.assignments.filter((assignment) => assignment.testerId === data.member.id),
-      query,
-    ),
-  ),
+  defineRoute<AssignmentPage>('GET /assignments', ({ data, query }) => {
+    const assignments = data.assignments.filter(({ testerId }) => testerId === data.member.id);
+    return {
+      ...paginateScope(assignments, query),
+      roundOffers: assignments.filter(({ guidance }) => guidance?.followUp === 'new_round_offered'),
+    };
+  }),
   defineRoute<AssignmentPage>('GET /apps/{id}/assignments', ({ data, params, query }) =>
     paginateScope(
       data.assignments.filter((assignment) => assignment.appId === params.id),

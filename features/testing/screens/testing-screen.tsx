@@ -50,7 +50,7 @@ export function TestingScreen() {
   // The cards' retest prompts would otherwise request these only after the list has loaded.
   useFixedReports();
 
-  const rows = query.data ? buildTestingRows(items, endedQuery.items) : [];
+  const rows = query.data ? buildTestingRows(items, endedQuery.items, endedQuery.roundOffers) : [];
   const scrollProps = useScrollToNextDue(rows);
   const isAllDone = totalCount > 0 && dueCount === 0 && items[0]?.status === 'done';
   const hasAssignments = items.length > 0 || endedQuery.items.length > 0;
