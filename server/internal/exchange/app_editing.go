@@ -125,15 +125,6 @@ func ApplyAppEdit(ctx context.Context, tx *database.Tx, app db.App, edit func() 
 	return nil
 }
 
-// LockOwnApp locks the owner and the app. Another member's app is NotFound.
-func LockOwnApp(ctx context.Context, tx *database.Tx, ownerID, appID uuid.UUID) (db.App, error) {
-	locked, err := Lock(ctx, tx, LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
-	if err == nil && locked.Apps[appID].OwnerID != ownerID {
-		return db.App{}, apperror.NotFound()
-	}
-	return locked.Apps[appID], err
-}
-
 // changeOwnApp locks the owner and the app, calls change, and returns the
 // changed app. Another member's app is NotFound.
 func (s *Service) changeOwnApp(

@@ -2,7 +2,6 @@ package exchange
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -145,8 +144,8 @@ func checkProposerLimits(ctx context.Context, tx *database.Tx, now time.Time, pr
 
 // prefixConflictCode returns any err that is not a conflict unchanged.
 func prefixConflictCode(prefix string, err error) error {
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Kind == apperror.KindConflict {
-		return apperror.Conflict(prefix + refusal.Code)
+	if code, ok := apperror.FindConflictCode(err); ok {
+		return apperror.Conflict(prefix + code)
 	}
 	return err
 }

@@ -166,3 +166,12 @@ func updateEach(assignments []*Assignment, update func(*Assignment) error) error
 	}
 	return nil
 }
+
+// LockOwnApp locks the owner and the app. Another member's app is NotFound.
+func LockOwnApp(ctx context.Context, tx *database.Tx, ownerID, appID uuid.UUID) (db.App, error) {
+	locked, err := Lock(ctx, tx, LockSet{MemberIDs: []uuid.UUID{ownerID}, AppIDs: []uuid.UUID{appID}})
+	if err == nil && locked.Apps[appID].OwnerID != ownerID {
+		return db.App{}, apperror.NotFound()
+	}
+	return locked.Apps[appID], err
+}

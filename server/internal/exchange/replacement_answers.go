@@ -23,20 +23,15 @@ type ReplacementOffer = db.ListReplacementOfferPageRow
 func (s *Service) ListReplacementOffers(
 	ctx context.Context, memberID uuid.UUID, request pagination.Request,
 ) (pagination.Page[ReplacementOffer], error) {
-	var empty pagination.Page[ReplacementOffer]
-	after, err := pagination.DecodeCursor(request, pagination.NewestFirst())
-	if err != nil {
-		return empty, err
-	}
-	offers, err := s.queries.ListReplacementOfferPage(ctx, db.ListReplacementOfferPageParams{
-		MemberID: memberID, CreatedAt: after.Time, ID: after.ID, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return empty, err
-	}
-	return pagination.NewPage(request, offers, func(offer ReplacementOffer) pagination.TimeKey {
-		return pagination.TimeKey{Time: offer.CreatedAt, ID: offer.ID}
-	})
+	return pagination.LoadPage(request, pagination.NewestFirst(),
+		func(before pagination.TimeKey) ([]ReplacementOffer, error) {
+			return s.queries.ListReplacementOfferPage(ctx, db.ListReplacementOfferPageParams{
+				MemberID: memberID, CreatedAt: before.Time, ID: before.ID, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(offer ReplacementOffer) pagination.TimeKey {
+			return pagination.TimeKey{Time: offer.CreatedAt, ID: offer.ID}
+		})
 }
 
 // AcceptReplacementOffer gives the first member who accepts a pending_optin

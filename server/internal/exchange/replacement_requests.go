@@ -20,23 +20,18 @@ import (
 func (s *Service) ListReplacementRequests(
 	ctx context.Context, ownerID, appID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.ReplacementRequestDetail], error) {
-	var empty pagination.Page[db.ReplacementRequestDetail]
-	after, err := pagination.DecodeCursor(request, pagination.NewestFirst())
-	if err != nil {
-		return empty, err
-	}
 	if _, err := GetOwnApp(ctx, s.queries, ownerID, appID); err != nil {
-		return empty, err
+		return pagination.Page[db.ReplacementRequestDetail]{}, err
 	}
-	rows, err := s.queries.ListReplacementRequestPage(ctx, db.ListReplacementRequestPageParams{
-		AppID: appID, CreatedAt: after.Time, ID: after.ID, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return empty, err
-	}
-	return pagination.NewPage(request, rows, func(row db.ReplacementRequestDetail) pagination.TimeKey {
-		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
-	})
+	return pagination.LoadPage(request, pagination.NewestFirst(),
+		func(before pagination.TimeKey) ([]db.ReplacementRequestDetail, error) {
+			return s.queries.ListReplacementRequestPage(ctx, db.ListReplacementRequestPageParams{
+				AppID: appID, CreatedAt: before.Time, ID: before.ID, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(row db.ReplacementRequestDetail) pagination.TimeKey {
+			return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
+		})
 }
 
 // CancelReplacementRequest closes an open request and leaves any other

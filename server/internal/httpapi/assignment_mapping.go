@@ -1,10 +1,14 @@
 package httpapi
 
 import (
+	"context"
+
+	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 	"dozen/server/internal/pagination"
+	"dozen/server/internal/readiness"
 )
 
 func newAssignmentPage(page pagination.Page[exchange.AssignmentView]) contract.AssignmentPage {
@@ -83,4 +87,37 @@ func newUnresolvedFlag(row *db.AssignmentDetail) *contract.Flag {
 		DropAt:       *row.FlagDropAt,
 		CreatedAt:    *row.FlagCreatedAt,
 	}
+}
+
+// loadGuidedAssignments is newAssignment plus the guidance of those that the caller tests.
+func (h *handler) loadGuidedAssignments(ctx context.Context, views ...exchange.AssignmentView) ([]contract.Assignment, error) {
+	guidanceByID, err := h.Readiness.LoadGuidance(ctx, getMemberID(ctx), views...)
+	if err != nil {
+		return nil, err
+	}
+	return pagination.MapItems(views, func(view exchange.AssignmentView) contract.Assignment {
+		assignment := newAssignment(view)
+		if guidance := guidanceByID[assignment.ID]; guidance != (readiness.Guidance{}) {
+			assignment.Guidance = newTesterGuidance(guidance)
+		}
+		return assignment
+	}), nil
+}
+
+func newTesterGuidance(guidance readiness.Guidance) *contract.TesterGuidance {
+	converted := &contract.TesterGuidance{
+		IsOptInRecheckRequested: database.NullIfZero(guidance.IsOptInRecheckRequested),
+		FollowUp:                database.NullIfZero(contract.FollowUp(guidance.FollowUp)),
+		StayOptedInUntil:        guidance.StayOptedInUntil,
+	}
+	if suggestion := guidance.Suggestion; suggestion != nil {
+		converted.Suggestion = &contract.FeatureSuggestion{
+			FeatureID: suggestion.FeatureID, Title: suggestion.Title,
+			IsTicked: suggestion.IsTicked, Note: database.NullIfZero(suggestion.Note),
+		}
+	}
+	if release := guidance.NewerRelease; release != nil {
+		converted.NewerRelease = &contract.NewerRelease{VersionCode: release.VersionCode, Notes: database.NullIfZero(release.Notes)}
+	}
+	return converted
 }

@@ -3,9 +3,7 @@ package httpapi
 import (
 	"context"
 
-	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
-	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 	"dozen/server/internal/pagination"
 	"dozen/server/internal/readiness"
@@ -83,68 +81,4 @@ func (h *handler) UntickFeature(
 		return nil, err
 	}
 	return contract.UntickFeature204Response{}, nil
-}
-
-func (h *handler) ListReleases(
-	ctx context.Context, request contract.ListReleasesRequestObject,
-) (contract.ListReleasesResponseObject, error) {
-	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
-	page, err := h.Readiness.ListReleases(ctx, getMemberID(ctx), request.ID, pageRequest)
-	if err != nil {
-		return nil, err
-	}
-	return contract.ListReleases200JSONResponse{Items: pagination.MapItems(page.Items, newRelease), NextCursor: page.NextCursor}, nil
-}
-
-func (h *handler) SaveReleaseNotes(
-	ctx context.Context, request contract.SaveReleaseNotesRequestObject,
-) (contract.SaveReleaseNotesResponseObject, error) {
-	if err := h.Readiness.SaveReleaseNotes(ctx, getMemberID(ctx), request.ID, request.VersionCode, request.Body.Notes); err != nil {
-		return nil, err
-	}
-	return contract.SaveReleaseNotes204Response{}, nil
-}
-
-// loadGuidedAssignments is newAssignment plus the guidance of those that the caller tests.
-func (h *handler) loadGuidedAssignments(ctx context.Context, views ...exchange.AssignmentView) ([]contract.Assignment, error) {
-	guidanceByID, err := h.Readiness.LoadGuidance(ctx, getMemberID(ctx), views...)
-	if err != nil {
-		return nil, err
-	}
-	return pagination.MapItems(views, func(view exchange.AssignmentView) contract.Assignment {
-		assignment := newAssignment(view)
-		if guidance := guidanceByID[assignment.ID]; guidance != (readiness.Guidance{}) {
-			assignment.Guidance = newTesterGuidance(guidance)
-		}
-		return assignment
-	}), nil
-}
-
-func newTesterGuidance(guidance readiness.Guidance) *contract.TesterGuidance {
-	converted := &contract.TesterGuidance{
-		IsOptInRecheckRequested: database.NullIfZero(guidance.IsOptInRecheckRequested),
-		FollowUp:                database.NullIfZero(contract.FollowUp(guidance.FollowUp)),
-		StayOptedInUntil:        guidance.StayOptedInUntil,
-	}
-	if suggestion := guidance.Suggestion; suggestion != nil {
-		converted.Suggestion = &contract.FeatureSuggestion{
-			FeatureID: suggestion.FeatureID, Title: suggestion.Title,
-			IsTicked: suggestion.IsTicked, Note: database.NullIfZero(suggestion.Note),
-		}
-	}
-	if release := guidance.NewerRelease; release != nil {
-		converted.NewerRelease = &contract.NewerRelease{VersionCode: release.VersionCode, Notes: database.NullIfZero(release.Notes)}
-	}
-	return converted
-}
-
-func newRelease(row db.ListReleasePageRow) contract.Release {
-	return contract.Release{
-		VersionCode: row.VersionCode,
-		Notes:       database.NullIfZero(row.Notes),
-		IsUpdate:    row.IsUpdate,
-		TesterCount: int(row.TesterCount),
-		FixCount:    int(row.FixCount),
-		FirstSeenAt: row.FirstSeenAt,
-	}
 }

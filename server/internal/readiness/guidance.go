@@ -72,7 +72,7 @@ func (s *Service) LoadGuidance(
 func newGuidance(assignment *db.AssignmentDetail, source db.ListTesterGuidanceRow, today, now time.Time) Guidance {
 	var guidance Guidance
 	switch {
-	case isUnderway(assignment):
+	case isActiveOrFlagged(assignment):
 		guidance.Suggestion = selectSuggestion(source, assignment.TesterID, today)
 		guidance.NewerRelease = findNewerRelease(assignment, source)
 	case assignment.State == db.AssignmentStateCompleted && !source.HasLaterAssignment:
@@ -82,7 +82,7 @@ func newGuidance(assignment *db.AssignmentDetail, source db.ListTesterGuidanceRo
 		guidance.StayOptedInUntil = new(assignment.EndedAt.Add(exchange.StayOptedInDuration))
 	}
 	isRecheckRecent := source.RecheckRequestedAt != nil && now.Sub(*source.RecheckRequestedAt) < recheckDisplayPeriod
-	guidance.IsOptInRecheckRequested = isRecheckRecent && (isUnderway(assignment) || guidance.FollowUp == FollowUpStayOptedIn)
+	guidance.IsOptInRecheckRequested = isRecheckRecent && (isActiveOrFlagged(assignment) || guidance.FollowUp == FollowUpStayOptedIn)
 	return guidance
 }
 

@@ -63,23 +63,18 @@ func (s *Service) DeleteFeature(ctx context.Context, ownerID, appID, featureID u
 func (s *Service) ListFeatureNotes(
 	ctx context.Context, ownerID, appID uuid.UUID, request pagination.Request,
 ) (pagination.Page[db.ListFeatureNotePageRow], error) {
-	var empty pagination.Page[db.ListFeatureNotePageRow]
-	after, err := pagination.DecodeCursor(request, pagination.NewestFirst())
-	if err != nil {
-		return empty, err
-	}
 	if _, err := exchange.GetOwnApp(ctx, s.queries, ownerID, appID); err != nil {
-		return empty, err
+		return pagination.Page[db.ListFeatureNotePageRow]{}, err
 	}
-	rows, err := s.queries.ListFeatureNotePage(ctx, db.ListFeatureNotePageParams{
-		AppID: appID, OwnerID: ownerID, CreatedAt: after.Time, ID: after.ID, RowLimit: request.FetchLimit(),
-	})
-	if err != nil {
-		return empty, err
-	}
-	return pagination.NewPage(request, rows, func(row db.ListFeatureNotePageRow) pagination.TimeKey {
-		return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
-	})
+	return pagination.LoadPage(request, pagination.NewestFirst(),
+		func(before pagination.TimeKey) ([]db.ListFeatureNotePageRow, error) {
+			return s.queries.ListFeatureNotePage(ctx, db.ListFeatureNotePageParams{
+				AppID: appID, OwnerID: ownerID, CreatedAt: before.Time, ID: before.ID, RowLimit: request.FetchLimit(),
+			})
+		},
+		func(row db.ListFeatureNotePageRow) pagination.TimeKey {
+			return pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
+		})
 }
 
 // TickChange identifies the tick that a tester sets or removes.
@@ -139,7 +134,7 @@ func (s *Service) changeTick(
 			changedAt = clock.Clamp(*change.ChangedAt, *assignment.JoinedAt, now)
 		}
 		isBeforeEnd := assignment.EndedAt != nil && changedAt.Before(*assignment.EndedAt)
-		if !isUnderway(&assignment.AssignmentDetail) && !isBeforeEnd {
+		if !isActiveOrFlagged(&assignment.AssignmentDetail) && !isBeforeEnd {
 			return apperror.Conflict(codeAssignmentNotActive)
 		}
 		if err := apply(tx, assignment, changedAt); err != nil {
@@ -151,6 +146,6 @@ func (s *Service) changeTick(
 	})
 }
 
-func isUnderway(assignment *db.AssignmentDetail) bool {
+func isActiveOrFlagged(assignment *db.AssignmentDetail) bool {
 	return assignment.State == db.AssignmentStateActive || assignment.State == db.AssignmentStateFlagged
 }
