@@ -53,11 +53,14 @@ export class ProblemError extends Error {
   }
 }
 
-/** Answers 404 when no item has `id`. */
-export function findById<Item extends { id: string }>(items: Item[], id: string | undefined): Item {
-  const item = items.find((candidate) => candidate.id === id);
+/** Answers 404 when `item` is undefined. */
+export function requireItem<Item>(item: Item | undefined): Item {
   if (!item) throw new ProblemError(404, 'not_found');
   return item;
+}
+
+export function findById<Item extends { id: string }>(items: Item[], id: string | undefined): Item {
+  return requireItem(items.find((item) => item.id === id));
 }
 
 export function paginate<Item>(items: Item[], query: FakeRequest['query']): Page<Item> {

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildModerationAction, buildModerationCase } from '@/dev/http-fake/routes/moderation';
 import {
   buildAssignment,
   buildFlag,
   buildMemberSummary,
+  buildModerationAction,
+  buildModerationCase,
   renderApp,
   type FakeData,
 } from '@/dev/testing';

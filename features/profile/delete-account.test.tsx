@@ -32,9 +32,8 @@ const QUEUED_REPORT: QueueEntry = {
 async function renderDeletion(options?: TestOptions) {
   const app = await renderApp('/settings/delete-account', options);
   async function answerDialog(name: 'Delete for good' | 'Keep my account') {
-    await app.user.press(await screen.findByRole('button', { name: 'Delete my account' }));
-    await app.user.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
+    await app.pressButton('Delete my account');
+    await app.pressButton(name);
   }
   return { ...app, answerDialog };
 }

@@ -17,11 +17,8 @@ async function renderGuidance(
   const assignment = buildAssignment({ guidance, ...overrides });
   const route = screenName === 'list' ? '/testing' : `/assignments/${assignment.id}`;
   const view = await renderApp(route, { data: { assignments: [assignment] } });
-  async function pressButton(name: string | RegExp) {
-    await view.user.press(await screen.findByRole('button', { name }));
-    await advanceTime(0);
-  }
-  return { ...view, assignment, pressButton };
+
+  return { ...view, assignment };
 }
 
 function renderCompleted(guidance: TesterGuidance) {

@@ -5,13 +5,12 @@ import {
   createAppBodyNameMax,
 } from '@/shared/api/generated/limits/apps';
 import { createOptionalTextSchema, createRequiredTextSchema } from '@/shared/forms';
+import { localImageSchema } from '@/shared/storage';
 
 import { findPackageIdErrorCode, normalizePackageId } from './package-id';
 
 export const MAX_NAME_LENGTH = createAppBodyNameMax;
 export const MAX_DESCRIPTION_LENGTH = createAppBodyDescriptionMax;
-
-export const localImageSchema = z.object({ uri: z.string(), mimeType: z.string() });
 
 const packageIdSchema = z
   .string()

@@ -6,13 +6,14 @@ import {
   createBugReportBodyTitleMax,
 } from '@/shared/api/generated/limits/reports';
 import { createOptionalTextSchema, createRequiredTextSchema } from '@/shared/forms';
+import { localImageSchema } from '@/shared/storage';
 
 /** An unsent form. Its images are persisted files that the draft owns. */
 export const reportDraftSchema = z.object({
   type: z.enum(BugReportType),
   title: z.string(),
   steps: z.string(),
-  images: z.array(z.object({ uri: z.string(), mimeType: z.string() })),
+  images: z.array(localImageSchema),
   /** Set when a refused report is edited, so that it keeps its day. */
   createdAt: z.string().optional(),
 });

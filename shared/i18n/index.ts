@@ -3,3 +3,4 @@ export { useFormatters } from './formatters';
 export { i18n } from './i18n';
 export { getInitials } from './initials';
 export { useProblemMessages } from './problem-messages';
+export { useFormatAppName } from './use-format-app-name';

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-import { getRetryAfterSeconds } from '@/shared/api';
+import { getRetryAfterSeconds, invalidateTopics } from '@/shared/api';
 import type { FileStorage } from '@/shared/services';
 
 import { QUEUE_ITEM_VERSION, type QueueEntry, type QueueItem } from './queue-item';
@@ -100,10 +100,7 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
     }
 
     // Sent items stay visible until the refetch ends, so that no screen shows the old state between.
-    const topics = new Set(sentItems.flatMap(listOutdatedTopics));
-    await Promise.all(
-      [...topics].map((topic) => queryClient.invalidateQueries({ queryKey: [topic] })),
-    );
+    await invalidateTopics(queryClient, sentItems.flatMap(listOutdatedTopics));
     removeFromStore(sentItems);
   }
 

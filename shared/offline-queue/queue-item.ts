@@ -8,6 +8,7 @@ import {
   type SessionReport,
 } from '@/shared/api';
 import type { LocalImage } from '@/shared/services';
+import { localImageSchema } from '@/shared/storage';
 
 export type BugReportFields = Omit<BugReportSubmission, 'images'>;
 
@@ -90,7 +91,7 @@ export const queueItemSchema: z.ZodType<QueueItem> = z.discriminatedUnion('kind'
       steps: z.string(),
       createdAt: z.string(),
     }),
-    images: z.array(z.object({ uri: z.string(), mimeType: z.string() })),
+    images: z.array(localImageSchema),
   }),
   z.object({
     ...envelope,

@@ -6,7 +6,7 @@ import { getMemberKey, writeStoredValue } from '@/shared/storage';
 import { meQuery } from './account-queries';
 import { watchForeground } from './runtime';
 
-const saveCache = () => jest.advanceTimersByTimeAsync(1_000);
+const waitForCacheSave = () => jest.advanceTimersByTimeAsync(1_000);
 
 async function readAllStoredValues(): Promise<string> {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -155,7 +155,7 @@ describe('query cache', () => {
     await environment.runtime.queryClient.fetchQuery(meQuery);
     environment.phone.setState({ isOffline: true });
     await environment.runtime.queryClient.refetchQueries(meQuery);
-    await saveCache();
+    await waitForCacheSave();
     return environment;
   }
 
@@ -178,7 +178,7 @@ describe('query cache', () => {
     await runtime.queryClient.fetchQuery(meQuery);
 
     await runtime.auth.signOut();
-    await saveCache();
+    await waitForCacheSave();
 
     expect(await readAllStoredValues()).not.toContain('sam@example.com');
   });
@@ -200,7 +200,7 @@ describe('query cache', () => {
     const largeText = 'x'.repeat(400_000);
     runtime.queryClient.setQueryData(['older'], largeText, { updatedAt: Date.now() - 1 });
     runtime.queryClient.setQueryData(['newer'], largeText);
-    await saveCache();
+    await waitForCacheSave();
 
     const restoredQueries = (await startRuntime()).queryClient.getQueryCache().getAll();
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { LocalImage } from '@/shared/services';
 
-const localImageSchema = z.object({ uri: z.string(), mimeType: z.string() });
+export const localImageSchema = z.object({ uri: z.string(), mimeType: z.string() });
 
 const MEMBER_KEY_PATTERN = /^member:([^:]+):/;
 

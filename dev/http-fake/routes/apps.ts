@@ -10,7 +10,7 @@ import type {
 
 import { buildAppOverview, buildOwnApp } from '../builders';
 import type { FakeData } from '../data';
-import { defineRoute, findById, paginate, ProblemError } from '../route';
+import { defineRoute, findById, paginate, requireItem } from '../route';
 
 function findApp(data: FakeData, id: string | undefined): App {
   return findById([...data.apps, ...data.overviews.map((overview) => overview.app)], id);
@@ -45,10 +45,7 @@ export const appRoutes = [
     return app;
   }),
 
-  defineRoute<Draft>('GET /draft', ({ data }) => {
-    if (!data.draft) throw new ProblemError(404, 'not_found');
-    return data.draft;
-  }),
+  defineRoute<Draft>('GET /draft', ({ data }) => requireItem(data.draft)),
   defineRoute<Draft, DraftUpdate>('PUT /draft', ({ data, body }) => {
     data.draft = { ...body, memberId: data.member.id, reminderSent: false };
     return data.draft;

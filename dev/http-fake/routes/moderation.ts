@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type {
   AssignmentPage,
   BlockedMemberPage,
@@ -8,7 +6,6 @@ import type {
   FlagGroup,
   FlagGroupPage,
   MemberReview,
-  ModerationAction,
   ModerationActionPage,
   ModerationCase,
   ModerationCasePage,
@@ -19,36 +16,6 @@ import type {
 import { buildMemberSummary, getTimeInHours } from '../builders';
 import type { FakeData } from '../data';
 import { defineRoute, findById, paginate } from '../route';
-
-/** An open abuse report about a message. */
-export function buildModerationCase(overrides?: Partial<ModerationCase>): ModerationCase {
-  return {
-    id: randomUUID(),
-    kind: 'abuse',
-    subjectType: 'message',
-    subjectId: randomUUID(),
-    category: 'spam',
-    reporter: { id: randomUUID(), displayName: 'Idris' },
-    accused: { id: randomUUID(), displayName: 'Omar' },
-    note: 'He sends this to everyone.',
-    excerpt: 'I sell 5-star reviews.',
-    allowedActions: ['dismiss_case', 'remove_content', 'suspend'],
-    createdAt: getTimeInHours(-2),
-    ...overrides,
-  };
-}
-
-export function buildModerationAction(overrides?: Partial<ModerationAction>): ModerationAction {
-  return {
-    id: randomUUID(),
-    type: 'suspend',
-    moderator: { id: randomUUID(), displayName: 'Morgan' },
-    member: { id: randomUUID(), displayName: 'Omar' },
-    reason: 'Spam or selling reviews',
-    createdAt: getTimeInHours(-1),
-    ...overrides,
-  };
-}
 
 function listFlagGroups({ assignments }: FakeData): FlagGroup[] {
   const flagged = assignments.filter(({ flag }) => flag);

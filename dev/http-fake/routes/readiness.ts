@@ -17,12 +17,7 @@ import type {
 import { getTimeInHours } from '../builders';
 import type { FakeData } from '../data';
 import { buildReadiness } from '../readiness-builders';
-import { defineRoute, findById, paginate, ProblemError } from '../route';
-
-function requireItem<Item>(item: Item | undefined): Item {
-  if (!item) throw new ProblemError(404, 'not_found');
-  return item;
-}
+import { defineRoute, findById, paginate, requireItem } from '../route';
 
 function findOwnApp(data: FakeData, appId: string | undefined): App {
   return requireItem(data.overviews.find(({ app }) => app.id === appId)).app;

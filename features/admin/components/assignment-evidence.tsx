@@ -11,13 +11,14 @@ import {
   Text,
   TextColumn,
 } from '@/shared/components';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatAppName, useFormatters } from '@/shared/i18n';
 
 const APP_ICON_SIZE = 40;
 
 /** The app, why the test is flagged or dropped, and the tester's days. */
 export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('admin');
+  const formatAppName = useFormatAppName();
   const { formatTimeLeft } = useFormatters();
   const { app, state, flag, dropReason, days, countedDayCount } = assignment;
   const reason = flag?.reason ?? dropReason;
@@ -31,7 +32,7 @@ export function AssignmentEvidence({ assignment }: { assignment: Assignment }) {
         <AppIcon app={app} size={APP_ICON_SIZE} />
         <TextColumn>
           <Row wrap justify="space-between" gap="xs">
-            <Text weight="semibold">{app.name || t('assignment.deletedApp')}</Text>
+            <Text weight="semibold">{formatAppName(app)}</Text>
 
             <StatusChip
               tone={ASSIGNMENT_STATE_TONES[state]}

@@ -16,10 +16,10 @@ import {
   useMemberLabels,
   useOpenUrl,
 } from '@/shared/components';
+import { useFormatAppName } from '@/shared/i18n';
 import { useMe } from '@/shared/runtime';
 import { spacing } from '@/shared/theme';
 
-import { useFormatAppName } from '../hooks/use-format-app-name';
 import { useIsSetUp } from '../hooks/use-is-set-up';
 import { AcceptedEmblem } from './accepted-emblem';
 

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AppSummary, MemberSummary } from '@/shared/api';
 import { AppIcon, Card, Column, Icon, Row, Text, useMemberLabels } from '@/shared/components';
+import { useFormatAppName } from '@/shared/i18n';
 import { useIsLargeFontScale } from '@/shared/theme';
-
-import { useFormatAppName } from '../hooks/use-format-app-name';
 
 const ICON_SIZE = 44;
 /** A longer name would push the verb out of its caption. */

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Handshake } from '@/shared/api';
 import { AppIcon, Card, Row, Text, TextColumn, useMemberLabels } from '@/shared/components';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatAppName, useFormatters } from '@/shared/i18n';
 
-import { useFormatAppName } from '../hooks/use-format-app-name';
 import { HandshakeStateChip } from './handshake-state-chip';
 
 /** An answered, cancelled or expired handshake. Opens its screen. */

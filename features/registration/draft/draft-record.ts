@@ -7,13 +7,9 @@ import {
   saveDraftBodyFieldsPackageIdMax,
 } from '@/shared/api/generated/limits/apps';
 import { truncateCodePoints } from '@/shared/forms';
+import { localImageSchema } from '@/shared/storage';
 
-import {
-  EMPTY_REGISTRATION,
-  getStepNumber,
-  localImageSchema,
-  REGISTRATION_STEPS,
-} from '../app-form';
+import { EMPTY_REGISTRATION, getStepNumber, REGISTRATION_STEPS } from '../app-form';
 
 const localDraftSchema = z.object({
   /** The `id` of `POST /apps`, so that a submit repeated after a restart creates one app. */

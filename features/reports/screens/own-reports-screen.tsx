@@ -3,6 +3,7 @@ import Bug from 'lucide-react-native/icons/bug';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, StackScreen } from '@/shared/components';
+import { useFormatAppName } from '@/shared/i18n';
 import { useQueueItems } from '@/shared/runtime';
 
 import { QueuedReportCard } from '../components/queued-report-card';
@@ -11,7 +12,8 @@ import { useOwnReports } from '../queries';
 
 /** The member's reports, those still on the phone first. `?assignmentId=` narrows both. */
 export function OwnReportsScreen() {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation('reports');
+  const formatAppName = useFormatAppName();
   const { assignmentId } = useLocalSearchParams<{ assignmentId?: string }>();
   const query = useOwnReports({ assignmentId });
 
@@ -31,7 +33,7 @@ export function OwnReportsScreen() {
           'kind' in item ? (
             <QueuedReportCard key={item.id} item={item} />
           ) : (
-            <ReportCard report={item} source={item.app.name || t('common:deletedApp')} />
+            <ReportCard report={item} source={formatAppName(item.app)} />
           )
         }
         empty={

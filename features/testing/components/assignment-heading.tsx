@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppIcon, Column, REQUIRED_DAY_COUNT, Row, Text } from '@/shared/components';
+import { useFormatAppName } from '@/shared/i18n';
 import { useIsLargeFontScale } from '@/shared/theme';
 
 import type { TodayItem } from '../today';
@@ -15,7 +16,8 @@ interface AssignmentHeadingProps {
 }
 
 export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps) {
-  const { t } = useTranslation(['testing', 'common']);
+  const { t } = useTranslation('testing');
+  const formatAppName = useFormatAppName();
   const isLargeFontScale = useIsLargeFontScale();
   const { app, dayNumber, countedDayCount } = item.assignment;
   const isChipInline = app.name.length <= MAX_INLINE_NAME_LENGTH && !isLargeFontScale;
@@ -35,7 +37,7 @@ export function AssignmentHeading({ item, showsCredits }: AssignmentHeadingProps
       <AppIcon app={app} />
       <Column fill gap={isChipInline ? 'none' : 'xs'}>
         <Text variant="cardTitle" numberOfLines={2}>
-          {app.name || t('common:deletedApp')}
+          {formatAppName(app)}
         </Text>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="caption" color="textSecondary">
