@@ -1,1 +1,2 @@
+export * from './member-data';
 export * from './stored-value';
