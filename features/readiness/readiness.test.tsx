@@ -245,6 +245,19 @@ describe('the readiness screen', () => {
     expect(await screen.findByText(/^Rejected on/)).toBeOnTheScreen();
   });
 
+  test('records the answer to the previous round during a new one', async () => {
+    const { pressButton, server } = await renderOwnApp(
+      'readiness',
+      { status: 'recruiting' },
+      { round: 2, isPreviousOutcomePending: true },
+    );
+
+    await pressButton('Rejected');
+    await pressButton('Record rejection');
+
+    expect(server.getRequestBodies('PUT /apps/{id}/outcome')).toEqual([{ outcome: 'rejected' }]);
+  });
+
   test('explains why a new round was refused', async () => {
     const { server, pressButton } = await renderOwnApp('readiness', { status: 'completed' });
     server.refuse('POST /apps/{id}/rounds', 409, 'live_app_limit_reached');

@@ -20,7 +20,7 @@ import { spacing } from '@/shared/theme';
 import { useConfirmedRoundStart } from '../hooks/use-confirmed-round-start';
 import { useRecordOutcome } from '../queries';
 
-/** For a completed app: records Google's answer, and starts a new round. */
+/** Records Google's answer. For a completed app, it also starts a new round. */
 export function OutcomeCard({ readiness }: { readiness: Readiness }) {
   const { t } = useTranslation('readiness');
   const { formatDate } = useFormatters();
@@ -57,6 +57,25 @@ export function OutcomeCard({ readiness }: { readiness: Readiness }) {
     disabled: mutation.isPending,
     onPress: startRound,
   };
+
+  const outcomeButtons = (
+    <ButtonRow>
+      <Button {...getOutcomeButtonProps('rejected')} variant="secondary" />
+      <Button {...getOutcomeButtonProps('approved')} />
+    </ButtonRow>
+  );
+
+  if (readiness.app.status !== 'completed') {
+    return (
+      <SectionCard
+        icon={MailQuestionMark}
+        title={t('outcome.previousRound.title', { round: readiness.round - 1 })}
+        description={t('outcome.previousRound.description')}
+      >
+        {outcomeButtons}
+      </SectionCard>
+    );
+  }
 
   switch (readiness.outcome) {
     case 'approved':
@@ -96,10 +115,7 @@ export function OutcomeCard({ readiness }: { readiness: Readiness }) {
           description={t('outcome.description')}
         >
           <Column gap="none" style={styles.actions}>
-            <ButtonRow>
-              <Button {...getOutcomeButtonProps('rejected')} variant="secondary" />
-              <Button {...getOutcomeButtonProps('approved')} />
-            </ButtonRow>
+            {outcomeButtons}
             <Button {...roundButtonProps} variant="text" />
           </Column>
         </SectionCard>

@@ -28,6 +28,9 @@ function ReadinessSections({ readiness }: { readiness: Readiness }) {
         <CheckCard key={check.kind} readiness={readiness} check={check} />
       ))}
       {isAwaitingDate(estimate) && outcomeCard}
+      {app.status !== 'completed' && readiness.isPreviousOutcomePending && (
+        <OutcomeCard readiness={readiness} />
+      )}
       <PreparationLinks appId={app.id} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('disclaimer')}
