@@ -50,7 +50,7 @@ func (h *handler) DecideModerationCase(
 	ctx context.Context, request contract.DecideModerationCaseRequestObject,
 ) (contract.DecideModerationCaseResponseObject, error) {
 	actionType := db.ModerationActionType(request.Body.Action)
-	if err := h.Moderation.DecideCase(ctx, newMandate(ctx, request.Body.Reason), request.ID, actionType); err != nil {
+	if err := h.Moderation.DecideCase(ctx, newActionRequest(ctx, request.Body.Reason), request.ID, actionType); err != nil {
 		return nil, err
 	}
 	return contract.DecideModerationCase204Response{}, nil
@@ -73,7 +73,7 @@ func (h *handler) DismissQueueItems(
 	ctx context.Context, request contract.DismissQueueItemsRequestObject,
 ) (contract.DismissQueueItemsResponseObject, error) {
 	caseIDs, flagIDs := getValueOrZero(request.Body.CaseIds), getValueOrZero(request.Body.FlagIds)
-	dismissedCount, err := h.Moderation.Dismiss(ctx, newMandate(ctx, request.Body.Reason), caseIDs, flagIDs)
+	dismissedCount, err := h.Moderation.Dismiss(ctx, newActionRequest(ctx, request.Body.Reason), caseIDs, flagIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -115,7 +115,7 @@ func (h *handler) GetMemberReview(
 func (h *handler) SuspendMember(
 	ctx context.Context, request contract.SuspendMemberRequestObject,
 ) (contract.SuspendMemberResponseObject, error) {
-	if err := h.Moderation.SuspendMember(ctx, newMandate(ctx, request.Body.Reason), request.ID); err != nil {
+	if err := h.Moderation.SuspendMember(ctx, newActionRequest(ctx, request.Body.Reason), request.ID); err != nil {
 		return nil, err
 	}
 	return contract.SuspendMember204Response{}, nil
@@ -124,7 +124,7 @@ func (h *handler) SuspendMember(
 func (h *handler) UnsuspendMember(
 	ctx context.Context, request contract.UnsuspendMemberRequestObject,
 ) (contract.UnsuspendMemberResponseObject, error) {
-	if err := h.Moderation.UnsuspendMember(ctx, newMandate(ctx, request.Body.Reason), request.ID); err != nil {
+	if err := h.Moderation.UnsuspendMember(ctx, newActionRequest(ctx, request.Body.Reason), request.ID); err != nil {
 		return nil, err
 	}
 	return contract.UnsuspendMember204Response{}, nil
@@ -133,7 +133,7 @@ func (h *handler) UnsuspendMember(
 func (h *handler) ReinstateAssignment(
 	ctx context.Context, request contract.ReinstateAssignmentRequestObject,
 ) (contract.ReinstateAssignmentResponseObject, error) {
-	if err := h.Moderation.ReinstateAssignment(ctx, newMandate(ctx, request.Body.Reason), request.ID); err != nil {
+	if err := h.Moderation.ReinstateAssignment(ctx, newActionRequest(ctx, request.Body.Reason), request.ID); err != nil {
 		return nil, err
 	}
 	return contract.ReinstateAssignment204Response{}, nil
@@ -142,7 +142,7 @@ func (h *handler) ReinstateAssignment(
 func (h *handler) ArchiveAppAsModerator(
 	ctx context.Context, request contract.ArchiveAppAsModeratorRequestObject,
 ) (contract.ArchiveAppAsModeratorResponseObject, error) {
-	if err := h.Moderation.ArchiveApp(ctx, newMandate(ctx, request.Body.Reason), request.ID); err != nil {
+	if err := h.Moderation.ArchiveApp(ctx, newActionRequest(ctx, request.Body.Reason), request.ID); err != nil {
 		return nil, err
 	}
 	return contract.ArchiveAppAsModerator204Response{}, nil
@@ -160,6 +160,6 @@ func (h *handler) ListModerationActions(
 	}, nil
 }
 
-func newMandate(ctx context.Context, reason string) moderation.Mandate {
-	return moderation.Mandate{ModeratorID: getMemberID(ctx), Reason: reason}
+func newActionRequest(ctx context.Context, reason string) moderation.ActionRequest {
+	return moderation.ActionRequest{ModeratorID: getMemberID(ctx), Reason: reason}
 }

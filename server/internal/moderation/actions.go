@@ -24,20 +24,20 @@ const (
 // skippedDismissalCodes are the errors of items that Dismiss leaves as they are.
 var skippedDismissalCodes = []string{apperror.CodeNotFound, CodeCaseClosed, CodeActionNotAllowed, exchange.CodeFlagResolved}
 
-// SuspendMember suspends a member, who is shown the mandate's reason. Errors: NotFound, CodeAlreadySuspended.
-func (s *Service) SuspendMember(ctx context.Context, mandate Mandate, memberID uuid.UUID) error {
-	return s.takeAction(ctx, mandate, func(tx *database.Tx, now time.Time) (action, error) {
+// SuspendMember suspends a member, who is shown the request's reason. Errors: NotFound, CodeAlreadySuspended.
+func (s *Service) SuspendMember(ctx context.Context, request ActionRequest, memberID uuid.UUID) error {
+	return s.takeAction(ctx, request, func(tx *database.Tx, now time.Time) (action, error) {
 		taken := action{actionType: db.ModerationActionTypeSuspend, memberID: memberID}
-		if err := checkImpartial(mandate.ModeratorID, memberID); err != nil {
+		if err := checkModeratorIsNotParty(request.ModeratorID, memberID); err != nil {
 			return taken, err
 		}
-		return taken, suspendMember(ctx, tx, now, memberID, mandate.Reason)
+		return taken, suspendMember(ctx, tx, now, memberID, request.Reason)
 	})
 }
 
 // UnsuspendMember lifts a suspension and refunds its penalties. Errors: NotFound, CodeNotSuspended.
-func (s *Service) UnsuspendMember(ctx context.Context, mandate Mandate, memberID uuid.UUID) error {
-	return s.takeAction(ctx, mandate, func(tx *database.Tx, now time.Time) (action, error) {
+func (s *Service) UnsuspendMember(ctx context.Context, request ActionRequest, memberID uuid.UUID) error {
+	return s.takeAction(ctx, request, func(tx *database.Tx, now time.Time) (action, error) {
 		taken := action{actionType: db.ModerationActionTypeUnsuspend, memberID: memberID}
 		change := db.SetMemberStatusParams{ID: memberID, Status: db.MemberStatusActive}
 		if err := changeMemberStatus(ctx, tx, change, CodeNotSuspended); err != nil {
@@ -48,9 +48,9 @@ func (s *Service) UnsuspendMember(ctx context.Context, mandate Mandate, memberID
 }
 
 // ReinstateAssignment reverses a drop, with the errors of exchange.ReinstateAssignment.
-func (s *Service) ReinstateAssignment(ctx context.Context, mandate Mandate, assignmentID uuid.UUID) error {
-	return s.takeAction(ctx, mandate, func(tx *database.Tx, now time.Time) (action, error) {
-		taken, err := newAssignmentAction(ctx, tx, mandate.ModeratorID, db.ModerationActionTypeReinstate, assignmentID)
+func (s *Service) ReinstateAssignment(ctx context.Context, request ActionRequest, assignmentID uuid.UUID) error {
+	return s.takeAction(ctx, request, func(tx *database.Tx, now time.Time) (action, error) {
+		taken, err := newAssignmentAction(ctx, tx, request.ModeratorID, db.ModerationActionTypeReinstate, assignmentID)
 		if err != nil {
 			return taken, err
 		}
@@ -59,13 +59,13 @@ func (s *Service) ReinstateAssignment(ctx context.Context, mandate Mandate, assi
 }
 
 // ArchiveApp archives another member's app. Errors: NotFound, exchange.CodeAppArchived.
-func (s *Service) ArchiveApp(ctx context.Context, mandate Mandate, appID uuid.UUID) error {
-	return s.takeAction(ctx, mandate, func(tx *database.Tx, now time.Time) (action, error) {
+func (s *Service) ArchiveApp(ctx context.Context, request ActionRequest, appID uuid.UUID) error {
+	return s.takeAction(ctx, request, func(tx *database.Tx, now time.Time) (action, error) {
 		app, err := exchange.LockAppWithTesters(ctx, tx, appID)
 		if err != nil {
 			return action{}, err
 		}
-		if err := checkImpartial(mandate.ModeratorID, app.OwnerID); err != nil {
+		if err := checkModeratorIsNotParty(request.ModeratorID, app.OwnerID); err != nil {
 			return action{}, err
 		}
 		if app.Status == db.AppStatusArchived {
@@ -78,16 +78,16 @@ func (s *Service) ArchiveApp(ctx context.Context, mandate Mandate, appID uuid.UU
 
 // Dismiss dismisses cases and flags with one audit log entry each, and returns
 // how many. It skips disputes, and items that are already decided or gone.
-func (s *Service) Dismiss(ctx context.Context, mandate Mandate, caseIDs, flagIDs []uuid.UUID) (int, error) {
+func (s *Service) Dismiss(ctx context.Context, request ActionRequest, caseIDs, flagIDs []uuid.UUID) (int, error) {
 	now := s.clock.Now()
 	return database.InTransactionWithResult(ctx, s.pool, func(tx *database.Tx) (int, error) {
 		caseCount, err := dismissEach(caseIDs, func(id uuid.UUID) error {
-			return decideCase(ctx, tx, now, mandate, id, db.ModerationActionTypeDismissCase)
+			return decideCase(ctx, tx, now, request, id, db.ModerationActionTypeDismissCase)
 		})
 		if err != nil {
 			return 0, err
 		}
-		flagCount, err := dismissEach(flagIDs, func(id uuid.UUID) error { return dismissFlag(ctx, tx, now, mandate, id) })
+		flagCount, err := dismissEach(flagIDs, func(id uuid.UUID) error { return dismissFlag(ctx, tx, now, request, id) })
 		return caseCount + flagCount, err
 	})
 }
@@ -107,31 +107,31 @@ func dismissEach(ids []uuid.UUID, dismissItem func(id uuid.UUID) error) (int, er
 	return dismissedCount, nil
 }
 
-func dismissFlag(ctx context.Context, tx *database.Tx, now time.Time, mandate Mandate, flagID uuid.UUID) error {
+func dismissFlag(ctx context.Context, tx *database.Tx, now time.Time, request ActionRequest, flagID uuid.UUID) error {
 	flag, err := tx.GetFlag(ctx, flagID)
 	if err != nil {
 		return database.NotFoundIfNoRows(err)
 	}
-	taken, err := newAssignmentAction(ctx, tx, mandate.ModeratorID, db.ModerationActionTypeDismissFlag, flag.AssignmentID)
+	taken, err := newAssignmentAction(ctx, tx, request.ModeratorID, db.ModerationActionTypeDismissFlag, flag.AssignmentID)
 	if err != nil {
 		return err
 	}
 	if err := exchange.DismissFlag(ctx, tx, now, flagID); err != nil {
 		return err
 	}
-	_, err = recordAction(ctx, tx, now, mandate, taken)
+	_, err = recordAction(ctx, tx, now, request, taken)
 	return err
 }
 
 // takeAction runs apply and records the action that it returns, in one transaction.
-func (s *Service) takeAction(ctx context.Context, mandate Mandate, apply func(tx *database.Tx, now time.Time) (action, error)) error {
+func (s *Service) takeAction(ctx context.Context, request ActionRequest, apply func(tx *database.Tx, now time.Time) (action, error)) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
 		taken, err := apply(tx, now)
 		if err != nil {
 			return err
 		}
-		_, err = recordAction(ctx, tx, now, mandate, taken)
+		_, err = recordAction(ctx, tx, now, request, taken)
 		return err
 	})
 }
@@ -145,7 +145,7 @@ func newAssignmentAction(
 		return action{}, database.NotFoundIfNoRows(err)
 	}
 	taken := action{actionType: actionType, memberID: assignment.TesterID, appID: &assignment.AppID}
-	return taken, checkImpartial(moderatorID, assignment.TesterID, assignment.OwnerID)
+	return taken, checkModeratorIsNotParty(moderatorID, assignment.TesterID, assignment.OwnerID)
 }
 
 func suspendMember(ctx context.Context, tx *database.Tx, now time.Time, memberID uuid.UUID, reason string) error {

@@ -46,17 +46,17 @@ func GetAllowedActions(pending Case) []db.ModerationActionType {
 
 // DecideCase applies actionType and closes the case, together with the other
 // cases that it settles. Errors: NotFound, CodeCaseClosed, CodeActionNotAllowed.
-func (s *Service) DecideCase(ctx context.Context, mandate Mandate, caseID uuid.UUID, actionType db.ModerationActionType) error {
+func (s *Service) DecideCase(ctx context.Context, request ActionRequest, caseID uuid.UUID, actionType db.ModerationActionType) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
-		return decideCase(ctx, tx, now, mandate, caseID, actionType)
+		return decideCase(ctx, tx, now, request, caseID, actionType)
 	})
 }
 
 func decideCase(
-	ctx context.Context, tx *database.Tx, now time.Time, mandate Mandate, caseID uuid.UUID, actionType db.ModerationActionType,
+	ctx context.Context, tx *database.Tx, now time.Time, request ActionRequest, caseID uuid.UUID, actionType db.ModerationActionType,
 ) error {
-	pending, err := lockCase(ctx, tx, mandate.ModeratorID, caseID)
+	pending, err := lockCase(ctx, tx, request.ModeratorID, caseID)
 	switch {
 	case err != nil:
 		return err
@@ -65,10 +65,10 @@ func decideCase(
 	case !slices.Contains(GetAllowedActions(pending), actionType):
 		return apperror.Conflict(CodeActionNotAllowed)
 	}
-	if err := applyDecision(ctx, tx, now, mandate, pending, actionType); err != nil {
+	if err := applyDecision(ctx, tx, now, request, pending, actionType); err != nil {
 		return err
 	}
-	actionID, err := recordAction(ctx, tx, now, mandate, action{actionType: actionType, memberID: pending.AccusedID, appID: pending.AppID})
+	actionID, err := recordAction(ctx, tx, now, request, action{actionType: actionType, memberID: pending.AccusedID, appID: pending.AppID})
 	if err != nil {
 		return err
 	}
@@ -99,11 +99,11 @@ func loadCase(ctx context.Context, queries *db.Queries, moderatorID, caseID uuid
 	if err != nil {
 		return Case{}, database.NotFoundIfNoRows(err)
 	}
-	return loaded, checkImpartial(moderatorID, loaded.ReporterID, loaded.AccusedID)
+	return loaded, checkModeratorIsNotParty(moderatorID, loaded.ReporterID, loaded.AccusedID)
 }
 
 func applyDecision(
-	ctx context.Context, tx *database.Tx, now time.Time, mandate Mandate, pending Case, actionType db.ModerationActionType,
+	ctx context.Context, tx *database.Tx, now time.Time, request ActionRequest, pending Case, actionType db.ModerationActionType,
 ) error {
 	switch actionType {
 	case db.ModerationActionTypeDismissCase:
@@ -121,7 +121,7 @@ func applyDecision(
 		}
 		return archiveApp(ctx, tx, now, app)
 	case db.ModerationActionTypeSuspend:
-		return suspendMember(ctx, tx, now, pending.AccusedID, mandate.Reason)
+		return suspendMember(ctx, tx, now, pending.AccusedID, request.Reason)
 	default:
 		return fmt.Errorf("action %q does not decide a case", actionType)
 	}

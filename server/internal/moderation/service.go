@@ -37,8 +37,8 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 	return &Service{pool: pool, queries: db.New(pool), clock: clock}
 }
 
-// Mandate names who takes an action and why. The contract has validated Reason.
-type Mandate struct {
+// ActionRequest names who takes an action and why. The contract has validated Reason.
+type ActionRequest struct {
 	ModeratorID uuid.UUID
 	Reason      string
 }
@@ -51,10 +51,10 @@ type action struct {
 }
 
 // recordAction appends to the audit log and returns the entry's id.
-func recordAction(ctx context.Context, tx *database.Tx, now time.Time, mandate Mandate, taken action) (uuid.UUID, error) {
+func recordAction(ctx context.Context, tx *database.Tx, now time.Time, request ActionRequest, taken action) (uuid.UUID, error) {
 	id := uuid.Must(uuid.NewV7())
 	err := tx.Deferred.InsertModerationAction(ctx, db.InsertModerationActionParams{
-		ID: id, ModeratorID: mandate.ModeratorID, Reason: mandate.Reason,
+		ID: id, ModeratorID: request.ModeratorID, Reason: request.Reason,
 		Type: taken.actionType, MemberID: taken.memberID, AppID: taken.appID, CreatedAt: now,
 	})
 	if err != nil {
@@ -73,8 +73,8 @@ func PublishQueueChange(ctx context.Context, tx *database.Tx) error {
 	return nil
 }
 
-// checkImpartial returns CodeOwnCase if moderatorID is one of partyIDs.
-func checkImpartial(moderatorID uuid.UUID, partyIDs ...uuid.UUID) error {
+// checkModeratorIsNotParty returns CodeOwnCase if moderatorID is one of partyIDs.
+func checkModeratorIsNotParty(moderatorID uuid.UUID, partyIDs ...uuid.UUID) error {
 	if slices.Contains(partyIDs, moderatorID) {
 		return apperror.Conflict(CodeOwnCase)
 	}
