@@ -52,7 +52,7 @@ test('acceptance 10: a bug filed offline reaches the owner with both screenshots
 
   await testerApp.setOffline(false);
 
-  await pressButton(page, /Report · 1 new/);
+  await pressButton(page, /1 new\s*of 1 report/);
   await page.getByText(TITLE).click();
   await expectLoadedScreenshots(page, 2);
 });

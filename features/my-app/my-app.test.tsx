@@ -169,7 +169,7 @@ test('opens the reports from the tile that counts unread ones', async () => {
     { reportCount: 7, unreadReportCount: 2 },
   );
 
-  await pressButton(/Reports · 2 new/);
+  await pressButton(/2 new/);
 
   expect(getPathname()).toBe(`/my-apps/${appId}/reports`);
 });

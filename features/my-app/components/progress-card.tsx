@@ -7,7 +7,6 @@ import { EstimateNotice, isAwaitingDate } from '@/features/readiness';
 import type { App, AppOverview, DayState } from '@/shared/api';
 import {
   Card,
-  Column,
   DailyProgressBar,
   Notice,
   REQUIRED_DAY_COUNT,
@@ -16,6 +15,7 @@ import {
   StatusChip,
   TesterProgressRing,
   Text,
+  TextColumn,
 } from '@/shared/components';
 
 import { TARGET_TESTER_COUNT } from '../tester-target';
@@ -71,7 +71,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <TesterProgressRing testerCount={app.testerCount} size={RING_SIZE}>
           <Text variant="title" maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
             {app.testerCount}
@@ -85,7 +85,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
             {t('progress.testers', { count: app.testerCount })}
           </Text>
         </TesterProgressRing>
-        <Column fill gap="xs">
+        <TextColumn gap="xs">
           <AppStatusChip status={app.status} />
           <Text role="heading" variant="section">
             {day}
@@ -96,7 +96,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
               count: Math.abs(spareCount),
             })}
           </Text>
-        </Column>
+        </TextColumn>
       </Row>
       <DailyProgressBar days={listDayStates(app)} size="large" accessibilityLabel={day} />
       {pendingOptInCount > 0 && (

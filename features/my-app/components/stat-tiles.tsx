@@ -23,12 +23,8 @@ export function StatTiles({ overview }: { overview: AppOverview }) {
       <StatTile
         icon={Bug}
         tone={hasUnread ? 'warning' : undefined}
-        value={reportCount}
-        label={
-          hasUnread
-            ? t('stats.reportsWithUnread', { count: reportCount, unreadCount: unreadReportCount })
-            : t('stats.reports', { count: reportCount })
-        }
+        value={hasUnread ? t('stats.unread', { unreadCount: unreadReportCount }) : reportCount}
+        label={t(hasUnread ? 'stats.ofReports' : 'stats.reports', { count: reportCount })}
         onPress={() => router.push(`/my-apps/${app.id}/reports`)}
       />
     </Row>

@@ -96,6 +96,8 @@ func listAccessExpectations(t *testing.T, server *apitest.Server, r protectedRes
 		{"SaveDraft", accessMembers, nil, draft},
 		{"GetDraft", accessMembers, nil, nil},
 		{"DiscardDraft", accessMembers, nil, nil},
+		// Not found until the caller has an app, which the next row creates.
+		{"GetNewestAppReadiness", accessParties, nil, nil},
 		{"CreateApp", accessMembers, nil, registration},
 		{"VerifyPurchase", accessMembers, nil, object{"receipt": playstoretest.FormatReceipt(playstoretest.OutcomeUnreachable, "credits_10", "", "1")}},
 		{"MarkNotificationsRead", accessMembers, nil, object{}},
@@ -145,7 +147,6 @@ func listAccessExpectations(t *testing.T, server *apitest.Server, r protectedRes
 		{"ListReplacementRequests", accessParties, app, nil},
 		{"ListSuggestedPartners", accessParties, app, nil},
 		{"GetReadiness", accessParties, app, nil},
-		{"GetNewestAppReadiness", accessParties, nil, nil},
 		{"GetTestPlan", accessParties, app, nil},
 		{"ListFeatureNotes", accessParties, app, nil},
 		{"ListReleases", accessParties, app, nil},
