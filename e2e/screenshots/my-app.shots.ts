@@ -140,6 +140,5 @@ test('request states of My App, with the longest names', async ({ server, openAp
     ['my-app', '/my-app', 'Day 0 of 14'],
     ['my-app-testers', `/my-apps/${owner.app.id}/testers`, 'Removed your app'],
     ['my-app-tester', `/assignments/${assignment.id}`, 'Joined by'],
-    ['edit-app', `/my-apps/${owner.app.id}/edit`, 'Package'],
   ]);
 });

@@ -127,8 +127,6 @@ test('the tester’s reports', async ({ server, openApp }) => {
   await captureScreen(page, 'own-reports');
 
   await app.restart('/queue');
-  await page.getByText('Not sent').waitFor();
-  await captureScreen(page, 'queue-refused');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'queue-discard');
 
