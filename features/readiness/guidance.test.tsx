@@ -176,6 +176,37 @@ test('offers a new round on the Testing tab', async () => {
   expect(await screen.findByRole('button', { name: 'Join the new round' })).toBeOnTheScreen();
 });
 
+test('offers a new round whose test is not on the first page', async () => {
+  const offer = buildAssignment({
+    state: 'completed',
+    guidance: { followUp: 'new_round_offered' },
+  });
+
+  await renderApp('/testing', {
+    setUp: (server) =>
+      server.override('GET /assignments', () => ({
+        items: [],
+        nextCursor: null,
+        roundOffers: [offer],
+      })),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Join the new round' })).toBeOnTheScreen();
+});
+
+test('removes a declined new round from the Testing tab', async () => {
+  const { pressButton } = await renderGuidance(
+    'list',
+    { followUp: 'new_round_offered' },
+    { state: 'completed', endedAt: getTimeInHours(-1) },
+  );
+
+  await pressButton('No, thanks');
+
+  await screen.findByText('We won’t ask again this round.');
+  expect(screen.queryByText('Join the new round?')).toBeNull();
+});
+
 test('explains why a new round cannot be joined', async () => {
   const { server, pressButton } = await renderCompleted({ followUp: 'new_round_offered' });
   server.refuse('POST /assignments/{id}/next-round', 409, 'country_mismatch');

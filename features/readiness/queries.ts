@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   acceptNewRound,
+  declineNewRound,
   deleteFeature,
   getApplication,
   getNewestAppReadiness,
@@ -126,4 +127,8 @@ export function useSaveAnswer(appId: string, question: ApplicationQuestion) {
 
 export function useAcceptNewRound(assignmentId: string) {
   return useInvalidatingMutation(['assignments', 'me'], () => acceptNewRound(assignmentId));
+}
+
+export function useDeclineNewRound(assignmentId: string) {
+  return useInvalidatingMutation(['assignments'], () => declineNewRound(assignmentId));
 }

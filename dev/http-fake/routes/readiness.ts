@@ -46,6 +46,9 @@ export const readinessRoutes = [
       };
     },
   ),
+  defineRoute<void>('DELETE /assignments/{id}/next-round', ({ data, params }) => {
+    findById(data.assignments, params.id).guidance = { followUp: 'released' };
+  }),
   defineRoute<void, OutcomeUpdate>('PUT /apps/{id}/outcome', ({ data, body }) => {
     Object.assign(requireItem(data.readiness), body, { outcomeAt: getTimeInHours(0) });
   }),

@@ -9,11 +9,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useEnsureConsent } from '@/features/auth';
 import type { Assignment, FollowUp } from '@/shared/api';
-import { Button, Notice, SectionCard, useShowError } from '@/shared/components';
+import {
+  Button,
+  Column,
+  Notice,
+  SectionCard,
+  showSnackbar,
+  useShowError,
+} from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
 import type { Tone } from '@/shared/theme';
 
-import { useAcceptNewRound } from '../queries';
+import { useAcceptNewRound, useDeclineNewRound } from '../queries';
 import { GuidanceNotices } from './guidance-notices';
 
 const FOLLOW_UP_APPEARANCES: Record<FollowUp, { icon: LucideIcon; tone: Tone }> = {
@@ -28,13 +35,19 @@ function NewRoundOffer({ assignment: { id, app } }: { assignment: Assignment }) 
   const { t } = useTranslation('readiness');
   const showError = useShowError();
   const ensureConsent = useEnsureConsent();
-  const mutation = useAcceptNewRound(id);
+  const acceptMutation = useAcceptNewRound(id);
+  const declineMutation = useDeclineNewRound(id);
 
   async function acceptRound() {
     if (!(await ensureConsent())) return;
-    await mutation
+    await acceptMutation
       .mutateAsync()
       .then((next) => router.push(`/assignments/${next.id}/setup`), showError);
+  }
+
+  function declineRound() {
+    // The callbacks of `mutate` would not run, because the refetch unmounts the offer.
+    declineMutation.mutateAsync().then(() => showSnackbar(t('followUp.declined')), showError);
   }
 
   return (
@@ -47,11 +60,21 @@ function NewRoundOffer({ assignment: { id, app } }: { assignment: Assignment }) 
           emphasis={app.price}
         />
       ) : null}
-      <Button
-        label={t('followUp.accept')}
-        loading={mutation.isPending}
-        onPress={() => void acceptRound()}
-      />
+      <Column gap="none">
+        <Button
+          label={t('followUp.accept')}
+          loading={acceptMutation.isPending}
+          disabled={declineMutation.isPending}
+          onPress={() => void acceptRound()}
+        />
+        <Button
+          variant="text"
+          label={t('followUp.decline')}
+          loading={declineMutation.isPending}
+          disabled={acceptMutation.isPending}
+          onPress={declineRound}
+        />
+      </Column>
     </>
   );
 }
