@@ -46,17 +46,17 @@ describe('My App', () => {
     [
       'move the date',
       { spareTesterCount: 1, eligibleAfterDropoutAt: '2099-01-27T12:00:00Z' },
-      /1 spare tester, one dropout could move that to 27 January 2099\. An estimate/,
+      /^One dropout could move that to 27 January 2099\. An estimate/,
     ],
     [
       'keep the date',
       { spareTesterCount: 3, eligibleAfterDropoutAt: ELIGIBLE_AT },
-      /3 spare testers, one dropout wouldn’t move that date\. An estimate/,
+      /^One dropout wouldn’t move that date\. An estimate/,
     ],
     [
-      'keep the date, without counting a flagged tester as a spare',
+      'keep the date, without mentioning a flagged tester that spares cover',
       { spareTesterCount: 2, flaggedTesterCount: 1, eligibleAfterDropoutAt: ELIGIBLE_AT },
-      /^One dropout wouldn’t move that date\. The date counts 1 flagged tester/,
+      /^One dropout wouldn’t move that date\. An estimate/,
     ],
   ])('shows the estimated date, and that a dropout would %s', async (_, overrides, expected) => {
     const estimate = buildEstimate({ outlook: 'on_track', eligibleAt: ELIGIBLE_AT, ...overrides });

@@ -30,20 +30,15 @@ export function EstimateNotice({ estimate }: { estimate: EligibilityEstimate }) 
   function describeDropout(): string {
     if (!eligibleAfterDropoutAt) return t('estimate.dropoutRestarts');
     const laterDate = formatDate(eligibleAfterDropoutAt);
-    // The progress card's spare count excludes flagged testers, so a second count would contradict it.
-    if (estimate.flaggedTesterCount > 0) {
-      return laterDate === date
-        ? t('estimate.dropoutKeepsWithFlagged')
-        : t('estimate.dropoutMovesWithFlagged', { date: laterDate });
-    }
     return laterDate === date
-      ? t('estimate.dropoutKeeps', { count: spareTesterCount })
-      : t('estimate.dropoutMoves', { count: spareTesterCount, date: laterDate });
+      ? t('estimate.dropoutKeeps')
+      : t('estimate.dropoutMoves', { date: laterDate });
   }
 
   const sentences = [
     describeDropout(),
-    estimate.flaggedTesterCount > 0 &&
+    outlook === 'at_risk' &&
+      estimate.flaggedTesterCount > 0 &&
       t('estimate.flagged', { count: estimate.flaggedTesterCount }),
     t('estimate.caveat'),
   ];
