@@ -13,7 +13,7 @@ import { useIsOffline, useOnForeground } from '@/shared/runtime';
 import { useServices } from '@/shared/services';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
 
-import { useToday } from '../hooks/use-today';
+import { useTodayItems } from '../hooks/use-today';
 import { clearLaunch, recordReturn, useLaunchStore } from '../launch-store';
 
 const DISPLAY_DURATION_MS = 3500;
@@ -24,7 +24,7 @@ const DISPLAY_DURATION_MS = 3500;
  */
 export function CountedDayToast() {
   const launch = useLaunchStore((state) => state.returned);
-  const { items } = useToday();
+  const { items } = useTodayItems();
   useOnForeground(recordReturn);
 
   const item = items.find(({ assignment }) => assignment.id === launch?.assignmentId);
@@ -44,7 +44,7 @@ export function CountedDayToast() {
 
 function useRemainingWorkText(): string {
   const { t } = useTranslation('testing');
-  const { items, dueCount } = useToday();
+  const { items, dueCount } = useTodayItems();
   const setupCount = items.filter(({ status }) => status === 'setup').length;
   if (dueCount > 0) return t('toast.remaining', { count: dueCount });
   return setupCount > 0 ? t('toast.toSetUp', { count: setupCount }) : t('allDone.title');

@@ -14,7 +14,7 @@ export function useCreateTodayItem() {
 }
 
 /** The open assignments in the order of the Testing list. Refetches after the tester's midnight. */
-export function useToday() {
+export function useTodayItems() {
   const query = useOpenAssignments();
   const { data: assignments = [], refetch } = query;
   const items = assignments.map(useCreateTodayItem()).sort(compareTodayItems);
@@ -29,5 +29,5 @@ export function useToday() {
 }
 
 export function useDueTodayCount(): number {
-  return useToday().dueCount;
+  return useTodayItems().dueCount;
 }

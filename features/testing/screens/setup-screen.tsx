@@ -11,12 +11,12 @@ import { useAuthSession } from '@/shared/runtime';
 import { AccessNotes } from '../components/access-notes';
 import { DeadlineNotice } from '../components/assignment-notices';
 import { SetupSteps } from '../components/setup-steps';
-import { useCreateTodayItem, useToday } from '../hooks/use-today';
+import { useCreateTodayItem, useTodayItems } from '../hooks/use-today';
 
 /** Leads to the next assignment to set up, if there is one. */
 function FinishedSetup({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation('testing');
-  const nextAssignment = useToday().items.find(
+  const nextAssignment = useTodayItems().items.find(
     (item) => item.status === 'setup' && item.assignment.id !== assignment.id,
   )?.assignment;
   const openTesting = {

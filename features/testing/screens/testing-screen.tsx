@@ -24,7 +24,7 @@ import { PastAssignmentCard } from '../components/past-assignment-card';
 import { TestingEmptyState } from '../components/testing-empty-state';
 import { useFocusInstallChecks } from '../hooks/use-install-checks';
 import { useScrollToNextDue } from '../hooks/use-scroll-to-next-due';
-import { useToday } from '../hooks/use-today';
+import { useTodayItems } from '../hooks/use-today';
 import { useEndedAssignments } from '../queries';
 import { buildTestingRows, type TestingRow } from '../testing-rows';
 
@@ -43,7 +43,7 @@ function TestingLinks({ showsJoin }: { showsJoin: boolean }) {
 export function TestingScreen() {
   const { t } = useTranslation('testing');
   const isExternalOnly = useMe().data?.isExternalOnly ?? false;
-  const { query, items, openedCount, totalCount, dueCount } = useToday();
+  const { query, items, openedCount, totalCount, dueCount } = useTodayItems();
   const endedQuery = useEndedAssignments();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   useFocusInstallChecks();
