@@ -17,8 +17,8 @@ type HandshakeView struct {
 	Handshake  db.Handshake
 	IsIncoming bool
 	Partner    db.MemberSummary
-	OwnApp     db.App
-	PartnerApp db.App
+	OwnApp     db.AppSummary
+	PartnerApp db.AppSummary
 	// AssignmentID is the viewer's assignment on PartnerApp, once accepted.
 	AssignmentID *uuid.UUID
 }
@@ -83,8 +83,8 @@ func newHandshakeView(row db.GetMemberHandshakeRow, viewerID uuid.UUID, now time
 		Handshake:    row.Handshake,
 		IsIncoming:   row.Handshake.ToMemberID == viewerID,
 		Partner:      row.MemberSummary,
-		OwnApp:       row.App,
-		PartnerApp:   row.App_2,
+		OwnApp:       row.AppSummary,
+		PartnerApp:   row.AppSummary_2,
 		AssignmentID: row.AssignmentID,
 	}
 }

@@ -17,7 +17,7 @@ func newListedApp(listing exchange.AppListing) contract.App {
 		Owner:          newMemberSummary(listing.Owner),
 		Name:           app.Name,
 		PackageID:      app.PackageID,
-		IconURL:        getIconURL(app),
+		IconURL:        getIconURL(app.IconKey),
 		Description:    database.NullIfZero(app.Description),
 		GroupConfirmed: app.GroupConfirmed,
 		Status:         contract.AppStatus(app.Status),

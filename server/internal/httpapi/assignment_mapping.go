@@ -20,7 +20,7 @@ func newAssignment(view exchange.AssignmentView) contract.Assignment {
 	assignment := contract.Assignment{
 		ID:    row.ID,
 		AppID: row.AppID,
-		App: newAppSummary(db.App{
+		App: convertAppSummary(db.AppSummary{
 			ID: row.AppID, Name: row.AppName, PackageID: row.AppPackageID,
 			IconKey: row.AppIconKey, Status: row.AppStatus, Price: row.AppPrice,
 		}),

@@ -49,7 +49,7 @@ func (h *handler) serveInvitePage(w http.ResponseWriter, r *http.Request) {
 		WriteError(w, r, err)
 		return
 	}
-	iconPath := getValueOrZero(getIconURL(preview.App))
+	iconPath := getValueOrZero(getIconURL(preview.App.IconKey))
 	writePage(w, r, http.StatusOK, "invite", invitePage{
 		InvitePreview: preview,
 		Token:         token,

@@ -23,7 +23,7 @@ func newModerationCase(row moderation.Case) contract.ModerationCase {
 		CreatedAt:      row.CreatedAt,
 	}
 	if row.AppID != nil {
-		body.App = new(newAppSummary(db.App{
+		body.App = new(convertAppSummary(db.AppSummary{
 			ID: *row.AppID, Name: *row.AppName, PackageID: *row.AppPackageID, IconKey: row.AppIconKey, Status: *row.AppStatus,
 		}))
 	}

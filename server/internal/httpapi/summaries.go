@@ -9,11 +9,17 @@ import (
 const iconPathPrefix = "/icons/"
 
 func newAppSummary(app db.App) contract.AppSummary {
+	return convertAppSummary(db.AppSummary{
+		ID: app.ID, Name: app.Name, PackageID: app.PackageID, IconKey: app.IconKey, Status: app.Status, Price: app.Price,
+	})
+}
+
+func convertAppSummary(app db.AppSummary) contract.AppSummary {
 	return contract.AppSummary{
 		ID:        app.ID,
 		Name:      app.Name,
 		PackageID: app.PackageID,
-		IconURL:   getIconURL(app),
+		IconURL:   getIconURL(app.IconKey),
 		Status:    contract.AppStatus(app.Status),
 		Price:     app.Price,
 	}
@@ -30,9 +36,9 @@ func newMemberSummary(member db.MemberSummary) contract.MemberSummary {
 }
 
 // getIconURL returns nil for an app without an icon.
-func getIconURL(app db.App) *string {
-	if app.IconKey == nil {
+func getIconURL(iconKey *string) *string {
+	if iconKey == nil {
 		return nil
 	}
-	return new(iconPathPrefix + *app.IconKey)
+	return new(iconPathPrefix + *iconKey)
 }

@@ -44,8 +44,8 @@ SELECT
 FROM member_handshakes AS mine
 JOIN handshakes ON handshakes.id = mine.id
 JOIN member_summaries ON member_summaries.id = mine.partner_id
-JOIN apps AS own_app ON own_app.id = mine.own_app_id
-JOIN apps AS partner_app ON partner_app.id = mine.partner_app_id
+JOIN app_summaries AS own_app ON own_app.id = mine.own_app_id
+JOIN app_summaries AS partner_app ON partner_app.id = mine.partner_app_id
 LEFT JOIN assignments ON assignments.handshake_id = mine.id AND assignments.tester_id = mine.member_id
 WHERE mine.id = sqlc.arg(id) AND mine.member_id = sqlc.arg(member_id)
     AND mine.partner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE mutual_blocks.member_id = sqlc.arg(member_id));
@@ -58,8 +58,8 @@ SELECT
 FROM member_handshakes AS mine
 JOIN handshakes ON handshakes.id = mine.id
 JOIN member_summaries ON member_summaries.id = mine.partner_id
-JOIN apps AS own_app ON own_app.id = mine.own_app_id
-JOIN apps AS partner_app ON partner_app.id = mine.partner_app_id
+JOIN app_summaries AS own_app ON own_app.id = mine.own_app_id
+JOIN app_summaries AS partner_app ON partner_app.id = mine.partner_app_id
 LEFT JOIN assignments ON assignments.handshake_id = mine.id AND assignments.tester_id = mine.member_id
 WHERE mine.member_id = sqlc.arg(member_id)
     AND (mine.created_at, mine.id) < (sqlc.arg(before_created_at)::timestamptz, sqlc.arg(before_id)::uuid)
