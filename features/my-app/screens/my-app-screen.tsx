@@ -53,7 +53,8 @@ function NoAppState() {
   const { t } = useTranslation('my-app');
   return (
     <>
-      <ContinueDraftBanner />
+      {/* Discovery and the form sync the draft, which saves this tab a request. */}
+      <ContinueDraftBanner isSyncEnabled={false} />
       <EmptyState
         icon={PackagePlus}
         title={t('empty.title')}

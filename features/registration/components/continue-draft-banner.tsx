@@ -9,10 +9,10 @@ import { getStepNumber, REGISTRATION_STEPS } from '../app-form';
 import { useDraft } from '../draft/use-draft';
 
 /** Leads back to an unfinished registration. Renders nothing without one. */
-export function ContinueDraftBanner() {
+export function ContinueDraftBanner({ isSyncEnabled }: { isSyncEnabled?: boolean }) {
   const { t } = useTranslation('registration');
   const styles = useStyles();
-  const { draft } = useDraft();
+  const { draft } = useDraft({ isSyncEnabled });
   if (!draft) return null;
 
   const name = draft.values.name.trim();

@@ -5,8 +5,11 @@ import { useAuthSession, useIsOffline, useOnForeground, useRuntime } from '@/sha
 
 import { getDraftStore } from './draft-store';
 
-/** The member's draft and its store. Syncs on mount, on reconnect and in the foreground. */
-export function useDraft() {
+/**
+ * The member's draft and its store.
+ * While `isSyncEnabled`, syncs on mount, on reconnect and in the foreground.
+ */
+export function useDraft({ isSyncEnabled = true } = {}) {
   const runtime = useRuntime();
   // Kept from the first render, because a screen can render once more after a sign-out.
   const [session] = useState(useAuthSession());
@@ -16,9 +19,11 @@ export function useDraft() {
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    if (!isOffline) void store.sync();
-  }, [isOffline, store]);
-  useOnForeground(() => void store.sync());
+    if (isSyncEnabled && !isOffline) void store.sync();
+  }, [isSyncEnabled, isOffline, store]);
+  useOnForeground(() => {
+    if (isSyncEnabled) void store.sync();
+  });
 
   return { store, draft: record.draft, ...status };
 }
