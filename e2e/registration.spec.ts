@@ -1,5 +1,6 @@
 import { expect, signUpOwner, test, type TestMember } from './support';
 import { confirmGroupAndSubmit, fillBasics, showNextStep } from './support/registration-form';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 async function findDraftName(member: TestMember): Promise<string | undefined> {
   const draft = await member.api.getDraft().catch(() => undefined);
@@ -108,4 +109,15 @@ test('archives an app after a confirmation', async ({ server, openApp }) => {
 
   await expect(page.getByText('Tide Notes is archived.')).toBeVisible();
   expect(await owner.api.getApp(owner.app.id)).toMatchObject({ status: 'archived' });
+});
+
+test('each step starts at its top on a small phone', async ({ server, openApp }) => {
+  const { page } = await openApp(await server.signUp('Sam'), { route: '/register' });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await fillBasics(page, 'Tide Notes', 'com.example.tide');
+  await page.getByRole('button', { name: 'Discard draft' }).scrollIntoViewIfNeeded();
+
+  await showNextStep(page, 'Details');
+
+  await expect(page.getByRole('img', { name: 'Step 2 of 3' })).toBeInViewport({ ratio: 1 });
 });

@@ -6,11 +6,11 @@ import { signUpModerator } from '../support/moderation';
 /** The request for this id never reaches the server, so nothing has to exist under it. */
 const id = randomUUID();
 
-/** Each scene is its name, its route and the API path that stays unanswered and then fails. */
+/** Each scene is its name, its route and a pattern for the API path that stays unanswered and then fails. */
 const SCENES_BY_AREA = {
   entry: [
     ['auth-account', '/', '/me'],
-    ['invite', '/invite/TOKEN', '/invites/TOKEN'],
+    ['invite', '/invite/TOKEN', '/invites/TOKEN(/eligibility)?'],
   ],
   discovery: [
     ['discovery', '/', '/apps'],

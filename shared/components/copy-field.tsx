@@ -40,7 +40,12 @@ export function CopyField({ value, label, displayValue, style }: CopyFieldProps)
       onPress={() => void copyText(value)}
       style={[styles.field, style]}
     >
-      <Text variant="caption" weight="medium" numberOfLines={displayValue ? 1 : undefined}>
+      <Text
+        variant="caption"
+        weight="medium"
+        numberOfLines={displayValue ? 1 : undefined}
+        style={styles.value}
+      >
         {displayValue ?? value}
       </Text>
       <Icon icon={Copy} color="primary" />
@@ -49,6 +54,7 @@ export function CopyField({ value, label, displayValue, style }: CopyFieldProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  value: { minWidth: 0 },
   field: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ export function FilterChipRow({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.chips}

@@ -1,6 +1,9 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useIsOffline } from '@/shared/runtime';
 import { spacing, useTheme } from '@/shared/theme';
@@ -43,14 +46,27 @@ export interface ScreenBodyProps extends PropsWithChildren {
 
 interface ScrollBodyProps extends Omit<ScreenBodyProps, 'body'> {
   keyboardClearance?: number;
+  scrollResetKey?: string;
 }
 
 /** Scrolls its children, and keeps the focused field and its error above keyboard and footer. */
-export function ScrollBody({ onRefresh, keyboardClearance = 0, children }: ScrollBodyProps) {
+export function ScrollBody({
+  onRefresh,
+  keyboardClearance = 0,
+  scrollResetKey,
+  children,
+}: ScrollBodyProps) {
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={keyboardClearance + 2 * spacing.xxxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -32,6 +32,8 @@ interface StackScreenProps extends ScreenBodyProps {
   footer?: ReactNode;
   /** Without a footer: the height below the focused field that must also clear the keyboard. */
   keyboardClearance?: number;
+  /** A change of this value, such as a form's step, scrolls a `scroll` body to its start. */
+  scrollResetKey?: string;
 }
 
 /** The shell of every screen that is not a tab. */
@@ -42,6 +44,7 @@ export function StackScreen({
   right,
   footer,
   keyboardClearance,
+  scrollResetKey,
   body,
   onRefresh,
   children,
@@ -111,6 +114,7 @@ export function StackScreen({
         ) : (
           <>
             <ScrollBody
+              scrollResetKey={scrollResetKey}
               onRefresh={onRefresh}
               keyboardClearance={footer ? footerHeight : keyboardClearance}
             >

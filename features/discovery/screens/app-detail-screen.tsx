@@ -101,7 +101,9 @@ export function AppDetailScreen() {
       ) : (
         <>
           {headerApp && <AppHeader app={headerApp} />}
-          <QueryView query={query}>{(app) => <AppDetail app={app} />}</QueryView>
+          <QueryView query={query} errorVariant={headerApp ? 'notice' : 'screen'}>
+            {(app) => <AppDetail app={app} />}
+          </QueryView>
         </>
       )}
     </StackScreen>

@@ -5,13 +5,12 @@ import { ContinueDraftBanner } from '@/features/registration';
 import {
   Column,
   FilterChip,
+  FilterChipRow,
   PagedList,
-  Row,
   SearchField,
   Skeleton,
   TabScreen,
 } from '@/shared/components';
-import { spacing } from '@/shared/theme';
 
 import { AppCard } from '../components/app-card';
 import { DiscoveryEmptyState } from '../components/discovery-empty-state';
@@ -40,9 +39,9 @@ export function DiscoveryScreen() {
   }
 
   const filters = (
-    <Column gap="xs">
+    <Column gap="sm">
       <SearchField placeholder={t('search')} value={typedText} onChangeText={setTypedText} />
-      <Row gap="sm" wrap style={{ rowGap: 0, marginBottom: -spacing.xs }}>
+      <FilterChipRow>
         <FilterChip
           label={t('filter.all')}
           selected={!needsTesters}
@@ -53,7 +52,7 @@ export function DiscoveryScreen() {
           selected={needsTesters}
           onPress={() => setNeedsTesters(!needsTesters)}
         />
-      </Row>
+      </FilterChipRow>
     </Column>
   );
 

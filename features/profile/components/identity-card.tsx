@@ -11,23 +11,24 @@ import {
   NameHeading,
   Row,
   Text,
-  TextColumn,
   useMemberLabels,
 } from '@/shared/components';
+import { useIsLargeFontScale } from '@/shared/theme';
 
 export function IdentityCard({ member }: { member: Member }) {
   const { t } = useTranslation('profile');
   const { formatCompletionRate } = useMemberLabels();
+  const isLargeFontScale = useIsLargeFontScale();
   return (
     <Card>
-      <Row wrap>
-        <Avatar name={member.displayName} size={56} />
-        <TextColumn>
+      <Row>
+        {!isLargeFontScale && <Avatar name={member.displayName} size={56} />}
+        <Column fill gap="none">
           <NameHeading name={member.displayName} />
           <Text variant="caption" color="textSecondary">
             {formatCompletionRate(member)}
           </Text>
-        </TextColumn>
+        </Column>
         <IconButton
           icon={Pencil}
           variant="circle"

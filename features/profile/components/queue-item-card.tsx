@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditRefusedReport } from '@/features/reports';
 import {
   Button,
+  ButtonRow,
   Card,
   Column,
   confirm,
@@ -17,6 +18,7 @@ import {
   Row,
   StatusChip,
   Text,
+  TextColumn,
   useShowError,
 } from '@/shared/components';
 import { useFormatters, useProblemMessages } from '@/shared/i18n';
@@ -48,19 +50,21 @@ export function QueueItemCard({ item }: { item: QueueItem }) {
   const { formatDateTime } = useFormatters();
   return (
     <Card tone={item.refusal ? 'error' : undefined}>
-      <Row>
+      <Row wrap>
         <IconTile icon={kindIcons[item.kind]} />
-        <Column fill gap="none">
-          <Text variant="cardTitle">{'appName' in item ? item.appName : t('queue.allApps')}</Text>
+        <TextColumn gap="xs">
+          <Row wrap justify="space-between" gap="xs">
+            <Text variant="cardTitle">{'appName' in item ? item.appName : t('queue.allApps')}</Text>
+            {item.refusal ? (
+              <StatusChip tone="error" label={t('queue.refused')} />
+            ) : (
+              <StatusChip tone="warning" label={t('queue.pending')} />
+            )}
+          </Row>
           <Text variant="caption" color="textSecondary">
             {t(`queue.kinds.${item.kind}`, { time: formatDateTime(getCreationTime(item)) })}
           </Text>
-        </Column>
-        {item.refusal ? (
-          <StatusChip tone="error" label={t('queue.refused')} />
-        ) : (
-          <StatusChip tone="warning" label={t('queue.pending')} />
-        )}
+        </TextColumn>
       </Row>
       {item.kind === 'bugReport' && <Text weight="medium">{item.body.title}</Text>}
       {item.kind === 'featureTick' && (
@@ -110,21 +114,19 @@ function RefusalPanel({
   return (
     <>
       <Notice tone="error" message={getProblemMessage(refusal)} />
-      <Row>
+      <ButtonRow>
         <Button
-          fill
           variant="secondary"
           label={t('queue.discard')}
           loading={discard.isPending}
           onPress={requestDiscard}
         />
         <Button
-          fill
           label={t('common:actions.retry')}
           loading={retry.isPending}
           onPress={() => retry.mutate()}
         />
-      </Row>
+      </ButtonRow>
       {item.kind === 'bugReport' && (
         <Button
           variant="text"

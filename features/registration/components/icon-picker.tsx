@@ -57,22 +57,25 @@ export function IconPicker({ app, onChange, isSaving = false, error }: IconPicke
       <Row wrap>
         <AppIcon app={app} size={PREVIEW_SIZE} />
         <TextColumn>
-          <Button
-            variant="secondary"
-            icon={ImagePlus}
-            label={app.iconUrl ? t('icon.change') : t('icon.choose')}
-            loading={isBusy}
-            onPress={() => void pickIcon()}
-          />
+          <Row>
+            <Button
+              fill
+              variant="secondary"
+              icon={ImagePlus}
+              label={app.iconUrl ? t('icon.change') : t('icon.choose')}
+              loading={isBusy}
+              onPress={() => void pickIcon()}
+            />
+            {app.iconUrl ? (
+              <IconButton
+                icon={Trash}
+                label={t('icon.remove')}
+                disabled={isBusy}
+                onPress={() => void onChange(null)}
+              />
+            ) : null}
+          </Row>
         </TextColumn>
-        {app.iconUrl ? (
-          <IconButton
-            icon={Trash}
-            label={t('icon.remove')}
-            disabled={isBusy}
-            onPress={() => void onChange(null)}
-          />
-        ) : null}
       </Row>
       <FieldMessage error={status === 'failed' ? t('icon.failed') : error} />
       {status === 'denied' && (

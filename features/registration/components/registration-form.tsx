@@ -104,7 +104,13 @@ export function RegistrationForm({ draft, draftStore, hasWriteFailed }: Registra
   );
 
   return (
-    <StackScreen title={t('title')} onBack={closeForm} right={draft && saveStatus} footer={footer}>
+    <StackScreen
+      title={t('title')}
+      onBack={closeForm}
+      right={draft && saveStatus}
+      footer={footer}
+      scrollResetKey={step}
+    >
       <Card>
         <Column gap="xl">
           <Stepper
