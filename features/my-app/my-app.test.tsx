@@ -135,14 +135,14 @@ describe('the setup checklist', () => {
   test('is hidden once every step is ticked', async () => {
     await tickAllSteps();
 
-    expect(screen.queryByText('Before testers arrive')).toBeNull();
+    expect(screen.queryByText('Check your closed track')).toBeNull();
   });
 
   test('is hidden once the test has started', async () => {
     await renderMyApp({ status: 'testing', dayNumber: 6 });
     await screen.findByText('Day 6 of 14');
 
-    expect(screen.queryByText('Before testers arrive')).toBeNull();
+    expect(screen.queryByText('Check your closed track')).toBeNull();
   });
 
   test('removes a tick that could not be saved', async () => {

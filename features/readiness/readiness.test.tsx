@@ -145,6 +145,14 @@ describe('My App', () => {
     expect(await screen.findByText(/Publish an update: 3 reports are open/)).toBeOnTheScreen();
   });
 
+  test('leads to Play Console for an update when no report is open', async () => {
+    const checks = buildGapChecks('updates', 'update_due');
+
+    await renderOwnApp('my-app', {}, { checks, facts: { openReportCount: 0 } });
+
+    expect(await screen.findByRole('button', { name: 'Open Play Console' })).toBeOnTheScreen();
+  });
+
   test('asks whether a fix went to the closed track', async () => {
     const checks = buildGapChecks('updates', 'fix_not_delivered');
     const facts = { undeliveredVersionCode: 12, latestVersionCode: 9 };

@@ -15,3 +15,10 @@ test('names the uncounted testers that the target of 16 includes', async () => {
   expect(await screen.findByText('Find 4 more testers')).toBeOnTheScreen();
   expect(screen.getByText(/That makes 16, with 3 setting up or flagged/)).toBeOnTheScreen();
 });
+
+test('states no total for an app without testers', async () => {
+  await renderApp('/my-app', { data: { overviews: [buildAppOverview()] } });
+
+  expect(await screen.findByText('Find your first testers')).toBeOnTheScreen();
+  expect(screen.queryByText(/That makes/)).toBeNull();
+});

@@ -17,11 +17,13 @@ export function FindPartnersCard({ overview }: { overview: AppOverview }) {
 
   // The tester count above this card leaves these out, so the two would not add up to the target.
   const uncountedCount = pendingOptInCount + flaggedCount;
+  const hasTesters = openAssignmentCount > 0;
   const sentences = [
-    t(uncountedCount > 0 ? 'partners.totalWithUncounted' : 'partners.total', {
-      target: TARGET_TESTER_COUNT,
-      uncountedCount,
-    }),
+    hasTesters &&
+      t(uncountedCount > 0 ? 'partners.totalWithUncounted' : 'partners.total', {
+        target: TARGET_TESTER_COUNT,
+        uncountedCount,
+      }),
     pendingProposalCount > 0
       ? t('partners.pending', { count: pendingProposalCount })
       : t('partners.message'),
@@ -30,8 +32,8 @@ export function FindPartnersCard({ overview }: { overview: AppOverview }) {
   return (
     <SectionCard
       icon={Handshake}
-      title={t('partners.title', { count: missingCount })}
-      description={sentences.join(' ')}
+      title={hasTesters ? t('partners.title', { count: missingCount }) : t('partners.firstTitle')}
+      description={sentences.filter(Boolean).join(' ')}
     >
       <Button
         label={t('partners.action')}

@@ -68,14 +68,20 @@ function describeGap(t: TFunction<'readiness'>, gap: ReadinessGap, readiness: Re
   }
 }
 
+function getGapAction({ app, facts }: Readiness, gap: ReadinessGap) {
+  // A completed app takes new testers only in a new round.
+  if (GAP_ACTIONS[gap] === 'partners' && !isLiveApp(app)) return 'round';
+  if (gap === 'update_due' && facts.openReportCount === 0) return 'console';
+  return GAP_ACTIONS[gap];
+}
+
 /** The sentence that explains `gap`, and its one next action. */
 export function useGapAdvice(readiness: Readiness, gap: ReadinessGap) {
   const { t } = useTranslation('readiness');
   const openUrl = useOpenUrl();
   const { startRound, isStarting } = useConfirmedRoundStart(readiness);
   const { app } = readiness;
-  // A completed app takes new testers only in a new round.
-  const action = GAP_ACTIONS[gap] === 'partners' && !isLiveApp(app) ? 'round' : GAP_ACTIONS[gap];
+  const action = getGapAction(readiness, gap);
 
   function runAction() {
     if (action === 'round') startRound();
