@@ -7,6 +7,7 @@ import {
   signUpOwner,
   startTesting,
   test,
+  type TestServer,
 } from '../support';
 import { captureRequestStates } from '../support/capture-request-states';
 import { LONGEST_APP_NAME } from '../support/long-names';
@@ -89,7 +90,7 @@ test('a test from its first day to a dropout', async ({ server, openApp }) => {
   await captureScreen(page, 'my-app-replacement-stop');
 });
 
-test('a completed app', async ({ server, openApp }) => {
+async function signUpOwnerOfCompletedApp(server: TestServer) {
   const owner = await signUpOwner(server, 'Sam Rivera', 'Tide Notes');
   const testers = await addActiveTesters(server, owner, 12);
   for (let day = 1; day < COMPLETED_DAY_COUNT; day++) {
@@ -97,6 +98,11 @@ test('a completed app', async ({ server, openApp }) => {
     await Promise.all(testers.map((tester) => logSession(server, tester, tester.assignmentId)));
   }
   await server.advanceClock({ days: 1, hours: 1 });
+  return owner;
+}
+
+test('a completed app', async ({ server, openApp }) => {
+  const owner = await signUpOwnerOfCompletedApp(server);
 
   const { page, restart } = await openApp(owner, { route: '/my-app' });
   await page.getByText('Day 14 of 14').waitFor();
@@ -116,6 +122,15 @@ test('a completed app', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Record approval' }).click();
   await page.getByText('Approved on').waitFor();
   await captureScreen(page, 'readiness-approved');
+});
+
+test('a new round before Google has answered', async ({ server, openApp }) => {
+  const owner = await signUpOwnerOfCompletedApp(server);
+  await owner.api.startRound(owner.app.id);
+
+  const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/readiness` });
+  await page.getByText('Did you apply after round 1?').waitFor();
+  await captureScreen(page, 'readiness-previous-outcome', { scrollsToEnd: true });
 });
 
 test('a boosted app', async ({ server, openApp }) => {

@@ -142,14 +142,14 @@ describe('queue', () => {
   });
 
   test('suspends a flagged tester', async () => {
-    const { pressButton, pressControl, server } = await renderAdmin('/admin', {
+    const { pressButton, pressControl, pressDialogButton, server } = await renderAdmin('/admin', {
       assignments: [buildAssignment({ tester, state: 'flagged', flag: buildFlag() })],
     });
 
     await pressControl('tab', 'Flags · 1');
     await pressButton('Suspend: Elif');
     await pressControl('radio', 'Faking test activity');
-    await pressButton('Suspend');
+    await pressDialogButton('Suspend');
 
     expect(server.getRequestBodies('POST /admin/members/{id}/suspend')).toEqual([
       { reason: 'Faking test activity' },
