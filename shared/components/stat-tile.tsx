@@ -9,6 +9,7 @@ import { Column } from './layout';
 import { Text } from './text';
 
 const MIN_TILE_WIDTH = 140;
+const ICON_TILE_SIZE = 36;
 
 interface StatTileProps {
   icon: LucideIcon;
@@ -35,7 +36,7 @@ export function StatTile({ icon, value, label, tone, onPress }: StatTileProps) {
         padding: spacing.md,
       }}
     >
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={tone} size={ICON_TILE_SIZE} />
       <Column fill gap="none">
         <Text variant="cardTitle">{value}</Text>
         <Text variant="label" weight="regular" color="textSecondary">

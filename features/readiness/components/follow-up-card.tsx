@@ -18,7 +18,7 @@ import {
   useShowError,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
-import type { Tone } from '@/shared/theme';
+import { spacing, type Tone } from '@/shared/theme';
 
 import { useAcceptNewRound, useDeclineNewRound } from '../queries';
 import { GuidanceNotices } from './guidance-notices';
@@ -60,7 +60,7 @@ function NewRoundOffer({ assignment: { id, app } }: { assignment: Assignment }) 
           emphasis={app.price}
         />
       ) : null}
-      <Column gap="none">
+      <Column gap="none" style={{ marginBottom: -spacing.md }}>
         <Button
           label={t('followUp.accept')}
           loading={acceptMutation.isPending}

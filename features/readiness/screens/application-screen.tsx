@@ -23,6 +23,23 @@ import { useServices } from '@/shared/services';
 import { DraftCard } from '../components/draft-card';
 import { useApplication } from '../queries';
 
+/** `summary` has its heading on the first line, and one fact on each further line. */
+function SummaryCard({ summary }: { summary: string }) {
+  const [heading, ...facts] = summary.split('\n');
+  return (
+    <Card>
+      <Text selectable weight="semibold">
+        {heading}
+      </Text>
+      {facts.map((fact, index) => (
+        <Text key={index} selectable variant="caption" color="textSecondary">
+          {fact}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
 function ApplicationSections({ appId, application }: { appId: string; application: Application }) {
   const { t } = useTranslation('readiness');
   const { round, currentRound, isSnapshot, drafts, summary } = application;
@@ -44,11 +61,7 @@ function ApplicationSections({ appId, application }: { appId: string; applicatio
         />
       ))}
       <Section title={t('application.summary')}>
-        <Card>
-          <Text selectable variant="caption">
-            {summary}
-          </Text>
-        </Card>
+        <SummaryCard summary={summary} />
       </Section>
     </>
   );
