@@ -105,24 +105,23 @@ func LockAssignment(ctx context.Context, tx *database.Tx, id uuid.UUID) (*Assign
 	return loadAssignment(ctx, tx.Queries, id)
 }
 
-// LockAppWithTesters locks an app together with its open assignments and their
-// testers, for a change that ends them. It returns NotFound if appID is unknown.
+// LockAppWithTesters locks an app for a change that ends its assignments and
+// proposals. Like LockMemberWithPartners, it takes all member and app locks of
+// that change at once. It returns NotFound if appID is unknown.
 func LockAppWithTesters(ctx context.Context, tx *database.Tx, appID uuid.UUID) (db.App, error) {
-	ids, err := tx.ListOpenAppAssignmentIDs(ctx, appID)
+	set, err := tx.GetAppLockSet(ctx, appID)
+	if err != nil {
+		return db.App{}, fmt.Errorf("list the testers and partners of app %s: %w", appID, err)
+	}
+	locked, err := Lock(ctx, tx, LockSet{MemberIDs: set.MemberIds, AppIDs: set.AppIds})
 	if err != nil {
 		return db.App{}, err
 	}
-	if err := tx.Deferred.LockAssignments(ctx, ids); err != nil {
-		return db.App{}, fmt.Errorf("lock assignments: %w", err)
-	}
-	apps, err := tx.LockApps(ctx, []uuid.UUID{appID})
-	if err != nil {
-		return db.App{}, fmt.Errorf("lock app: %w", err)
-	}
-	if len(apps) == 0 {
+	app, isFound := locked.Apps[appID]
+	if !isFound {
 		return db.App{}, apperror.NotFound()
 	}
-	return apps[0], nil
+	return app, nil
 }
 
 // LockOwnAssignment is LockAssignment that also returns NotFound for another tester's assignment.

@@ -47,3 +47,20 @@ SELECT
         SELECT pending.partner_app_id FROM member_handshakes AS pending
         WHERE pending.member_id = sqlc.arg(member_id)::uuid AND pending.state = 'proposed'
     )::uuid[] AS app_ids;
+
+-- name: GetAppLockSet :one
+-- The app's testers; the app, the apps of those testers, and the apps that it has a proposal with.
+WITH testers AS (
+    SELECT assignments.tester_id AS id FROM assignments
+    WHERE assignments.app_id = sqlc.arg(app_id)::uuid AND assignments.ended_at IS NULL
+)
+SELECT
+    ARRAY(SELECT testers.id FROM testers)::uuid[] AS member_ids,
+    ARRAY(
+        SELECT sqlc.arg(app_id)::uuid
+        UNION ALL
+        SELECT apps.id FROM testers JOIN apps ON apps.owner_id = testers.id WHERE apps.status <> 'archived'
+        UNION ALL
+        SELECT pending.partner_app_id FROM member_handshakes AS pending
+        WHERE pending.own_app_id = sqlc.arg(app_id)::uuid AND pending.state = 'proposed'
+    )::uuid[] AS app_ids;
