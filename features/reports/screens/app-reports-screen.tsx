@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, StackScreen, useMemberLabels } from '@/shared/components';
+import { useApp } from '@/shared/queries';
 
 import { ReportCard } from '../components/report-card';
 import { ReportFilters } from '../components/report-filters';
@@ -17,7 +18,7 @@ export function AppReportsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [filter, setFilter] = useState<AppReportFilter>({});
   const query = useAppReports(id, filter);
-  const appName = useAppReports(id, {}).items[0]?.app.name;
+  const appName = useApp(id).data?.name;
   const isFiltered = Object.values(filter).some(Boolean);
 
   const emptyState = isFiltered ? (
