@@ -129,7 +129,7 @@ test('a new round before Google has answered', async ({ server, openApp }) => {
   await owner.api.startRound(owner.app.id);
 
   const { page } = await openApp(owner, { route: `/my-apps/${owner.app.id}/readiness` });
-  await page.getByText('Did you apply after round 1?').waitFor();
+  await page.getByText('Google’s answer to round 1').waitFor();
   await captureScreen(page, 'readiness-previous-outcome', { scrollsToEnd: true });
 });
 
