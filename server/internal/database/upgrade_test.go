@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"fmt"
 	"io/fs"
 	"testing"
 
@@ -77,4 +78,47 @@ func TestUpgradeKeepsLiveAppsSearchableInOrder(t *testing.T) {
 
 	expectTexts(t, pool, "SELECT search_text FROM app_search_texts ORDER BY negated_score",
 		"first\ncom.example.first", "second\ncom.example.second")
+}
+
+// insertVersion20ActionsSQL takes a VALUES list of the action types and dates about the owner of insertVersion20AppsSQL.
+const insertVersion20ActionsSQL = insertVersion20AppsSQL + `;
+
+INSERT INTO moderation_actions (id, moderator_id, type, member_id, reason, created_at)
+SELECT gen_random_uuid(), members.id, action_type::moderation_action_type, members.id, 'Spam.', action_date::timestamptz
+FROM members, (VALUES %s) AS stored (action_type, action_date)`
+
+const selectSuspensionPeriodsSQL = "SELECT DISTINCT coalesce(owner_suspension_periods::text, 'NULL') FROM apps"
+
+func TestUpgradeKeepsARunningSuspensionOpen(t *testing.T) {
+	t.Parallel()
+
+	pool := upgradeDatabase(t, 20, fmt.Sprintf(insertVersion20ActionsSQL, "('suspend', '2026-03-01'), ('remove_content', '2026-03-02')"))
+
+	expectTexts(t, pool, selectSuspensionPeriodsSQL, `{["2026-03-01 00:00:00+00",)}`)
+}
+
+func TestUpgradeRestoresEachLiftedSuspension(t *testing.T) {
+	t.Parallel()
+
+	pool := upgradeDatabase(t, 20, fmt.Sprintf(insertVersion20ActionsSQL,
+		"('suspend', '2026-03-01'), ('unsuspend', '2026-03-02'), ('suspend', '2026-03-05'), ('unsuspend', '2026-03-06')"))
+
+	expectTexts(t, pool, selectSuspensionPeriodsSQL,
+		`{["2026-03-01 00:00:00+00","2026-03-02 00:00:00+00"),["2026-03-05 00:00:00+00","2026-03-06 00:00:00+00")}`)
+}
+
+func TestUpgradeOffersARunningRoundToThePreviousRoundsTesters(t *testing.T) {
+	t.Parallel()
+
+	pool := upgradeDatabase(t, 20, insertVersion20AppsSQL+`;
+
+UPDATE apps SET round = 2;
+
+WITH tester AS (
+    INSERT INTO members (id, email, last_active_at, created_at) VALUES (gen_random_uuid(), 'theo@example.com', now(), now()) RETURNING id
+)
+INSERT INTO assignments (id, app_id, tester_id, origin, external, round, state, opt_in_deadline_at, joined_at, ended_at, created_at)
+SELECT gen_random_uuid(), apps.id, tester.id, 'invite', true, 1, 'completed', now(), now(), now(), now() FROM apps, tester`)
+
+	expectTexts(t, pool, "SELECT apps.name FROM round_offers JOIN apps ON apps.id = round_offers.app_id ORDER BY apps.name", "first", "second")
 }
