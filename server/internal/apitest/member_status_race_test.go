@@ -12,6 +12,7 @@ import (
 	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/message"
+	"dozen/server/internal/readiness"
 )
 
 // These tests call the services directly, as a request does that was
@@ -22,6 +23,7 @@ func TestMemberDeletedAfterAuthenticationCannotStoreText(t *testing.T) {
 	server := apitest.NewServer(t)
 	test := server.CreateActiveTest(t)
 	ctx, services, memberID := t.Context(), server.Services, test.Tester.ID
+	tick := readiness.TickChange{TesterID: memberID, AssignmentID: test.ID, FeatureID: test.AddFeature(t, "Search")}
 	server.ExecuteSQL(t, "UPDATE members SET status = 'deleted', email = NULL WHERE id = $1", memberID)
 
 	_, profileErr := services.Account.UpdateProfile(ctx, memberID, account.ProfileUpdate{DisplayName: new("Mara")})
@@ -34,8 +36,10 @@ func TestMemberDeletedAfterAuthenticationCannotStoreText(t *testing.T) {
 	_, messageErr := services.Messages.SendMessage(ctx, memberID, message.Submission{
 		ClientID: uuid.New(), AssignmentID: test.ID, Text: "Hello",
 	})
+	noteErr := services.Readiness.TickFeature(ctx, tick, "Fast")
 
-	for name, err := range map[string]error{"profile": profileErr, "draft": draftErr, "report": reportErr, "message": messageErr} {
+	errorsByName := map[string]error{"profile": profileErr, "draft": draftErr, "report": reportErr, "message": messageErr, "note": noteErr}
+	for name, err := range errorsByName {
 		apitest.ExpectEqual(t, name+" is unauthenticated", true, apperror.HasCode(err, apperror.CodeUnauthenticated))
 	}
 }

@@ -122,6 +122,9 @@ func (s *Service) changeTick(
 ) error {
 	now := s.clock.Now()
 	return database.InTransaction(ctx, s.pool, func(tx *database.Tx) error {
+		if _, err := exchange.LockCaller(ctx, tx, change.TesterID); err != nil {
+			return err
+		}
 		assignment, err := exchange.LockOwnAssignment(ctx, tx, change.TesterID, change.AssignmentID)
 		if err != nil {
 			return err
