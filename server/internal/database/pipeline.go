@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -30,7 +31,7 @@ func (p *pipeline) Query(ctx context.Context, sql string, arguments ...any) (pgx
 	results := p.sendAfterDeferred(ctx, sql, arguments)
 	rows, err := results.Query()
 	if err != nil {
-		results.Close()
+		_ = results.Close() // It returns err again.
 	}
 	return batchRows{Rows: rows, results: results}, err
 }
@@ -71,7 +72,11 @@ func (p *pipeline) sendDeferred(ctx context.Context) pgx.BatchResults {
 // deferringPipeline is the db.DBTX of Tx.Deferred.
 type deferringPipeline struct{ *pipeline }
 
-func (p deferringPipeline) Exec(_ context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
+// Exec defers only a query that sqlc's header marks as :exec. The caller of any other reads the command tag.
+func (p deferringPipeline) Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
+	if header, _, _ := strings.Cut(sql, "\n"); !strings.HasSuffix(header, " :exec") {
+		return p.pipeline.Exec(ctx, sql, arguments...)
+	}
 	p.deferred.Queue(sql, arguments...)
 	return pgconn.CommandTag{}, nil
 }
@@ -85,7 +90,7 @@ type batchRows struct {
 
 func (r batchRows) Close() {
 	r.Rows.Close()
-	r.results.Close()
+	_ = r.results.Close() // Rows.Err reports the error of a statement, and COMMIT that of the connection.
 }
 
 // batchRow is the last result of a batch. Scan also closes the batch.

@@ -76,3 +76,45 @@ func TestQueryReadsTheRowOfAnEarlierDeferredQuery(t *testing.T) {
 		t.Errorf("expected status suspended, actual %q, error %v", member.Status, err)
 	}
 }
+
+func TestQueryWithARowCountIsNotDeferred(t *testing.T) {
+	t.Parallel()
+	pool := databasetest.NewPool(t)
+	var block db.DeleteBlockParams
+	err := pool.QueryRow(t.Context(), `
+		WITH created AS (
+			INSERT INTO members (id, email, last_active_at, created_at)
+			SELECT gen_random_uuid(), email, now(), now() FROM unnest(ARRAY['mara@example.com', 'theo@example.com']) AS email
+			RETURNING id
+		)
+		INSERT INTO blocks (blocker_id, blocked_id, created_at)
+		SELECT blocker.id, blocked.id, now() FROM created AS blocker JOIN created AS blocked ON blocker.id < blocked.id
+		RETURNING blocker_id, blocked_id`).Scan(&block.BlockerID, &block.BlockedID)
+	if err != nil {
+		t.Fatal(err)
+	}
+
+	rowCount, err := database.InTransactionWithResult(t.Context(), pool, func(tx *database.Tx) (int64, error) {
+		return tx.Deferred.DeleteBlock(t.Context(), block)
+	})
+
+	if err != nil || rowCount != 1 {
+		t.Errorf("expected row count 1, actual %d, error %v", rowCount, err)
+	}
+}
+
+func TestExecQueryIsNotSentBeforeTheFollowingStatement(t *testing.T) {
+	t.Parallel()
+	var rowCount int
+
+	err := database.InTransaction(t.Context(), databasetest.NewPool(t), func(tx *database.Tx) error {
+		return errors.Join(
+			tx.Deferred.CreateSuspendedAddress(t.Context(), []byte("hash")),
+			tx.Pgx.QueryRow(t.Context(), "SELECT count(*) FROM suspended_addresses").Scan(&rowCount),
+		)
+	})
+
+	if err != nil || rowCount != 0 {
+		t.Errorf("expected row count 0, actual %d, error %v", rowCount, err)
+	}
+}

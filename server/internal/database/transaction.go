@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -9,7 +10,10 @@ import (
 	"dozen/server/internal/database/db"
 )
 
-const maxTransactionAttempts = 5
+const (
+	maxTransactionAttempts = 5
+	commitTimeout          = 10 * time.Second
+)
 
 // Tx runs the generated queries in one transaction.
 type Tx struct {
@@ -17,7 +21,7 @@ type Tx struct {
 
 	// Deferred runs :exec queries without waiting for them. Each is sent in order,
 	// with the next other query or before the commit, and that call returns its
-	// error. Its arguments must not change until then.
+	// error. Its arguments must not change until then. Any other kind of query runs at once.
 	Deferred *db.Queries
 	// Pgx is the same transaction, for libraries such as River's InsertTx. It does not send deferred queries.
 	Pgx pgx.Tx
@@ -45,21 +49,36 @@ func InTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *T
 }
 
 func runTransaction(ctx context.Context, connection *pgxpool.Conn, operation func(tx *Tx) error) error {
-	var tx *Tx
-	err := pgx.BeginFunc(ctx, connection, func(transaction pgx.Tx) error {
-		tx = newTx(transaction)
-		if err := operation(tx); err != nil {
-			return err
-		}
-		if err := tx.insertQueuedNotifications(ctx); err != nil {
-			return err
-		}
-		return tx.pipeline.flushDeferred(ctx)
-	})
-	if err == nil {
-		publishLiveEvents(ctx, db.New(connection), tx.queuedLiveEvents)
+	transaction, err := connection.Begin(ctx)
+	if err != nil {
+		return err
 	}
-	return err
+	// A failed rollback closes the connection, which also ends the transaction.
+	defer func() { _ = transaction.Rollback(ctx) }()
+
+	tx := newTx(transaction)
+	if err := operation(tx); err != nil {
+		return err
+	}
+	if err := tx.commit(ctx); err != nil {
+		return err
+	}
+	publishLiveEvents(ctx, db.New(connection), tx.queuedLiveEvents)
+	return nil
+}
+
+// commit sends the queued writes and then COMMIT. COMMIT ignores the cancellation
+// of ctx, which would report an error for a stored write and skip its live events.
+func (tx *Tx) commit(ctx context.Context) error {
+	if err := tx.insertQueuedNotifications(ctx); err != nil {
+		return err
+	}
+	if err := tx.pipeline.flushDeferred(ctx); err != nil {
+		return err
+	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), commitTimeout)
+	defer cancel()
+	return tx.Pgx.Commit(ctx)
 }
 
 // InTransactionWithResult is InTransaction for an operation that returns a value.
