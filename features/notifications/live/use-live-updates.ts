@@ -15,7 +15,6 @@ function subscribeToAppState(onChange: () => void): () => void {
 }
 
 function refetchChangedQueries(queryClient: QueryClient, topics: ReadonlySet<LiveTopic>) {
-  if (topics.has('resync')) return queryClient.invalidateQueries();
   // The member holds the unread count.
   return invalidateTopics(
     queryClient,
