@@ -39,6 +39,13 @@ const report: QueueEntry = {
   },
 };
 
+const tick: QueueEntry = {
+  kind: 'featureTick',
+  appName: 'Tide Notes',
+  featureTitle: 'Export',
+  body: { assignmentId: 'assignment', featureId: 'feature', isTicked: true, changedAt: OPENED_AT },
+};
+
 /** Queues `entries` while offline, then reconnects without flushing. */
 async function startWithQueued(...entries: QueueEntry[]) {
   const environment = await startTestRuntime({
@@ -170,6 +177,16 @@ describe('temporary failures', () => {
     await queue.flush();
 
     expect(getItems(queue).map((item) => item.kind)).toEqual(['bugReport']);
+  });
+
+  test.each([report, tick])('a $kind waits for an earlier Session', async (entry) => {
+    const { queue, server } = await startWithQueued(buildSession('first'), entry);
+    server.override('POST /sessions', () => new Promise(() => {}));
+
+    void queue.flush();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.requests.map(({ path }) => path)).toEqual(['/sessions']);
   });
 
   test('an upload in flight does not delay a later Session', async () => {

@@ -17,8 +17,8 @@ interface QueueOwner {
 type Lane = 'activity' | 'feedback';
 
 /**
- * Items keep their order within a lane, and the lanes are sent concurrently. Deadlines depend on
- * activity, so it never waits for an upload.
+ * Items keep their order within a lane. Deadlines depend on activity, so it never waits for an
+ * upload in the other lane.
  */
 const LANES: Record<QueueItem['kind'], Lane> = {
   session: 'activity',
@@ -112,7 +112,9 @@ export function createOfflineQueue(fileStorage: FileStorage, queryClient: QueryC
 
   /** Sends the pending items of each lane until one is postponed. */
   async function flush(): Promise<void> {
-    await Promise.all([flushLane('activity'), flushLane('feedback')]);
+    // The server refuses feedback on a dropped assignment until late Sessions have reinstated it.
+    await flushLane('activity');
+    await flushLane('feedback');
   }
 
   async function persistImages(entry: QueueEntry): Promise<QueueEntry> {
