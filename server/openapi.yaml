@@ -2080,7 +2080,8 @@ components:
       properties:
         displayName:
           type: string
-          description: 1 to 40 characters.
+          maxLength: 40
+          description: Not empty.
         testerEmail:
           type: string
           maxLength: 320
@@ -2268,10 +2269,12 @@ components:
           maximum: 100
         price:
           type: string
-          description: Up to 20 characters, such as 2.99 USD. Absent for a free app.
+          maxLength: 20
+          description: Such as 2.99 USD. Absent for a free app.
         accessNotes:
           type: string
-          description: Up to 1,000 characters, shown to assigned testers only.
+          maxLength: 1000
+          description: Shown to assigned testers only.
     AppPage:
       type: object
       required: [items, nextCursor]
@@ -2534,6 +2537,10 @@ components:
           description: For the tester of an open assignment.
         leaveOutcome:
           $ref: '#/components/schemas/LeaveOutcome'
+        extraDaysEndAt:
+          type: string
+          format: date-time
+          description: When the commitment is met. Set for the tester of an open assignment between their own 14 days and then.
         dropReason:
           $ref: '#/components/schemas/DropReason'
         isPenalized:
@@ -2708,6 +2715,12 @@ components:
           description: Purchases that the server is still verifying.
         boostCost:
           type: integer
+        sessionCredits:
+          type: integer
+          description: What a counted Session earns.
+        completionCredits:
+          type: integer
+          description: What a completed assignment earns.
     PurchaseReceipt:
       type: object
       required: [receipt]
@@ -2920,6 +2933,9 @@ components:
           $ref: '#/components/schemas/App'
         openAssignmentCount:
           type: integer
+        targetTesterCount:
+          type: integer
+          description: The number of open assignments to aim for, so that a dropout costs no days.
         pendingOptInCount:
           type: integer
         flaggedCount:
@@ -3326,6 +3342,7 @@ components:
         - tester_joined # assignment
         - test_started
         - test_completed
+        - estimate_reached
         - assignment_completed # assignment
         - opt_in_reminder # assignment
         - assignment_flagged # assignment

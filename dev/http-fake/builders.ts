@@ -126,6 +126,7 @@ export function buildAppOverview(overrides?: Partial<AppOverview>): AppOverview 
   return {
     app: buildOwnApp(),
     openAssignmentCount: 0,
+    targetTesterCount: 16,
     pendingOptInCount: 0,
     flaggedCount: 0,
     activeCount: 0,

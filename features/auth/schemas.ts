@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { requestEmailCodeBodyEmailMax } from '@/shared/api/generated/limits/account';
+import {
+  requestEmailCodeBodyEmailMax,
+  updateMeBodyDisplayNameMax,
+} from '@/shared/api/generated/limits/account';
 import { createRequiredTextSchema } from '@/shared/forms';
 
-export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const CODE_LENGTH = 6;
 
 /** Catches typos only. The server decides which addresses are valid. */
@@ -15,7 +17,7 @@ const emailSchema = createRequiredTextSchema(requestEmailCodeBodyEmailMax).regex
 export const signInSchema = z.object({ email: emailSchema });
 
 export const profileSchema = z.object({
-  displayName: createRequiredTextSchema(DISPLAY_NAME_MAX_LENGTH),
+  displayName: createRequiredTextSchema(updateMeBodyDisplayNameMax),
   testerEmail: emailSchema,
   country: z.string().min(1, 'required'),
 });

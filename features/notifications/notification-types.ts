@@ -50,6 +50,7 @@ export const NOTIFICATION_TYPES: Record<NotificationType, NotificationTypeDefini
   tester_joined: { icon: UserPlus, tone: 'success', destination: 'testers' },
   test_started: { icon: Rocket, tone: 'success', destination: 'ownApp' },
   test_completed: { icon: CalendarCheck, tone: 'success', destination: 'readiness' },
+  estimate_reached: { icon: CalendarCheck, tone: 'success', destination: 'readiness' },
   assignment_completed: {
     icon: Trophy,
     tone: 'success',

@@ -164,7 +164,7 @@ describe('the list', () => {
     ['a suspended owner', { isPaused: true }, /developer’s account is suspended/],
     ['a copy from another store', { isInstalledFromPlay: false }, /didn’t come from Play/],
     ['a met commitment', { leaveOutcome: 'completion' }, /You’ve done your part/],
-    ['a 15th day', { joinedAt: getTimeInHours(-14 * 24 - 1) }, /Your 14 days are done, but/],
+    ['a 15th day', { extraDaysEndAt: getTimeInHours(7 * 24) }, /Your 14 days are done, but/],
     ['a missed day', { missedDays: 1, inactiveFlagAt: getTimeInHours(8.5) }, /within 8 h to avoid/],
     ['unread messages', { unreadMessageCount: 2 }, /2 new messages from Priya Nair/],
   ])('explains %s on the card', async (_, overrides, expectedText) => {

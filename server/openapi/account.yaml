@@ -204,7 +204,7 @@ components:
     MemberUpdate:
       type: object
       properties:
-        displayName: { type: string, description: 1 to 40 characters. }
+        displayName: { type: string, maxLength: 40, description: Not empty. }
         testerEmail: { type: string, maxLength: 320 }
         timeZone: { type: string, maxLength: 64, description: An IANA name. }
         country: { $ref: '#/components/schemas/CountryCode' }

@@ -335,10 +335,12 @@ components:
         minApiLevel: { type: integer, minimum: 1, maximum: 100 }
         price:
           type: string
-          description: Up to 20 characters, such as 2.99 USD. Absent for a free app.
+          maxLength: 20
+          description: Such as 2.99 USD. Absent for a free app.
         accessNotes:
           type: string
-          description: Up to 1,000 characters, shown to assigned testers only.
+          maxLength: 1000
+          description: Shown to assigned testers only.
     AppPage:
       type: object
       required: [items, nextCursor]

@@ -241,6 +241,10 @@ components:
           type: string
           description: For the tester of an open assignment.
         leaveOutcome: { $ref: '#/components/schemas/LeaveOutcome' }
+        extraDaysEndAt:
+          type: string
+          format: date-time
+          description: When the commitment is met. Set for the tester of an open assignment between their own 14 days and then.
         dropReason: { $ref: '#/components/schemas/DropReason' }
         isPenalized: { type: boolean }
         penaltyCredits:

@@ -86,6 +86,8 @@ components:
           type: integer
           description: Purchases that the server is still verifying.
         boostCost: { type: integer }
+        sessionCredits: { type: integer, description: What a counted Session earns. }
+        completionCredits: { type: integer, description: What a completed assignment earns. }
     PurchaseReceipt:
       type: object
       required: [receipt]

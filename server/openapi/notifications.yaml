@@ -96,6 +96,7 @@ components:
         - tester_joined # assignment
         - test_started
         - test_completed
+        - estimate_reached
         - assignment_completed # assignment
         - opt_in_reminder # assignment
         - assignment_flagged # assignment

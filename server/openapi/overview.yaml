@@ -33,6 +33,9 @@ components:
       properties:
         app: { $ref: '#/components/schemas/App' }
         openAssignmentCount: { type: integer }
+        targetTesterCount:
+          type: integer
+          description: The number of open assignments to aim for, so that a dropout costs no days.
         pendingOptInCount: { type: integer }
         flaggedCount: { type: integer }
         activeCount: { type: integer }

@@ -1,10 +1,11 @@
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { updateMeBodyDisplayNameMax } from '@/shared/api/generated/limits/account';
 import { Column, CountryPicker, FormTextField } from '@/shared/components';
 import { useProblemMessages } from '@/shared/i18n';
 
-import { DISPLAY_NAME_MAX_LENGTH, type ProfileValues } from '../schemas';
+import type { ProfileValues } from '../schemas';
 
 /** The fields of `profileSchema`, for the form of the enclosing `FormProvider`. */
 export function ProfileFields() {
@@ -18,7 +19,7 @@ export function ProfileFields() {
         name="displayName"
         label={t('profileFields.displayName')}
         hint={t('profileFields.displayNameHint')}
-        characterLimit={DISPLAY_NAME_MAX_LENGTH}
+        characterLimit={updateMeBodyDisplayNameMax}
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="next"

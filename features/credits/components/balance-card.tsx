@@ -2,14 +2,12 @@ import Coins from 'lucide-react-native/icons/coins';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
+import type { CreditCatalog } from '@/shared/api';
 import { Card, Column, IconTile, Row, Text } from '@/shared/components';
 import { isLiveApp, useOwnApps } from '@/shared/queries';
 
 import { BoostButton } from './boost-button';
 import { CreditAmount } from './credit-amount';
-
-const CREDITS_PER_TEST_DAY = 1;
-const CREDITS_PER_COMPLETION = 5;
 
 function RateRow({ label, delta }: { label: string; delta: number }) {
   return (
@@ -22,13 +20,14 @@ function RateRow({ label, delta }: { label: string; delta: number }) {
 
 interface BalanceCardProps {
   balance: number;
-  /** Undefined until the catalog has loaded. */
-  boostCost: number | undefined;
+  /** Undefined until it has loaded. */
+  catalog: CreditCatalog | undefined;
 }
 
-export function BalanceCard({ balance, boostCost }: BalanceCardProps) {
+export function BalanceCard({ balance, catalog }: BalanceCardProps) {
   const { t } = useTranslation('credits');
   const { t: tCommon } = useTranslation();
+  const { boostCost, sessionCredits, completionCredits } = catalog ?? {};
   const liveApps = (useOwnApps().data ?? []).map(({ app }) => app).filter(isLiveApp);
   const boostCount = boostCost ? Math.floor(balance / boostCost) : 0;
 
@@ -57,11 +56,17 @@ export function BalanceCard({ balance, boostCost }: BalanceCardProps) {
         </Column>
         <IconTile icon={Coins} tone="warning" size={64} shape="circle" />
       </Row>
-      <Card variant="inset">
-        <RateRow label={t('rates.testDay')} delta={CREDITS_PER_TEST_DAY} />
-        <RateRow label={t('rates.completion')} delta={CREDITS_PER_COMPLETION} />
-        {boostCost !== undefined && <RateRow label={t('rates.boost')} delta={-boostCost} />}
-      </Card>
+      {catalog && (
+        <Card variant="inset">
+          {sessionCredits !== undefined && (
+            <RateRow label={t('rates.testDay')} delta={sessionCredits} />
+          )}
+          {completionCredits !== undefined && (
+            <RateRow label={t('rates.completion')} delta={completionCredits} />
+          )}
+          <RateRow label={t('rates.boost')} delta={-catalog.boostCost} />
+        </Card>
+      )}
       {boostCost !== undefined &&
         boostCount > 0 &&
         liveApps.map((app) => (

@@ -45,6 +45,14 @@ test('says how many credits a boost still needs', async () => {
   expect(await screen.findByText('3 more for a boost')).toBeOnTheScreen();
 });
 
+test('shows the rates of the catalog', async () => {
+  const creditCatalog = { ...CATALOG, sessionCredits: 2, completionCredits: 7 };
+  await renderCredits({ data: { creditCatalog } });
+
+  expect(await screen.findByText('+2')).toBeOnTheScreen();
+  expect(screen.getByText('+7')).toBeOnTheScreen();
+});
+
 test('boosts an own app after a confirmation', async () => {
   const data = { overviews: [buildAppOverview()] };
   const { user } = await renderCredits({ member: { credits: 10 }, data });

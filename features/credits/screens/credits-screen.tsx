@@ -37,7 +37,7 @@ export function CreditsScreen() {
         errorVariant="notice"
         header={
           <>
-            <BalanceCard balance={me.data?.credits ?? 0} boostCost={catalog.data?.boostCost} />
+            <BalanceCard balance={me.data?.credits ?? 0} catalog={catalog.data} />
             <PackSection />
             <Section title={t('history.title')} />
           </>

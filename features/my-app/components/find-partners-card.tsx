@@ -6,13 +6,12 @@ import type { AppOverview } from '@/shared/api';
 import { Button, SectionCard } from '@/shared/components';
 import { isLiveApp } from '@/shared/queries';
 
-import { TARGET_TESTER_COUNT } from '../tester-target';
-
 export function FindPartnersCard({ overview }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
   const { app, openAssignmentCount, pendingOptInCount, flaggedCount, pendingProposalCount } =
     overview;
-  const missingCount = TARGET_TESTER_COUNT - openAssignmentCount;
+  const { targetTesterCount = 0 } = overview;
+  const missingCount = targetTesterCount - openAssignmentCount;
   if (!isLiveApp(app) || missingCount <= 0) return null;
 
   // The tester count above this card leaves these out, so the two would not add up to the target.
@@ -21,7 +20,7 @@ export function FindPartnersCard({ overview }: { overview: AppOverview }) {
   const sentences = [
     hasTesters &&
       t(uncountedCount > 0 ? 'partners.totalWithUncounted' : 'partners.total', {
-        target: TARGET_TESTER_COUNT,
+        target: targetTesterCount,
         uncountedCount,
       }),
     pendingProposalCount > 0

@@ -18,8 +18,6 @@ import {
   TextColumn,
 } from '@/shared/components';
 
-import { TARGET_TESTER_COUNT } from '../tester-target';
-
 const RING_SIZE = 104;
 /** The text inside the ring cannot grow past it. */
 const RING_MAX_FONT_SCALE = 1.3;
@@ -35,12 +33,15 @@ function countPlayTesters({ testerCount, estimate }: App): number {
   return estimate ? estimate.testerCount - estimate.flaggedTesterCount : testerCount;
 }
 
-function StatusNotices({ app: { status, testerCount, estimate } }: { app: App }) {
+function StatusNotices({ overview: { app, targetTesterCount } }: { overview: AppOverview }) {
   const { t } = useTranslation('my-app');
-  const counts = { required: REQUIRED_TESTER_COUNT, target: TARGET_TESTER_COUNT };
+  const { status, testerCount, estimate } = app;
+  const counts = { required: REQUIRED_TESTER_COUNT, target: targetTesterCount };
   const isBelowRequired = status === 'testing' && testerCount < REQUIRED_TESTER_COUNT;
 
-  if (status === 'recruiting') return <Notice message={t('progress.recruiting', counts)} />;
+  if (status === 'recruiting') {
+    return targetTesterCount ? <Notice message={t('progress.recruiting', counts)} /> : null;
+  }
   return (
     <>
       {isBelowRequired && (
@@ -113,7 +114,7 @@ export function ProgressCard({ overview }: { overview: AppOverview }) {
           label={t('progress.notFromPlay', { count: nonPlayCount })}
         />
       )}
-      <StatusNotices app={app} />
+      <StatusNotices overview={overview} />
     </Card>
   );
 }

@@ -5,6 +5,10 @@ import { z } from 'zod';
 
 import type { App, AppRequirements } from '@/shared/api';
 import {
+  replaceAppRequirementsBodyAccessNotesMax,
+  replaceAppRequirementsBodyPriceMax,
+} from '@/shared/api/generated/limits/apps';
+import {
   Button,
   Card,
   Column,
@@ -22,14 +26,11 @@ import { applyServerFieldErrors, createOptionalTextSchema } from '@/shared/forms
 import { useReplaceRequirements } from '../queries';
 import { AndroidVersionField } from './android-version-field';
 
-const MAX_PRICE_LENGTH = 20;
-const MAX_ACCESS_NOTES_LENGTH = 1000;
-
 const requirementsSchema = z.object({
   countries: z.array(z.string()),
   minApiLevel: z.number().nullable(),
-  price: createOptionalTextSchema(MAX_PRICE_LENGTH),
-  accessNotes: createOptionalTextSchema(MAX_ACCESS_NOTES_LENGTH),
+  price: createOptionalTextSchema(replaceAppRequirementsBodyPriceMax),
+  accessNotes: createOptionalTextSchema(replaceAppRequirementsBodyAccessNotesMax),
 });
 
 interface RequirementsFormProps {
@@ -117,7 +118,7 @@ export function RequirementsForm({ app, requirements }: RequirementsFormProps) {
             label={t('requirements.accessNotes')}
             placeholder={t('requirements.accessNotesPlaceholder')}
             hint={t('requirements.accessNotesHint')}
-            characterLimit={MAX_ACCESS_NOTES_LENGTH}
+            characterLimit={replaceAppRequirementsBodyAccessNotesMax}
             optional
             multiline
           />

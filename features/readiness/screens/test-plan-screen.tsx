@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Feature, FeatureNote } from '@/shared/api';
+import { getTestPlanResponseFeaturesMax } from '@/shared/api/generated/limits/readiness';
 import {
   Button,
   Card,
@@ -23,8 +24,6 @@ import { CHECK_ICONS } from '../check-appearance';
 import { FeatureRow } from '../components/feature-row';
 import { FeatureSheet } from '../components/feature-sheet';
 import { useFeatureNotes, useTestPlan } from '../queries';
-
-const MAX_FEATURE_COUNT = 20;
 
 function NoteCard({ note }: { note: FeatureNote }) {
   const { t } = useTranslation('readiness');
@@ -103,7 +102,9 @@ export function TestPlanScreen() {
               {...addAction}
               size="large"
               disabledReason={
-                featureCount >= MAX_FEATURE_COUNT ? getCodeMessage('test_plan_full') : undefined
+                featureCount >= getTestPlanResponseFeaturesMax
+                  ? getCodeMessage('test_plan_full')
+                  : undefined
               }
             />
           )

@@ -6,18 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { GuidanceNotices } from '@/features/readiness';
 import { RetestPrompt } from '@/features/reports';
 import type { Assignment, Flag } from '@/shared/api';
-import { Notice, REQUIRED_DAY_COUNT, useOpenUrl } from '@/shared/components';
+import { Notice, useOpenUrl } from '@/shared/components';
 import { useFormatters } from '@/shared/i18n';
-import { useNow } from '@/shared/runtime';
 
 import { useConfirmedLeave } from '../hooks/use-confirmed-leave';
 import { usePenaltyCredits } from '../hooks/use-penalty-credits';
 import { useInstallStatus } from '../queries';
 import type { TodayItem } from '../today';
-
-const DAY_MS = 24 * 60 * 60_000;
-/** After this many days a tester can finish, whatever the app's status. */
-const COMMITMENT_DAY_COUNT = 21;
 
 function FlagNotice({ item, flag }: { item: TodayItem; flag: Flag }) {
   const { t } = useTranslation('testing');
@@ -61,14 +56,9 @@ export function DeadlineNotice({ item: { assignment, status } }: { item: TodayIt
 }
 
 /** Says why an app is still due although its card has shown day 14 of 14. */
-function ExtraDaysNotice({ joinedAt }: { joinedAt: string }) {
+function ExtraDaysNotice({ endAt }: { endAt: string }) {
   const { t } = useTranslation('testing');
-  const { formatDate } = useFormatters();
-  const now = useNow();
-  const getTimeAfterDays = (dayCount: number) => new Date(Date.parse(joinedAt) + dayCount * DAY_MS);
-
-  if (now < getTimeAfterDays(REQUIRED_DAY_COUNT)) return null;
-  const date = formatDate(getTimeAfterDays(COMMITMENT_DAY_COUNT));
+  const date = useFormatters().formatDate(endAt);
   return <Notice message={t('notice.extraDays', { date })} emphasis={date} />;
 }
 
@@ -76,7 +66,8 @@ function ExtraDaysNotice({ joinedAt }: { joinedAt: string }) {
 export function AssignmentNotices({ item }: { item: TodayItem }) {
   const { t } = useTranslation('testing');
   const openUrl = useOpenUrl();
-  const { appId, flag, isInstalledFromPlay, joinedAt, leaveOutcome, storeUrl } = item.assignment;
+  const { appId, flag, extraDaysEndAt, isInstalledFromPlay, leaveOutcome, storeUrl } =
+    item.assignment;
 
   return (
     <>
@@ -89,8 +80,8 @@ export function AssignmentNotices({ item }: { item: TodayItem }) {
         />
       )}
       {leaveOutcome === 'completion' && <CommitmentNotice assignment={item.assignment} />}
-      {leaveOutcome !== 'completion' && item.status === 'due' && joinedAt && (
-        <ExtraDaysNotice joinedAt={joinedAt} />
+      {leaveOutcome !== 'completion' && item.status === 'due' && extraDaysEndAt && (
+        <ExtraDaysNotice endAt={extraDaysEndAt} />
       )}
       <GuidanceNotices assignment={item.assignment} />
       <RetestPrompt appId={appId} />

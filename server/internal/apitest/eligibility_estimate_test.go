@@ -6,6 +6,7 @@ import (
 
 	"dozen/server/internal/apitest"
 	"dozen/server/internal/httpapi/contract"
+	"dozen/server/internal/notification"
 )
 
 const testDuration = 14 * apitest.Day
@@ -88,10 +89,9 @@ func TestCopyFromAnotherStoreIsNotInEligibleAtUntilItIsReplaced(t *testing.T) {
 	expectEligibleAt(t, test, new(apitest.StartTime.Add(testDuration)))
 }
 
-// completeAppWithLateReplacement returns the assignment of a tester who replaced another on day 10, and that time.
-func completeAppWithLateReplacement(t *testing.T) (apitest.AppTest, time.Time) {
+// completeAppWithLateReplacement returns, on day 16, the assignment of a tester who replaced another on day 10, and that time.
+func completeAppWithLateReplacement(t *testing.T, server *apitest.Server) (apitest.AppTest, time.Time) {
 	t.Helper()
-	server := apitest.NewServer(t)
 	tests := server.CreateAppWithActiveTesters(t, 12)
 	server.OpenAppsEverySecondDay(t, 8, tests...)
 	server.OpenAppsDaily(t, 1, tests...)
@@ -104,7 +104,7 @@ func completeAppWithLateReplacement(t *testing.T) (apitest.AppTest, time.Time) {
 
 func TestReplacementOnDayTenMovesEligibleAtButNotTheCompletion(t *testing.T) {
 	t.Parallel()
-	test, replacedAt := completeAppWithLateReplacement(t)
+	test, replacedAt := completeAppWithLateReplacement(t, apitest.NewServer(t))
 
 	apitest.ExpectEqual(t, "status", contract.AppStatusCompleted, getTestedApp(t, test).Status)
 	expectEligibleAt(t, test, new(replacedAt.Add(testDuration)))
@@ -114,7 +114,7 @@ func TestReplacementOnDayTenMovesEligibleAtButNotTheCompletion(t *testing.T) {
 
 func TestCompletedAppIsNotAdvisedToAddSpareTesters(t *testing.T) {
 	t.Parallel()
-	test, _ := completeAppWithLateReplacement(t)
+	test, _ := completeAppWithLateReplacement(t, apitest.NewServer(t))
 
 	expectCheckStatus(t, test, contract.ReadinessCheckKindTesters, contract.ReadinessCheckStatusPending)
 }
@@ -126,4 +126,60 @@ func TestTwelveCompletedTestersReachTheEstimate(t *testing.T) {
 
 	expectOutlook(t, test, contract.OutlookReached)
 	expectCheckStatus(t, test, contract.ReadinessCheckKindTesters, contract.ReadinessCheckStatusMet)
+}
+
+func TestOwnerIsNotifiedWhenACompletedAppReachesItsEstimate(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test, _ := completeAppWithLateReplacement(t, server)
+	server.OpenAppsEverySecondDay(t, 6, test)
+	server.SkipTime(t, 2*apitest.Day-time.Second)
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 0)
+
+	server.SkipTime(t, time.Second)
+
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 1)
+}
+
+func TestReachedEstimateIsAnnouncedOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test, _ := completeAppWithLateReplacement(t, server)
+	server.OpenAppsEverySecondDay(t, 8, test)
+
+	server.SkipTime(t, 2*apitest.Day)
+
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 1)
+}
+
+func TestEstimateIsNotAnnouncedAfterTheLateReplacementLeaves(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test, _ := completeAppWithLateReplacement(t, server)
+
+	test.Tester.LeaveAssignment(t, test.ID)
+	server.SkipTime(t, 8*apitest.Day)
+
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 0)
+}
+
+func TestEstimateIsNotAnnouncedAfterAnOutcome(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test, _ := completeAppWithLateReplacement(t, server)
+
+	test.SendOutcome(t, contract.OutcomeApproved).ExpectSuccess(t)
+	server.OpenAppsEverySecondDay(t, 8, test)
+
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 0)
+}
+
+func TestEstimateThatIsReachedAtTheCompletionIsNotAnnouncedSeparately(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	test := server.CreateCompletedTests(t)[0]
+
+	server.SkipTime(t, 2*apitest.Day)
+
+	expectNotified(t, test.Owner, notification.TypeEstimateReached, 0)
 }

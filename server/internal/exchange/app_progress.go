@@ -108,6 +108,9 @@ func completeAppTest(ctx context.Context, tx *database.Tx, now time.Time, appID 
 	if _, err := refreshApp(ctx, tx, now, appID); err != nil {
 		return err
 	}
+	if _, err := scheduleEstimateCheck(ctx, tx, now, app); err != nil {
+		return err
+	}
 	return notification.Send(tx, now, notification.Message{
 		MemberID: app.OwnerID, Type: notification.TypeTestCompleted, AppID: appID, Amount: app.TesterCount,
 	})

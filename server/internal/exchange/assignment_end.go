@@ -12,7 +12,8 @@ import (
 	"dozen/server/internal/notification"
 )
 
-const completionCredits = 5
+// CompletionCredits is what a completed assignment earns.
+const CompletionCredits = 5
 
 // StayOptedInDuration is how long after completion a tester is asked to stay opted in, at most.
 const StayOptedInDuration = 21 * dayDuration
@@ -126,10 +127,10 @@ func completeAssignment(ctx context.Context, tx *database.Tx, now time.Time, ass
 	}
 	// An assignment that was carried over counts for the round in which it completes.
 	assignment.State, assignment.EndedAt, assignment.Round = db.AssignmentStateCompleted, &now, assignment.AppRound
-	if err := grantCredits(ctx, tx, now, assignment, db.CreditReasonCompletion, completionCredits); err != nil {
+	if err := grantCredits(ctx, tx, now, assignment, db.CreditReasonCompletion, CompletionCredits); err != nil {
 		return err
 	}
-	message := notification.Message{Type: notification.TypeAssignmentCompleted, Amount: completionCredits}
+	message := notification.Message{Type: notification.TypeAssignmentCompleted, Amount: CompletionCredits}
 	if err := notifyTester(tx, now, assignment, message); err != nil {
 		return err
 	}

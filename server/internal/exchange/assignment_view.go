@@ -52,6 +52,7 @@ type AssignmentView struct {
 	IsInstalledFromPlay *bool
 	AccessNotes         *string
 	LeaveOutcome        *LeaveOutcome
+	ExtraDaysEndAt      *time.Time
 	UnreadMessageCount  int
 
 	// location is the tester's time zone.
@@ -184,6 +185,9 @@ func (a *Assignment) getView(viewerID uuid.UUID, now time.Time) AssignmentView {
 	if a.IsOpen() && viewerID == a.TesterID {
 		view.LeaveOutcome = new(a.getLeaveOutcome(now))
 		view.AccessNotes = database.NullIfZero(a.AppAccessNotes)
+		if a.hasTestedFor(TestDuration, now) && !a.hasTestedFor(commitmentDuration, now) {
+			view.ExtraDaysEndAt = new(a.JoinedAt.Add(commitmentDuration))
+		}
 	}
 	return view
 }

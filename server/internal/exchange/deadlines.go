@@ -27,6 +27,7 @@ const (
 var deadlineKinds = []deadlineKind{
 	newDeadlineKind("app completion", listDueAppTests, completeAppTest),
 	newBatchedDeadlineKind("assignment", (*db.Queries).ListDueAssignments, assignmentBatchSize, applyAssignmentDeadlines),
+	newDeadlineKind("estimate check", (*db.Queries).ListDueEstimateChecks, applyEstimateCheck),
 	newDeadlineKind("replacement offer", (*db.Queries).ListDueReplacementRequests, applyOfferDeadline),
 	newDeadlineKind("proposal expiry", (*db.Queries).ListDueProposals, expireProposal),
 	newDeadlineKind("draft reminder", listDueDraftReminders, sendDraftReminder),

@@ -12,7 +12,8 @@ import (
 	"dozen/server/internal/notification"
 )
 
-const sessionCredits = 1
+// SessionCredits is what a counted Session earns.
+const SessionCredits = 1
 
 // applyInstalledSession activates, credits and resolves a flag as the new Session requires.
 func applyInstalledSession(
@@ -91,7 +92,7 @@ func recordInstalledSession(
 	if err := RecordActivity(ctx, tx, now, tester, session.Day, 1, 0); err != nil {
 		return fmt.Errorf("record the activity of Session %s: %w", session.ID, err)
 	}
-	return grantCredits(ctx, tx, now, assignment, db.CreditReasonTestDay, sessionCredits)
+	return grantCredits(ctx, tx, now, assignment, db.CreditReasonTestDay, SessionCredits)
 }
 
 // addCountedDay keeps CountedDays sorted, and remembers the phone of the last one.

@@ -58,6 +58,7 @@ func newAssignment(view exchange.AssignmentView) contract.Assignment {
 		VersionCode:          row.VersionCode,
 		AccessNotes:          view.AccessNotes,
 		LeaveOutcome:         (*contract.LeaveOutcome)(view.LeaveOutcome),
+		ExtraDaysEndAt:       view.ExtraDaysEndAt,
 		DropReason:           (*contract.DropReason)(row.DropReason),
 		IsPenalized:          row.IsPenalized,
 		ReinstatementRefusal: (*contract.ReinstatementRefusal)(row.ReinstatementRefusal),

@@ -6,6 +6,7 @@ import (
 	"dozen/server/internal/credit"
 	"dozen/server/internal/database"
 	"dozen/server/internal/database/db"
+	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 	"dozen/server/internal/pagination"
 )
@@ -34,9 +35,11 @@ func (h *handler) GetCreditCatalog(
 		Packs: pagination.MapItems(catalog.Packs, func(pack credit.Pack) contract.CreditPack {
 			return contract.CreditPack{ID: pack.ID, Credits: int(pack.Credits)}
 		}),
-		AccountID:       catalog.AccountID,
-		ConfirmingCount: catalog.ConfirmingCount,
-		BoostCost:       credit.BoostCost,
+		AccountID:         catalog.AccountID,
+		ConfirmingCount:   catalog.ConfirmingCount,
+		BoostCost:         credit.BoostCost,
+		SessionCredits:    new(exchange.SessionCredits),
+		CompletionCredits: new(exchange.CompletionCredits),
 	}, nil
 }
 

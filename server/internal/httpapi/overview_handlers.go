@@ -38,6 +38,7 @@ func (h *handler) newAppOverview(overview *exchange.AppOverview) contract.AppOve
 		Invite:               invite,
 		App:                  app,
 		OpenAssignmentCount:  int(overview.App.OpenAssignmentCount),
+		TargetTesterCount:    new(exchange.TargetTesterCount),
 		PendingOptInCount:    overview.CountAssignments(db.AssignmentStatePendingOptin),
 		FlaggedCount:         overview.CountAssignments(db.AssignmentStateFlagged),
 		ActiveCount:          overview.CountAssignments(db.AssignmentStateActive),

@@ -13,6 +13,7 @@ const (
 	TypeTesterJoined           Type = "tester_joined" // assignment
 	TypeTestStarted            Type = "test_started"
 	TypeTestCompleted          Type = "test_completed"
+	TypeEstimateReached        Type = "estimate_reached"
 	TypeAssignmentCompleted    Type = "assignment_completed"  // assignment
 	TypeOptInReminder          Type = "opt_in_reminder"       // assignment
 	TypeAssignmentFlagged      Type = "assignment_flagged"    // assignment
@@ -77,6 +78,7 @@ var categoryByType = map[Type]Category{
 	TypeTesterJoined:           CategoryDeadlines,
 	TypeTestStarted:            CategoryDeadlines,
 	TypeTestCompleted:          CategoryDeadlines,
+	TypeEstimateReached:        CategoryDeadlines,
 	TypeAssignmentCompleted:    CategoryDeadlines,
 	TypeOptInReminder:          CategoryDeadlines,
 	TypeAssignmentFlagged:      CategoryDeadlines,
