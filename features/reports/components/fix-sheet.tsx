@@ -12,6 +12,7 @@ import {
 import {
   BottomSheet,
   Button,
+  confirmDiscard,
   FormTextField,
   showSnackbar,
   useShowError,
@@ -38,12 +39,11 @@ const fixSchema = z.object({
 
 interface FixSheetProps {
   report: BugReport;
-  visible: boolean;
   onClose: () => void;
 }
 
-/** Asks the owner for the version code of a fix. Closing the sheet keeps what was typed. */
-export function FixSheet({ report, visible, onClose }: FixSheetProps) {
+/** Asks the owner for the version code of a fix while it is mounted. It asks before discarding. */
+export function FixSheet({ report, onClose }: FixSheetProps) {
   const { t } = useTranslation('reports');
   const showError = useShowError();
   const statusMutation = useChangeReportStatus(report.id);
@@ -54,6 +54,7 @@ export function FixSheet({ report, visible, onClose }: FixSheetProps) {
       fixNote: report.fix?.note ?? '',
     },
   });
+  const { isDirty } = form.formState;
 
   const submit = form.handleSubmit((fix) =>
     statusMutation.mutate(
@@ -70,11 +71,15 @@ export function FixSheet({ report, visible, onClose }: FixSheetProps) {
     ),
   );
 
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   const { versionCode } = report;
   return (
     <BottomSheet
-      visible={visible}
-      onClose={onClose}
+      visible
+      onClose={() => void requestClose()}
       title={t('fix.title')}
       footer={
         <Button

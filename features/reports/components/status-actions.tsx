@@ -59,12 +59,8 @@ export function StatusActions({ report }: { report: BugReport }) {
           />
         )}
       </ButtonRow>
-      {canFix && (
-        <FixSheet
-          report={report}
-          visible={isFixSheetOpen}
-          onClose={() => setIsFixSheetOpen(false)}
-        />
+      {canFix && isFixSheetOpen && (
+        <FixSheet report={report} onClose={() => setIsFixSheetOpen(false)} />
       )}
     </>
   );

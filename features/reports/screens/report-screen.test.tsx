@@ -61,6 +61,17 @@ test('marks a report as fixed in a version, with a note', async () => {
   ]);
 });
 
+test('asks before discarding a typed fix', async () => {
+  const { pressButton, pressDialogButton } = await openReport(ownersAssignment, buildOpenReport());
+  await pressButton('Mark fixed');
+  fireEvent.changeText(screen.getByLabelText('What changed'), 'Handles empty notes.');
+
+  await pressDialogButton('Close');
+  await pressDialogButton('Keep editing');
+
+  expect(screen.getByDisplayValue('Handles empty notes.')).toBeOnTheScreen();
+});
+
 test('explains that a version name is not a version code', async () => {
   const { pressButton, getStatusChanges } = await openReport(ownersAssignment, buildOpenReport());
   await pressButton('Mark fixed');
