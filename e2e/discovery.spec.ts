@@ -69,5 +69,5 @@ test('opens the developer’s profile from App Detail', async ({ server, openApp
   await page.getByRole('button', { name: /Mara/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Mara' })).toBeVisible();
-  await expect(page.getByText('Completion')).toBeVisible();
+  await expect(page.getByText('Tests finished')).toBeVisible();
 });

@@ -27,12 +27,12 @@ test('sign-in and profile setup', async ({ server, openApp }) => {
   await captureScreen(page, 'auth-code-wrong');
 
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Display name' }).waitFor();
+  await captureScreen(page, 'auth-profile-setup');
+
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await page.getByRole('alert').first().waitFor();
   await captureScreen(page, 'auth-profile-setup-errors', { scrollsToEnd: true });
-
-  await page.getByRole('textbox', { name: 'Display name' }).fill('Sam Rivera');
-  await captureScreen(page, 'auth-profile-setup');
 
   await page.getByRole('button', { name: /^Country/ }).click();
   await page.getByRole('searchbox').fill('un');

@@ -56,6 +56,8 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
     await owner.api.confirmOptIn(id);
     await logSession(server, owner, id);
   }
+  // Ranks are computed when deadlines are processed.
+  await server.advanceClock({ hours: 1 });
   await owner.api.boostApp(owner.app.id, { id: randomUUID() });
   await paidOwner.api.replaceAppRequirements(paidOwner.app.id, {
     countries: ['US', 'DE', 'FR'],
@@ -87,7 +89,7 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
     ['app-detail-own', `/apps/${member.app.id}`, 'This is your own app.'],
     ['app-detail-unavailable', `/apps/${randomUUID()}`, 'This app is no longer available'],
     ['member-unavailable', `/members/${randomUUID()}`, 'Browse'],
-    ['member-long-names', `/members/${paidOwner.id}`, 'Completion'],
+    ['member-long-names', `/members/${paidOwner.id}`, 'Tests finished'],
   ] as const) {
     await restart(route);
     await expect(page.getByText(text)).toBeVisible();
@@ -96,7 +98,7 @@ test('Discovery, App Detail and a member', async ({ server, openApp }) => {
 
   for (const [name, route, text] of [
     ['app-detail', `/apps/${owner.app.id}`, 'Who is testing'],
-    ['member', `/members/${owner.id}`, 'Completion'],
+    ['member', `/members/${owner.id}`, 'Tests finished'],
   ] as const) {
     await restart(route);
     await expect(page.getByText(text)).toBeVisible();

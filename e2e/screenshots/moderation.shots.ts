@@ -92,7 +92,7 @@ test('admin', async ({ server, openApp }) => {
   await captureScreen(page, 'admin-drops');
 
   await page.getByRole('tab', { name: 'Flags' }).click();
-  await page.getByText('Dismiss all 2').waitFor();
+  await page.getByText('Dismiss all').waitFor();
   await captureScreen(page, 'admin-flags');
 
   await pressButton(page, 'Omar Rank');

@@ -132,7 +132,7 @@ describe('queue', () => {
     });
 
     await pressControl('tab', 'Flags · 2');
-    await pressButton('Dismiss all 2: Elif');
+    await pressButton('Dismiss all: Elif');
     await pressControl('radio', 'The owner agreed');
     await pressButton('Dismiss');
 

@@ -28,6 +28,16 @@ describe('the detail screen', () => {
   const renderDetail = (overrides: Partial<Assignment>) =>
     renderAssignment('', overrides, { member: { credits: 20 } });
 
+  test('has a title that suits owner and tester while the assignment is not loaded', async () => {
+    await renderAssignment(
+      '',
+      {},
+      { setUp: (server) => server.refuse('GET /assignments/{id}', 404, 'not_found') },
+    );
+
+    expect(await screen.findByRole('heading', { name: 'Test' })).toBeOnTheScreen();
+  });
+
   test('shows the access notes as typed', async () => {
     await renderDetail({ accessNotes: 'Log in as <b>demo</b> {{count}}' });
 

@@ -14,6 +14,9 @@ import { BottomPaddingContext, ScrollBody, type ScreenBodyProps } from './screen
 import { ScreenFrame } from './screen-frame';
 import { Text } from './text';
 
+/** How far the touch target of an `IconButton` extends beyond its border. */
+const ICON_BUTTON_INSET = 3;
+
 /** Goes back, or to the start when a link opened the app on this screen. */
 export function navigateBack() {
   if (router.canGoBack()) router.back();
@@ -26,8 +29,10 @@ interface StackScreenProps extends ScreenBodyProps {
   subtitle?: string;
   /** Replaces the back button's action. `null` removes the button. */
   onBack?: (() => void) | null;
-  /** Shown at the end of the header, such as an `ActionMenu` or `StatusChip`. */
+  /** Shown at the end of the header, such as an `ActionMenu` or `IconButton`. */
   right?: ReactNode;
+  /** A `StatusChip` at the end of the header, aligned with the page's margin. */
+  status?: ReactNode;
   /** The main actions. They stay visible, above the keyboard when it is open. */
   footer?: ReactNode;
   /** Without a footer: the height below the focused field that must also clear the keyboard. */
@@ -42,6 +47,7 @@ export function StackScreen({
   subtitle,
   onBack = navigateBack,
   right,
+  status,
   footer,
   keyboardClearance,
   scrollResetKey,
@@ -98,6 +104,7 @@ export function StackScreen({
             ) : null}
           </Column>
           {right}
+          {status ? <View style={styles.status}>{status}</View> : null}
         </Row>
       )}
       <BottomPaddingContext value={footer ? spacing.lg : insets.bottom + spacing.xxl}>
@@ -130,7 +137,12 @@ export function StackScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  header: { paddingHorizontal: 13, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: {
+    paddingHorizontal: spacing.lg - ICON_BUTTON_INSET,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  status: { marginRight: ICON_BUTTON_INSET },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing, type Tone } from '@/shared/theme';
 
 import { Card } from './card';
-import { IconTile } from './icon';
+import { Icon, IconTile } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 
@@ -17,10 +18,12 @@ interface StatTileProps {
   label: string;
   tone?: Tone;
   onPress?: () => void;
+  /** For a pressable tile that is alone in its row, and would otherwise look half empty. */
+  hasChevron?: boolean;
 }
 
 /** One figure with its label. In a `<Row wrap align="stretch">`, tiles stack at a large font scale. */
-export function StatTile({ icon, value, label, tone, onPress }: StatTileProps) {
+export function StatTile({ icon, value, label, tone, onPress, hasChevron }: StatTileProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <Card
@@ -43,6 +46,7 @@ export function StatTile({ icon, value, label, tone, onPress }: StatTileProps) {
           {label}
         </Text>
       </Column>
+      {hasChevron && <Icon icon={ChevronRight} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, toneColors, useTheme, type Tone } from '@/shared/theme';
+import { radius, toneColors, useTheme, type Tone } from '@/shared/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -18,10 +18,12 @@ interface StatusChipProps {
 export function StatusChip({ label, tone = 'neutral', icon }: StatusChipProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  // The neutral background is that of an inset card, on which the chip would have no edge.
+  const borderColor = colors[tone === 'neutral' ? 'outline' : background];
   return (
     // The outer row keeps the chip at its own width inside a column.
     <View style={styles.container}>
-      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+      <View style={[styles.chip, { backgroundColor: colors[background], borderColor }]}>
         {icon ? (
           <Icon icon={icon} color={foreground} size={CHIP_ICON_SIZE} />
         ) : (
@@ -42,8 +44,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: radius.full,
   },
   dot: { width: 6, height: 6, borderRadius: radius.full },

@@ -109,7 +109,7 @@ export function CaseScreen() {
           <Button size="large" label={t('case.done')} onPress={navigateBack} />
         )
       }
-      right={
+      status={
         query.data &&
         (query.data.decision ? (
           <StatusChip tone="success" label={t('case.decided')} />

@@ -8,7 +8,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
 import type { CreditReason, CreditTx } from '@/shared/api';
-import { Column, IconTile, Row, Text } from '@/shared/components';
+import { Card, IconTile, ListRow } from '@/shared/components';
 import type { Tone } from '@/shared/theme';
 
 import { CreditAmount } from './credit-amount';
@@ -27,15 +27,13 @@ export function TransactionRow({ transaction, time }: { transaction: CreditTx; t
   const { t } = useTranslation('credits');
   const { reason, appName, delta } = transaction;
   return (
-    <Row accessible>
-      <IconTile {...REASON_APPEARANCES[reason]} />
-      <Column fill gap="none">
-        <Text weight="medium">{t(`history.reasons.${reason}`)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {appName ? t('history.detail', { appName, time }) : time}
-        </Text>
-      </Column>
-      <CreditAmount delta={delta} />
-    </Row>
+    <Card accessible variant="list">
+      <ListRow
+        leading={<IconTile {...REASON_APPEARANCES[reason]} />}
+        title={t(`history.reasons.${reason}`)}
+        description={appName ? t('history.detail', { appName, time }) : time}
+        trailing={<CreditAmount delta={delta} />}
+      />
+    </Card>
   );
 }

@@ -61,7 +61,7 @@ test('says that an unknown app is unavailable', async () => {
 
 test.each([
   ['75%', { completedTestCount: 3, endedTestCount: 4 }],
-  ['New', { completedTestCount: 0, endedTestCount: 0 }],
+  ['None yet', { completedTestCount: 0, endedTestCount: 0 }],
 ])('leads to the developer’s profile, whose completion rate is %s', async (expected, counts) => {
   const owner = buildMemberSummary({ displayName: 'Mara', ...counts });
   const { user } = await renderAppDetail({ owner });

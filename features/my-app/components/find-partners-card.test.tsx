@@ -13,12 +13,12 @@ test('names the uncounted testers that the target of 16 includes', async () => {
   await renderApp('/my-app', { data: { overviews: [overview] } });
 
   expect(await screen.findByText('Find 4 more testers')).toBeOnTheScreen();
-  expect(screen.getByText(/That makes 16, with 3 setting up or flagged/)).toBeOnTheScreen();
+  expect(screen.getByText(/to 16, counting 3 who are setting up or flagged/)).toBeOnTheScreen();
 });
 
 test('states no total for an app without testers', async () => {
   await renderApp('/my-app', { data: { overviews: [buildAppOverview()] } });
 
   expect(await screen.findByText('Find your first testers')).toBeOnTheScreen();
-  expect(screen.queryByText(/That makes/)).toBeNull();
+  expect(screen.queryByText(/That brings you/)).toBeNull();
 });

@@ -21,7 +21,7 @@ export function FindPartnersCard({ overview }: { overview: AppOverview }) {
     hasTesters &&
       t(uncountedCount > 0 ? 'partners.totalWithUncounted' : 'partners.total', {
         target: targetTesterCount,
-        uncountedCount,
+        count: uncountedCount,
       }),
     pendingProposalCount > 0
       ? t('partners.pending', { count: pendingProposalCount })

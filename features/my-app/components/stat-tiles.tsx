@@ -26,6 +26,7 @@ export function StatTiles({ overview }: { overview: AppOverview }) {
         value={hasUnread ? t('stats.unread', { unreadCount: unreadReportCount }) : reportCount}
         label={t(hasUnread ? 'stats.ofReports' : 'stats.reports', { count: reportCount })}
         onPress={() => router.push(`/my-apps/${app.id}/reports`)}
+        hasChevron={activeCount === 0}
       />
     </Row>
   );

@@ -107,7 +107,7 @@ export function RegistrationForm({ draft, draftStore, hasWriteFailed }: Registra
     <StackScreen
       title={t('title')}
       onBack={closeForm}
-      right={draft && saveStatus}
+      status={draft && saveStatus}
       footer={footer}
       scrollResetKey={step}
     >

@@ -14,10 +14,11 @@ export function AssignmentScreen() {
   const query = useAssignment(id);
   const memberId = useAuthSession()?.memberId;
   const isOwner = query.data !== undefined && query.data.testerId !== memberId;
+  const loadedTitle = isOwner ? t('owner.title') : t('detail.title');
 
   return (
     <StackScreen
-      title={isOwner ? t('owner.title') : t('detail.title')}
+      title={query.data ? loadedTitle : t('detail.loadingTitle')}
       subtitle={isOwner ? query.data?.app.name : undefined}
       onRefresh={query.refetch}
     >
