@@ -85,6 +85,13 @@ describe('the detail screen', () => {
     expect(await screen.findByText('This test has already ended.')).toBeOnTheScreen();
   });
 
+  test('omits the totals after a drop with a penalty', async () => {
+    await renderDetail({ state: 'dropped', dropReason: 'inactive', isPenalized: true });
+    await screen.findByText('Dropped');
+
+    expect(screen.queryByText(/^Days? counted$/)).toBeNull();
+  });
+
   test('explains a drop and why a late Session did not reinstate it', async () => {
     await renderDetail({
       state: 'dropped',

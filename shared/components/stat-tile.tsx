@@ -37,6 +37,7 @@ export function StatTile({ icon, value, label, tone, onPress, hasChevron }: Stat
         alignItems: 'center',
         gap: spacing.sm,
         padding: spacing.md,
+        paddingRight: hasChevron ? spacing.lg : spacing.sm,
       }}
     >
       <IconTile icon={icon} tone={tone} size={ICON_TILE_SIZE} />

@@ -33,7 +33,7 @@ export function ReportCard({ report, source }: ReportCardProps) {
       <ReportHeading type={type} title={report.title} caption={caption.join(t('separator'))} />
       {report.steps ? (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {report.steps.replace(/\s+/g, ' ')}
+          {report.steps.split(/\s*\n\s*/).join(t('separator'))}
         </Text>
       ) : null}
       <Row gap="sm" wrap>

@@ -28,6 +28,14 @@ test.each([
   expect(screen.queryByText(hiddenTitle)).toBeNull();
 });
 
+test('separates the lines of the steps in their preview', async () => {
+  const reports = [buildBugReport(assignment, { steps: 'Tap Save\n\nThe app closes' })];
+
+  await renderApp(ROUTE, { data: { reports, assignments: [assignment] } });
+
+  expect(await screen.findByText('Tap Save · The app closes')).toBeOnTheScreen();
+});
+
 test('offers to clear filters that match nothing', async () => {
   const { user } = await openList();
   await user.press(screen.getByRole('checkbox', { name: 'Verified' }));

@@ -64,14 +64,14 @@ export function TesterDetails({ assignment }: { assignment: Assignment }) {
         )}
       </Card>
       {isOpen ? <HomeScreenHint /> : <FollowUpCard assignment={assignment} />}
-      {joinedAt && (
+      {joinedAt && !assignment.isPenalized && (
         <Row wrap align="stretch">
           <StatTile
             icon={CalendarCheck}
             value={countedDayCount}
             label={t('detail.countedDays', { count: countedDayCount })}
           />
-          {showsCredits && !assignment.isPenalized && (
+          {showsCredits && (
             <StatTile
               icon={Coins}
               value={earnedCredits}
