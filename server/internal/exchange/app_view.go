@@ -15,28 +15,38 @@ const maxListedTesters = 20
 
 // AppListing is an app as one member sees it in a list.
 type AppListing struct {
-	App       db.App
+	App       db.ListedApp
 	Owner     db.MemberSummary
 	DayNumber int
 	IsOwn     bool
 	IsBoosted bool
 }
 
-// NewAppListing returns app as viewerID sees it at now.
-func NewAppListing(app db.App, owner db.MemberSummary, viewerID uuid.UUID, now time.Time) AppListing {
+// newAppListing returns app as viewerID sees it at now.
+func newAppListing(app db.ListedApp, owner db.MemberSummary, viewerID uuid.UUID, now time.Time) AppListing {
 	return AppListing{
 		App:       app,
 		Owner:     owner,
 		DayNumber: GetDayNumber(app.TestStartAt, now),
 		IsOwn:     app.OwnerID == viewerID,
-		IsBoosted: isBoosted(app, now),
+		IsBoosted: isBoosted(app.BoostedUntil, now),
+	}
+}
+
+func newListedApp(app db.App) db.ListedApp {
+	return db.ListedApp{
+		ID: app.ID, OwnerID: app.OwnerID, Name: app.Name, PackageID: app.PackageID, IconKey: app.IconKey,
+		Description: app.Description, GroupConfirmed: app.GroupConfirmed, Status: app.Status, TestStartAt: app.TestStartAt,
+		BoostedUntil: app.BoostedUntil, Price: app.Price, TesterCount: app.TesterCount, IsAtCapacity: app.IsAtCapacity,
+		OwnerActivityScore: app.OwnerActivityScore, OwnerLastActiveAt: app.OwnerLastActiveAt,
+		IsOwnerSuspended: app.IsOwnerSuspended, CreatedAt: app.CreatedAt,
 	}
 }
 
 // AppView is one app with its testers and what the viewer can do.
 type AppView struct {
-	AppListing
-
+	App     db.App
+	Listing AppListing
 	Testers []db.MemberSummary
 	// AssignmentID is the viewer's open assignment on the app.
 	AssignmentID *uuid.UUID
@@ -62,7 +72,8 @@ func LoadAppView(ctx context.Context, queries *db.Queries, now time.Time, viewer
 		return AppView{}, database.NotFoundIfNoRows(err)
 	}
 	view := AppView{
-		AppListing:        NewAppListing(row.App, row.MemberSummary, viewerID, now),
+		App:               row.App,
+		Listing:           newAppListing(newListedApp(row.App), row.MemberSummary, viewerID, now),
 		AssignmentID:      row.AssignmentID,
 		HandshakeID:       row.HandshakeID,
 		IsPackageIDLocked: row.HasAssignment,
@@ -73,7 +84,7 @@ func LoadAppView(ctx context.Context, queries *db.Queries, now time.Time, viewer
 	if err != nil {
 		return AppView{}, err
 	}
-	if view.IsOwn {
+	if view.Listing.IsOwn {
 		assignments, err := LoadCurrentAssignments(ctx, queries, now, viewerID, appID)
 		if err != nil {
 			return AppView{}, err

@@ -33,15 +33,15 @@ func (s *Service) BoostApp(ctx context.Context, ownerID, appID, boostID uuid.UUI
 			return err
 		}
 		startAt := now
-		if isBoosted(app, now) {
+		if isBoosted(app.BoostedUntil, now) {
 			startAt = *app.BoostedUntil
 		}
 		return tx.UpdateBoostEnd(ctx, db.UpdateBoostEndParams{ID: appID, BoostedUntil: new(startAt.Add(boostDuration))})
 	})
 }
 
-func isBoosted(app db.App, now time.Time) bool {
-	return app.BoostedUntil != nil && app.BoostedUntil.After(now)
+func isBoosted(boostedUntil *time.Time, now time.Time) bool {
+	return boostedUntil != nil && boostedUntil.After(now)
 }
 
 // endBoost returns the app to its unboosted position in Discovery, unless the boost was extended meanwhile.

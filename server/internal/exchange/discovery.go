@@ -64,7 +64,7 @@ func (s *Service) ListApps(
 		return pagination.Page[AppListing]{}, err
 	}
 	listings := pagination.MapItems(rows, func(row db.ListDiscoveryAppsRow) AppListing {
-		return NewAppListing(row.App, row.MemberSummary, viewerID, now)
+		return newAppListing(row.ListedApp, row.MemberSummary, viewerID, now)
 	})
 	if term == "" && hasOnlyOwnApps(listings) {
 		if err := subscribeToNextApp(ctx, s.queries, now, viewerID); err != nil {

@@ -37,7 +37,7 @@ func (s *Service) GetMemberProfile(ctx context.Context, viewerID, memberID uuid.
 		ActivityScore:       int(row.ActivityScore),
 		OpenAssignmentCount: int(row.OpenAssignmentCount),
 		LiveApps: pagination.MapItems(apps, func(app db.App) AppListing {
-			return NewAppListing(app, row.MemberSummary, viewerID, now)
+			return newAppListing(newListedApp(app), row.MemberSummary, viewerID, now)
 		}),
 		CreatedAt: row.CreatedAt,
 	}, nil

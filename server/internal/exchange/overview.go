@@ -15,8 +15,8 @@ const filledRequestDisplayPeriod = 72 * time.Hour
 
 // AppOverview is an app as its owner follows it.
 type AppOverview struct {
-	AppListing
-
+	App                  db.App
+	Listing              AppListing
 	IsPackageIDLocked    bool
 	PendingProposalCount int
 	ReportCount          int
@@ -69,7 +69,8 @@ func (s *Service) ListOwnApps(
 	}
 	overviews := pagination.MapItems(rows, func(row db.ListOwnAppPageRow) *AppOverview {
 		return &AppOverview{
-			AppListing:           NewAppListing(row.App, row.MemberSummary, ownerID, now),
+			App:                  row.App,
+			Listing:              newAppListing(newListedApp(row.App), row.MemberSummary, ownerID, now),
 			IsPackageIDLocked:    row.HasAssignment,
 			PendingProposalCount: int(row.PendingProposalCount),
 			ReportCount:          int(row.ReportCount),

@@ -82,6 +82,6 @@ func (s *Service) findPartnerApps(ctx context.Context, now time.Time, owner db.M
 		return nil, err
 	}
 	return pagination.MapItems(rows, func(row db.ListPartnerAppsRow) AppListing {
-		return NewAppListing(row.App, row.MemberSummary, owner.ID, now)
+		return newAppListing(newListedApp(row.App), row.MemberSummary, owner.ID, now)
 	}), nil
 }

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"dozen/server/internal/credit"
 	"dozen/server/internal/database"
+	"dozen/server/internal/database/db"
 	"dozen/server/internal/exchange"
 	"dozen/server/internal/httpapi/contract"
 	"dozen/server/internal/pagination"
@@ -34,7 +35,7 @@ func newListedApp(listing exchange.AppListing) contract.App {
 
 // newDetailedApp returns an app with its detail and, for the owner, its settings.
 func newDetailedApp(view exchange.AppView) contract.App {
-	app := newListedApp(view.AppListing)
+	app := newListedApp(view.Listing)
 	app.Detail = &contract.AppDetail{
 		Testers:          pagination.MapItems(view.Testers, newMemberSummary),
 		Countries:        view.App.Countries,
@@ -43,15 +44,14 @@ func newDetailedApp(view exchange.AppView) contract.App {
 		HandshakeID:      view.HandshakeID,
 		OfferRefusalCode: database.NullIfZero(view.OfferRefusalCode),
 	}
-	if view.IsOwn {
-		app.Settings = newAppSettings(view.AppListing, view.IsPackageIDLocked)
+	if view.Listing.IsOwn {
+		app.Settings = newAppSettings(view.App, view.Listing.IsBoosted, view.IsPackageIDLocked)
 		app.EligibleAt, app.Estimate = view.Estimate.EligibleAt, new(newEstimate(*view.Estimate))
 	}
 	return app
 }
 
-func newAppSettings(listing exchange.AppListing, isPackageIDLocked bool) *contract.AppSettings {
-	app := listing.App
+func newAppSettings(app db.App, isBoosted, isPackageIDLocked bool) *contract.AppSettings {
 	settings := &contract.AppSettings{
 		Round:               int(app.Round),
 		OptInURL:            exchange.GetOptInURL(app.PackageID),
@@ -65,7 +65,7 @@ func newAppSettings(listing exchange.AppListing, isPackageIDLocked bool) *contra
 			AccessNotes: database.NullIfZero(app.AccessNotes),
 		},
 	}
-	if listing.IsBoosted {
+	if isBoosted {
 		settings.BoostedUntil = app.BoostedUntil
 	}
 	return settings

@@ -26,8 +26,8 @@ func (h *handler) ListOwnApps(
 }
 
 func (h *handler) newAppOverview(overview *exchange.AppOverview) contract.AppOverview {
-	app := newListedApp(overview.AppListing)
-	app.Settings = newAppSettings(overview.AppListing, overview.IsPackageIDLocked)
+	app := newListedApp(overview.Listing)
+	app.Settings = newAppSettings(overview.App, overview.Listing.IsBoosted, overview.IsPackageIDLocked)
 	app.EligibleAt, app.Estimate = overview.Estimate.EligibleAt, new(newEstimate(overview.Estimate))
 	firstAssignments := overview.Assignments[:min(len(overview.Assignments), maxOverviewTesters)]
 	var invite *contract.Invite

@@ -1,17 +1,17 @@
 -- name: ListDiscoveryApps :many
 -- Reads apps_discovery_idx in order.
-SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
-FROM apps
-JOIN member_summaries ON member_summaries.id = apps.owner_id
-WHERE apps.status IN ('recruiting', 'testing') AND NOT apps.is_owner_suspended AND NOT apps.is_at_capacity
-    AND (apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id) > (
+SELECT sqlc.embed(listed), sqlc.embed(member_summaries)
+FROM listed_apps AS listed
+JOIN member_summaries ON member_summaries.id = listed.owner_id
+WHERE listed.status IN ('recruiting', 'testing') AND NOT listed.is_owner_suspended AND NOT listed.is_at_capacity
+    AND (listed.boosted_until IS NULL, -listed.owner_activity_score, listed.tester_count, listed.created_at, listed.id) > (
         sqlc.arg(after_is_unboosted)::boolean, sqlc.arg(after_negated_score)::integer,
         sqlc.arg(after_tester_count)::integer, sqlc.arg(after_created_at)::timestamptz, sqlc.arg(after_id)::uuid
     )
-    AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
-    AND apps.owner_last_active_at > sqlc.arg(seen_after)
-    AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
-ORDER BY apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id
+    AND (NOT sqlc.arg(needs_testers)::boolean OR listed.tester_count < sqlc.arg(required_tester_count)::integer)
+    AND listed.owner_last_active_at > sqlc.arg(seen_after)
+    AND listed.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
+ORDER BY listed.boosted_until IS NULL, -listed.owner_activity_score, listed.tester_count, listed.created_at, listed.id
 LIMIT sqlc.arg(row_limit);
 
 -- name: SearchLeadingApps :many
@@ -19,7 +19,7 @@ LIMIT sqlc.arg(row_limit);
 -- That number is a literal so that the generic plan is costed with it.
 -- Without MATERIALIZED, that plan would convert the term again for each row.
 WITH term AS MATERIALIZED (SELECT lower(sqlc.arg(term)::text) AS lowercase)
-SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
+SELECT sqlc.embed(listed), sqlc.embed(member_summaries)
 FROM (
     SELECT ranked.id, ranked.name, ranked.package_id, ranked.boosted_until IS NULL AS is_unboosted,
         -ranked.owner_activity_score AS negated_score, ranked.tester_count, ranked.created_at
@@ -32,11 +32,11 @@ FROM (
     ORDER BY ranked.boosted_until IS NULL, -ranked.owner_activity_score, ranked.tester_count, ranked.created_at, ranked.id
     LIMIT 300
 ) AS next_apps
-JOIN apps ON apps.id = next_apps.id
-JOIN member_summaries ON member_summaries.id = apps.owner_id
+JOIN listed_apps AS listed ON listed.id = next_apps.id
+JOIN member_summaries ON member_summaries.id = listed.owner_id
 WHERE strpos(get_app_search_text(next_apps.name, next_apps.package_id), (SELECT lowercase FROM term)) > 0
-    AND (NOT sqlc.arg(needs_testers)::boolean OR apps.tester_count < sqlc.arg(required_tester_count)::integer)
-    AND apps.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
+    AND (NOT sqlc.arg(needs_testers)::boolean OR listed.tester_count < sqlc.arg(required_tester_count)::integer)
+    AND listed.owner_id NOT IN (SELECT other_member_id FROM mutual_blocks WHERE member_id = sqlc.arg(viewer_id))
 ORDER BY next_apps.is_unboosted, next_apps.negated_score, next_apps.tester_count, next_apps.created_at, next_apps.id
 LIMIT sqlc.arg(row_limit);
 
@@ -45,10 +45,10 @@ LIMIT sqlc.arg(row_limit);
 WITH term AS MATERIALIZED (
     SELECT lower(sqlc.arg(term)::text) AS lowercase, sqlc.arg(term)::text ~ '[[:alnum:]]{3}' AS has_trigram
 )
-SELECT sqlc.embed(apps), sqlc.embed(member_summaries)
-FROM apps
-JOIN member_summaries ON member_summaries.id = apps.owner_id
-WHERE apps.id = ANY(ARRAY(
+SELECT sqlc.embed(listed), sqlc.embed(member_summaries)
+FROM listed_apps AS listed
+JOIN member_summaries ON member_summaries.id = listed.owner_id
+WHERE listed.id = ANY(ARRAY(
     SELECT matched.app_id
     FROM (
         SELECT * FROM app_search_texts
@@ -68,7 +68,7 @@ WHERE apps.id = ANY(ARRAY(
     ORDER BY matched.is_unboosted, matched.negated_score, matched.tester_count, matched.created_at, matched.app_id
     LIMIT sqlc.arg(row_limit)
 ))
-ORDER BY apps.boosted_until IS NULL, -apps.owner_activity_score, apps.tester_count, apps.created_at, apps.id;
+ORDER BY listed.boosted_until IS NULL, -listed.owner_activity_score, listed.tester_count, listed.created_at, listed.id;
 
 -- name: SubscribeToNextAppIfAlone :exec
 -- Subscribes the member unless Discovery shows them another member's app.
