@@ -87,7 +87,7 @@ test('explains a refused status change', async () => {
   const { pressButton, server } = await openReport(ownersAssignment, buildOpenReport());
   server.refuse('PUT /bugs/{id}/status', 409, 'report_status_not_allowed');
 
-  await pressButton('Close');
+  await pressButton('Close report');
 
   expect(await screen.findByText(/has changed in the meantime/)).toBeOnTheScreen();
 });
