@@ -162,6 +162,7 @@ test('the owner’s reports', async ({ server, openApp }) => {
   await page.getByLabel('Version code').fill('13');
   await captureScreen(page, 'report-fix');
   await page.keyboard.press('Escape');
+  await pressButton(page, 'Discard');
 
   await captureScreen(page, 'report-messages', { scrollsToEnd: true });
 
